@@ -1,0 +1,84 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'testing/**'];
+const ASYNC_STORAGE = {
+  name: '@react-native-async-storage/async-storage',
+  message: 'Only services/storage/device-store.ts talks to AsyncStorage.',
+};
+
+const zone = (target, from, except) => ({ target, from, except });
+const USE_CASES = './services/*.ts';
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.output', '.expo', 'ios', 'android'] },
+  expo,
+  { files: ['*.js', 'plugins/**', 'scripts/**'], languageOptions: { globals: globals.node } },
+  { files: TESTS, languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'no-restricted-imports': ['error', ASYNC_STORAGE],
+      // Imports run one way: app → hooks → services → storage → rules, and analysis → rules.
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            zone(['./hooks', './services', './components', './constants'], './app'),
+            zone(['./hooks', './services', './constants'], './components'),
+            zone(['./services', './constants'], './hooks'),
+            zone('./components', './hooks', ['./useText.ts']),
+            zone(
+              ['./components', './services/rules', './services/analysis'],
+              ['./services/storage', './services/device'],
+            ),
+            zone(
+              ['./components', './services/rules', './services/analysis', './services/storage'],
+              USE_CASES,
+            ),
+            zone(['./services/rules', './services/storage'], './services/analysis'),
+          ],
+        },
+      ],
+    },
+  },
+  { files: ['services/storage/device-store.ts'], rules: { 'no-restricted-imports': 'off' } },
+  {
+    files: ['services/{rules,analysis}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', 'node:*'] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "NewExpression[callee.name='Date'][arguments.length=0]",
+          message: 'Pure modules have no clock.',
+        },
+        {
+          selector: "MemberExpression[object.name='Date'][property.name='now']",
+          message: 'Pure modules have no clock.',
+        },
+        {
+          selector: "MemberExpression[object.name='Math'][property.name='random']",
+          message: 'Pure modules have no randomness.',
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,87 @@
+import { COURT, crossedNet, seenFrom, sidelineOf, spotOf } from '../rules/court';
+import type { Format, GameRecord, Match, MatchRecord, PlayState, Rally, Side, Spot } from '../rules/model';
+import { newestFirst } from '../rules/progress';
+
+/** Nothing is said on fewer rallies than this. */
+export const MIN_RALLIES = 5;
+
+export const ERROR_KINDS = ['net', 'long', 'wide', 'serve'] as const;
+export type ErrorKind = (typeof ERROR_KINDS)[number];
+
+/** A counted rally with what the analyses need around it. */
+export interface RallyView {
+  match: Match;
+  gameIndex: number;
+  rally: Rally;
+  before: PlayState;
+  /** The landing as the hitter's side saw it. */
+  aim: Spot | null;
+  /** Null for a winner and for a point-only rally. */
+  error: ErrorKind | null;
+}
+
+/** Every figure is the list of rallies behind it, so a bar and its detail cannot disagree. */
+export interface Tally {
+  won: RallyView[];
+  lost: RallyView[];
+}
+
+export const OUTCOMES = ['won', 'lost'] as const;
+
+export const emptyTally = (): Tally => ({ won: [], lost: [] });
+export const sizeOf = (tally: Tally): number => tally.won.length + tally.lost.length;
+export const rateOf = (tally: Tally): number | null =>
+  sizeOf(tally) ? tally.won.length / sizeOf(tally) : null;
+export const balanceOf = (tally: Tally): number => tally.won.length - tally.lost.length;
+
+export function keyed<Key extends string, Value>(
+  keys: readonly Key[],
+  make: () => Value,
+): Record<Key, Value> {
+  return Object.fromEntries(keys.map((key) => [key, make()])) as Record<Key, Value>;
+}
+
+function errorKind(format: Format, rally: Rally, aim: Spot | null): ErrorKind {
+  if (!aim || !crossedNet('A', aim)) return 'net';
+  if (rally.shotType === 'serve') return 'serve';
+  const pastBack = (aim.y - 1) * COURT.length;
+  const pastSide = (Math.abs(aim.x - 0.5) - (0.5 - sidelineOf(format))) * COURT.width;
+  return pastBack > pastSide ? 'long' : 'wide';
+}
+
+/** How a rally's last shot ended, whether or not the rally is counted. */
+export function endingOf(format: Format, rally: Rally): Pick<RallyView, 'aim' | 'error'> {
+  const spot = spotOf(rally);
+  const aim = spot && seenFrom(rally.hitterSide as Side, spot);
+  return { aim, error: rally.hitterSide && rally.landing !== 'in' ? errorKind(format, rally, aim) : null };
+}
+
+export function viewsOfGame(match: Match, played: GameRecord): RallyView[] {
+  const views: RallyView[] = [];
+  for (let at = 0; at < played.countedRallies; at++) {
+    const rally = played.rallies[at];
+    const { aim, error } = endingOf(match.format, rally);
+    views.push({ match, gameIndex: played.game.index, rally, before: played.states[at], aim, error });
+  }
+  return views;
+}
+
+// Records never change, so each is viewed once however often the filters do.
+const viewed = new WeakMap<MatchRecord, RallyView[]>();
+
+export function viewsOf(record: MatchRecord): RallyView[] {
+  let views = viewed.get(record);
+  if (!views) {
+    views = ([] as RallyView[]).concat(...record.games.map((played) => viewsOfGame(record.match, played)));
+    viewed.set(record, views);
+  }
+  return views;
+}
+
+/** Newest match first, and within a match in the order of play. */
+export const inListOrder = (views: readonly RallyView[]): RallyView[] =>
+  [...views].sort((a, b) =>
+    a.match === b.match
+      ? a.gameIndex - b.gameIndex || a.rally.seq - b.rally.seq
+      : newestFirst(a.match, b.match),
+  );

@@ -1,0 +1,54 @@
+export type RefusalCode =
+  | 'nameMissing'
+  | 'nameTooLong'
+  | 'teamTooLong'
+  | 'playerExists'
+  | 'playerInUse'
+  | 'titleTooLong'
+  | 'badDate'
+  | 'needSingles'
+  | 'needDoubles'
+  | 'playerTwice'
+  | 'badCap'
+  | 'badOpening'
+  | 'notServer'
+  | 'unknownPlayer'
+  | 'gone'
+  | 'changedElsewhere'
+  | 'damaged'
+  | 'newerData'
+  | 'fileTooLarge'
+  | 'fileNotText'
+  | 'fileCutShort'
+  | 'notBackup'
+  | 'newerBackup'
+  | 'badValue'
+  | 'missingValue'
+  | 'repeatedId'
+  | 'unknownParent'
+  | 'badGames'
+  | 'repeatedSeq'
+  | 'badCall';
+
+export interface RefusalDetail {
+  /** Where in a backup file the cause lies, such as `rallies[12].shotType`. */
+  place?: string;
+  value?: string;
+  count?: number;
+  /** What is unreadable. */
+  subject?: 'players' | 'matches' | 'settings' | 'match';
+}
+
+/** Input or stored data that the app will not act on. Nothing has been changed. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    readonly detail: RefusalDetail = {},
+  ) {
+    super(detail.place ? `${code} at ${detail.place}` : code);
+  }
+}
+
+export function refuseIf(code: RefusalCode | null, detail?: RefusalDetail): void {
+  if (code) throw new Refusal(code, detail);
+}

@@ -1,0 +1,87 @@
+import type { GameFacts, GameRecord, Match, MatchRecord, Opening, Rally, Side } from './model';
+import { gamesToWin, openingState, stateAfter } from './play';
+import { sideOf } from './sides';
+
+/** The last game's winner serves first, so an edit that changes that winner trades the two roles. */
+function openingAfter(match: Match, stored: Opening, previousWinner: Side | null): Opening {
+  const { firstServerId, firstReceiverId } = stored;
+  return previousWinner && sideOf(match, firstServerId) !== previousWinner
+    ? { firstServerId: firstReceiverId, firstReceiverId: firstServerId }
+    : { firstServerId, firstReceiverId };
+}
+
+function replayGame(
+  match: Match,
+  facts: GameFacts,
+  index: number,
+  opening: Opening,
+  isCounted: boolean,
+): GameRecord {
+  let state = openingState(match, opening, index);
+  const states = [state];
+  const rallies = facts.rallies.map((rally, position): Rally => {
+    if (!state.winner) {
+      state = stateAfter(match, index, state, rally.pointTo);
+      states.push(state);
+    }
+    return {
+      id: rally.id,
+      gameId: facts.id,
+      seq: position + 1,
+      hitterId: rally.hitterId,
+      hitterSide: rally.hitterId === null ? null : sideOf(match, rally.hitterId),
+      shotType: rally.shotType,
+      landing: rally.landing,
+      landingX: rally.landingX,
+      landingY: rally.landingY,
+      pointTo: rally.pointTo,
+      scoreAAfter: state.scoreA,
+      scoreBAfter: state.scoreB,
+      serverIdAfter: state.serverId,
+      createdAt: rally.createdAt,
+    };
+  });
+  return {
+    game: {
+      id: facts.id,
+      matchId: match.id,
+      index,
+      scoreA: state.scoreA,
+      scoreB: state.scoreB,
+      status: state.winner ? 'completed' : 'in_progress',
+      winnerSide: state.winner,
+      ...opening,
+    },
+    rallies,
+    states,
+    isCounted,
+    countedRallies: isCounted ? states.length - 1 : 0,
+  };
+}
+
+/** Derives every score, server, end and status from the ordered rallies. */
+export function replayMatch(match: Match, gameFacts: readonly GameFacts[]): MatchRecord {
+  const games: GameRecord[] = [];
+  const gamesWon = { A: 0, B: 0 };
+  let winner: Side | null = null;
+  for (const facts of gameFacts) {
+    const opening = openingAfter(match, facts, games.at(-1)?.game.winnerSide ?? null);
+    const played: GameRecord = replayGame(match, facts, games.length + 1, opening, winner === null);
+    games.push(played);
+    const { winnerSide } = played.game;
+    if (played.isCounted && winnerSide && ++gamesWon[winnerSide] === gamesToWin(match)) winner = winnerSide;
+  }
+  const outcome: Pick<Match, 'status' | 'winnerSide'> =
+    match.status === 'abandoned'
+      ? { status: 'abandoned', winnerSide: null }
+      : { status: winner ? 'completed' : 'in_progress', winnerSide: winner };
+  return { match: { ...match, ...outcome }, games, gamesWon };
+}
+
+export const factsOf = (record: MatchRecord): GameFacts[] =>
+  record.games.map(({ game, rallies }) => ({
+    id: game.id,
+    firstServerId: game.firstServerId,
+    firstReceiverId: game.firstReceiverId,
+    rallies,
+  }));

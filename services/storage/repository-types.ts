@@ -1,0 +1,69 @@
+import type { Additions } from '../rules/backup-merge';
+import type { Game, Match, MatchRecord, Player, Rally, RallyFacts, Settings } from '../rules/model';
+import type { Fault } from './envelope';
+import type { UnreadableMatch } from './match-values';
+import type { GameHeader } from './rows';
+import type { ListKey } from './store';
+
+export interface GameRef {
+  matchId: string;
+  gameId: string;
+}
+
+export interface Collection<T> {
+  list(): Promise<T[]>;
+  get(id: string): Promise<T | undefined>;
+  put(item: T): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+export interface ListFault {
+  key: ListKey;
+  fault: Fault;
+  raw: string | null;
+}
+
+export type Progress = (shareDone: number) => Promise<void>;
+
+/** Every `put`, `remove` and `add` has one committing write. If it throws, nothing has changed. */
+export interface Tables {
+  players: Collection<Player>;
+  /** A listed match's status is a cache; its record has the replayed one. */
+  matches: Collection<Match>;
+  games: {
+    list(matchId: string): Promise<Game[]>;
+    get(ref: GameRef): Promise<Game | undefined>;
+    put(matchId: string, game: GameHeader): Promise<MatchRecord>;
+    remove(ref: GameRef): Promise<MatchRecord>;
+  };
+  rallies: {
+    list(ref: GameRef): Promise<Rally[]>;
+    get(ref: GameRef, id: string): Promise<Rally | undefined>;
+    /** Replaces the rally with the same id, or else inserts it at `position`. */
+    put(ref: GameRef, rally: RallyFacts, position: number): Promise<MatchRecord>;
+    remove(ref: GameRef, id: string): Promise<MatchRecord>;
+  };
+  /** Whole matches, replayed. */
+  records: {
+    get(matchId: string): Promise<MatchRecord>;
+    list(matches: readonly Match[]): Promise<{ records: MatchRecord[]; unreadable: UnreadableMatch[] }>;
+    add(additions: Additions, onProgress?: Progress): Promise<void>;
+    /** Brings the listed status in line with the replayed one. Never throws for a failed write. */
+    cacheStatus(record: MatchRecord): Promise<void>;
+  };
+  settings: {
+    get(): Promise<Settings | undefined>;
+    put(settings: Settings): Promise<void>;
+  };
+  faults(): Promise<ListFault[]>;
+  sweep(): Promise<void>;
+  eraseAll(): Promise<void>;
+}
+
+/** Tasks run one at a time, in the order asked. */
+export interface Repository {
+  read<T>(task: (tables: Tables) => Promise<T>): Promise<T>;
+  write<T>(task: (tables: Tables) => Promise<T>): Promise<T>;
+  /** Calls `listener` when another browser tab has written. Returns the way to stop. */
+  watch(listener: () => void): () => void;
+}

@@ -1,0 +1,35 @@
+/** Text by key. Every method may reject. */
+export interface KeyValueStore {
+  get(key: string): Promise<string | null>;
+  /** Values in the order of `keys`. */
+  getMany(keys: readonly string[]): Promise<(string | null)[]>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+  keys(): Promise<readonly string[]>;
+  /** Present where other running copies of the app use the same store, as browser tabs do. */
+  peers?: Peers;
+}
+
+export interface Peers {
+  /** Runs `task` while no peer is writing. */
+  exclusive<T>(task: () => Promise<T>): Promise<T>;
+  /** Calls `listener` when a peer has written. Returns the way to stop. */
+  watch(listener: () => void): () => void;
+}
+
+export const PLAYERS_KEY = 'players';
+export const MATCHES_KEY = 'matches';
+export const SETTINGS_KEY = 'settings';
+export const LIST_KEYS = [PLAYERS_KEY, MATCHES_KEY, SETTINGS_KEY] as const;
+export type ListKey = (typeof LIST_KEYS)[number];
+
+export const GAMES_PREFIX = 'games:';
+const RALLIES_PREFIX = 'rallies:';
+
+export const gamesKey = (matchId: string): string => GAMES_PREFIX + matchId;
+export const ralliesKey = (gameId: string): string => RALLIES_PREFIX + gameId;
+
+export const isListKey = (key: string): boolean => LIST_KEYS.includes(key as ListKey);
+
+export const isAppKey = (key: string): boolean =>
+  isListKey(key) || key.startsWith(GAMES_PREFIX) || key.startsWith(RALLIES_PREFIX);
