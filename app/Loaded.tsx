@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Page } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { TitleBar } from '@/components/layout/TitleBar';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { explain, useText } from '@/hooks/useText';
+import { Refusal } from '@/services/rules/refusal';
+
+interface Props<Data> {
+  query: UseQueryResult<Data>;
+  title: string;
+  children: (data: Data) => ReactElement;
+}
+
+/** Shows a screen once its data is read, or says why it cannot be. */
+export function Loaded<Data>({ query, title, children }: Props<Data>): ReactElement {
+  const { t } = useText();
+  const navigation = useNavigation();
+  const { data, error, refetch } = query;
+  if (data !== undefined && !error) return children(data);
+  return (
+    <Screen header={<TitleBar title={title} onBack={navigation.goBack} />}>
+      {error && (
+        <Page>
+          <EmptyState
+            icon="error-outline"
+            title={t('crash.cannotOpen')}
+            hint={error instanceof Refusal ? explain(t, error) : error.message}
+            action={{ label: t('crash.retry'), look: 'outline', onPress: () => void refetch() }}
+          />
+        </Page>
+      )}
+    </Screen>
+  );
+}

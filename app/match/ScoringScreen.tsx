@@ -1,0 +1,132 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { PlayCourt } from '@/components/court/PlayCourt';
+import { Screen } from '@/components/layout/Screen';
+import { BackButton } from '@/components/layout/TitleBar';
+import { GameStatus } from '@/components/match/GameStatus';
+import { RallySheet } from '@/components/match/RallySheet';
+import { Scoreboard } from '@/components/match/Scoreboard';
+import { ScoringBar } from '@/components/match/ScoringBar';
+import { IconButton } from '@/components/ui/Button';
+import { useNameOf, useRecord } from '@/hooks/reads';
+import { useText } from '@/hooks/useText';
+import type { MatchRecord } from '@/services/rules/model';
+import {
+  acceptsRallies,
+  findGame,
+  gameToScore,
+  presentState,
+  undoableRally,
+} from '@/services/rules/progress';
+import { Loaded } from '../Loaded';
+import type { ScreenProps } from '../routes';
+import { GameEnd } from './GameEnd';
+import { ScoringMenu } from './ScoringMenu';
+import { useRallyEntry } from './useRallyEntry';
+import { useUndo } from './useUndo';
+
+function Scoring({
+  record,
+  navigation,
+  route,
+}: ScreenProps<'Scoring'> & { record: MatchRecord }): ReactElement {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const { t } = useText();
+  const nameOf = useNameOf();
+  const isFocused = useIsFocused();
+  const { width, height } = useWindowDimensions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  // The screen stays on its game until told to move, so that no tap goes to another game unseen.
+  const [openedGameId] = useState(() => gameToScore(record).game.id);
+  const played = findGame(record, route.params.gameId ?? openedGameId) ?? gameToScore(record);
+  const { match } = record;
+  const ref = { matchId: match.id, gameId: played.game.id };
+  const state = presentState(played);
+  const entry = useRallyEntry(match, played.game.id);
+  const undo = useUndo();
+
+  const isOver = match.status !== 'in_progress' && !acceptsRallies(record, played);
+  useEffect(() => {
+    if (isOver && isFocused) navigation.replace('MatchDetail', { matchId: match.id, justFinished: true });
+  }, [isOver, isFocused, navigation, match.id]);
+
+  const goToGame = (gameId: string): void => navigation.setParams({ gameId });
+  const sideways = width > height;
+  const scoreboard = <Scoreboard record={record} state={state} nameOf={nameOf} />;
+  return (
+    <Screen
+      covered={entry.isOpen || isMenuOpen}
+      header={
+        <>
+          <View className="flex-row items-center px-1">
+            <BackButton onPress={navigation.goBack} />
+            <GameStatus
+              record={record}
+              played={played}
+              onGraph={() => navigation.navigate('MatchGraph', ref)}
+              onGoToGame={goToGame}
+            />
+            {sideways && <View className="flex-[2]">{scoreboard}</View>}
+            <IconButton
+              testID="menu"
+              icon="more-vert"
+              label={t('scoring.menu')}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </View>
+          {!sideways && scoreboard}
+        </>
+      }
+      sheet={
+        <>
+          <RallySheet
+            open={entry.isOpen}
+            match={match}
+            before={state}
+            nameOf={nameOf}
+            draft={entry.draft}
+            onChange={entry.change}
+            onShot={entry.saveShot}
+            onDismiss={entry.dismiss}
+          />
+          {isMenuOpen && (
+            <ScoringMenu match={match} gameId={played.game.id} onDismiss={() => setIsMenuOpen(false)} />
+          )}
+        </>
+      }
+    >
+      <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
+        <PlayCourt
+          match={match}
+          state={state}
+          nameOf={nameOf}
+          lastRally={played.rallies.at(-1)}
+          marker={entry.isOpen && !entry.draft.isNet ? (entry.draft.tap?.spot ?? null) : null}
+          onTap={entry.begin}
+        />
+        <ScoringBar
+          beside={sideways}
+          canUndo={undoableRally(played) !== undefined}
+          onUndo={() => undo(played)}
+          onNet={() => entry.begin(null)}
+          onPoint={entry.savePoint}
+        />
+      </View>
+      {state.winner && !isOver && isFocused && (
+        <GameEnd record={record} played={played} winner={state.winner} onGoToGame={goToGame} />
+      )}
+    </Screen>
+  );
+}
+
+export function ScoringScreen(props: ScreenProps<'Scoring'>): ReactElement {
+  const { t } = useText();
+  return (
+    <Loaded query={useRecord(props.route.params.matchId)} title={t('scoring.title')}>
+      {(record) => <Scoring key={record.match.id} {...props} record={record} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+import { useLibrary } from '@/hooks/reads';
+import { useText } from '@/hooks/useText';
+import { useWrite } from '@/hooks/writes';
+import { deletePlayer } from '@/services/players';
+import type { Player } from '@/services/rules/model';
+import { playsIn } from '@/services/rules/sides';
+import type { Navigation } from '../routes';
+
+interface Props {
+  player: Player;
+  /** The player is deleted, or their matches are being opened instead. */
+  onDone: () => void;
+  onDismiss: () => void;
+}
+
+export function DeletePlayerDialog({ player, onDone, onDismiss }: Props): ReactElement {
+  const { t } = useText();
+  const navigation = useNavigation<Navigation>();
+  const { save, isSaving } = useWrite(deletePlayer);
+  const count = useLibrary().matches.filter((match) => playsIn(match, player.id)).length;
+  const showMatches = (): void => {
+    onDone();
+    navigation.navigate('PlayerMatches', { playerId: player.id });
+  };
+  return count ? (
+    <Dialog
+      title={t('players.cannotDelete', { name: player.name })}
+      onDismiss={onDismiss}
+      action={{ label: t('players.editMatches'), onPress: showMatches }}
+    >
+      <Text>{t('problem.playerInUse', { count })}</Text>
+    </Dialog>
+  ) : (
+    <ConfirmDialog
+      title={t('players.delete')}
+      message={t('players.deleteMessage', { name: player.name })}
+      confirmLabel={t('common.delete')}
+      locked={isSaving}
+      onConfirm={() => void save(player.id, onDone)}
+      onDismiss={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,186 @@
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import { type ScrollViewInstance, View } from 'react-native';
+import { Page, Section } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { TitleBar } from '@/components/layout/TitleBar';
+import { RallyListSheet } from '@/components/match/RallyListSheet';
+import { FilterSheet } from '@/components/player/FilterSheet';
+import { FilterSummary } from '@/components/player/FilterSummary';
+import { PointsDetail } from '@/components/player/PointsDetail';
+import { PointsOverview } from '@/components/player/PointsOverview';
+import { TrendCard } from '@/components/player/TrendCard';
+import { ZoneCard } from '@/components/player/ZoneCard';
+import { ralliesIn, ZoneDetail } from '@/components/player/ZoneDetail';
+import { ZoneLists } from '@/components/player/ZoneLists';
+import { ZoneRateCard } from '@/components/player/ZoneRateCard';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { Warning } from '@/components/shared/Warning';
+import { joined, zoneName } from '@/components/shared/wording';
+import { Button } from '@/components/ui/Button';
+import { Choices } from '@/components/ui/Choice';
+import { usePlayerAnalysis, useZones } from '@/hooks/analyses';
+import { useHistory, useLibrary, useNameOf } from '@/hooks/reads';
+import { useText } from '@/hooks/useText';
+import { type MatchFilter, NO_FILTER } from '@/services/analysis/filter';
+import type { Half, Zone } from '@/services/analysis/zones';
+import type { History } from '@/services/matches';
+import { localDay } from '@/services/rules/days';
+import { FORMATS, type ShotType } from '@/services/rules/model';
+import { Loaded } from '../Loaded';
+import { rallyRoute, type ScreenProps } from '../routes';
+import { useRallyList } from '../useRallyList';
+
+interface Props extends ScreenProps<'PlayerAnalysis'> {
+  history: History;
+}
+
+function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement {
+  const { t } = useText();
+  const { players, playersById } = useLibrary();
+  const nameOf = useNameOf();
+  const { playerId } = route.params;
+  const name = nameOf(playerId);
+  const [today] = useState(() => localDay(new Date()));
+  const [filter, setFilter] = useState<MatchFilter>({ ...NO_FILTER, matchId: route.params.matchId ?? null });
+  const [shot, setShot] = useState<ShotType | null>(null);
+  const [isFiltering, setIsFiltering] = useState(false);
+  const { list, open, close } = useRallyList(history);
+  const page = useRef<ScrollViewInstance>(null);
+  const zonesTop = useRef(0);
+
+  const analysis = usePlayerAnalysis(history.records, playerId, filter);
+  // What lies below the first screenful follows a frame later.
+  const below = useDeferredValue<typeof analysis | null>(analysis, null);
+  const zones = useZones(below?.records ?? NO_RECORDS, playerId, shot);
+  const matches = history.records.map(({ match }) => match);
+
+  const changeFilter = (change: Partial<MatchFilter>): void => setFilter((now) => ({ ...now, ...change }));
+  const openZone = (half: Half, zone: Zone): void =>
+    open(
+      joined(t(`zones.${half}`), zoneName(t, zone)),
+      ralliesIn(zones, half, zone),
+      <ZoneDetail zones={zones} half={half} zone={zone} />,
+    );
+
+  const filterSheet = isFiltering && (
+    <FilterSheet
+      playerId={playerId}
+      matches={matches}
+      players={players}
+      nameOf={nameOf}
+      today={today}
+      filter={filter}
+      onChange={changeFilter}
+      onDismiss={() => setIsFiltering(false)}
+    />
+  );
+  const listSheet = list && (
+    <RallyListSheet
+      {...list}
+      playerId={playerId}
+      nameOf={nameOf}
+      onOpen={(view) => navigation.push('MatchDetail', rallyRoute(view))}
+      onDismiss={close}
+    />
+  );
+  return (
+    <Screen
+      sheet={filterSheet || listSheet}
+      header={
+        <TitleBar
+          title={name}
+          subtitle={playersById.get(playerId)?.team}
+          onBack={navigation.goBack}
+          action={{
+            testID: 'filters',
+            look: 'outline',
+            label: t('filter.title'),
+            onPress: () => setIsFiltering(true),
+          }}
+        />
+      }
+    >
+      <Page ref={page}>
+        <Choices
+          label={t('setup.format')}
+          value={filter.format}
+          onChange={(format) => changeFilter({ format })}
+          options={[null, ...FORMATS].map((value) => ({
+            value,
+            label: t(`format.${value ?? 'both'}`),
+            testID: `filter-${value ?? 'both'}`,
+          }))}
+        />
+        <View className="flex-row items-center">
+          <View className="flex-1">
+            <FilterSummary
+              analysis={analysis}
+              filter={filter}
+              match={matches.find(({ id }) => id === filter.matchId)}
+              nameOf={nameOf}
+            />
+          </View>
+          {analysis.hasEnoughData && (
+            <Button
+              tight
+              testID="to-zones"
+              look="link"
+              icon="arrow-downward"
+              label={t('zones.jump')}
+              onPress={() => page.current?.scrollTo({ y: zonesTop.current })}
+            />
+          )}
+        </View>
+        {history.unreadableCount > 0 && (
+          <Warning text={t('points.unreadable', { count: history.unreadableCount })} />
+        )}
+        {analysis.hasEnoughData ? (
+          <PointsOverview analysis={analysis} onOpen={open} />
+        ) : (
+          <EmptyState icon="bar-chart" title={t('points.notEnough')} hint={t('points.notEnoughHint')} />
+        )}
+        {analysis.hasEnoughData && below?.hasEnoughData && (
+          <>
+            <View onLayout={({ nativeEvent }) => (zonesTop.current = nativeEvent.layout.y)}>
+              <Section title={t('zones.title')}>
+                <ZoneCard
+                  zones={zones}
+                  name={name}
+                  shot={shot}
+                  onShot={setShot}
+                  onZone={openZone}
+                  onOpen={open}
+                />
+                <ZoneRateCard zones={zones} name={name} />
+                <Button
+                  testID="compare"
+                  look="outline"
+                  icon="compare"
+                  label={t('compare.title')}
+                  onPress={() => navigation.navigate('CompareZones', { playerId, filter, shot })}
+                />
+              </Section>
+            </View>
+            <ZoneLists zones={zones} onZone={openZone} />
+            <Section title={t('points.detail')}>
+              <PointsDetail points={below.points} onOpen={open} />
+              <TrendCard trend={below.trend} nameOf={nameOf} />
+            </Section>
+          </>
+        )}
+      </Page>
+    </Screen>
+  );
+}
+
+const NO_RECORDS: History['records'] = [];
+
+export function PlayerAnalysisScreen(props: ScreenProps<'PlayerAnalysis'>): ReactElement {
+  const { playerId } = props.route.params;
+  const nameOf = useNameOf();
+  return (
+    <Loaded query={useHistory(playerId)} title={nameOf(playerId)}>
+      {(history) => <PlayerAnalysisView {...props} history={history} />}
+    </Loaded>
+  );
+}

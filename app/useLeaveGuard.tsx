@@ -1,0 +1,39 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
+import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { useText } from '@/hooks/useText';
+
+interface LeaveGuard {
+  dialog: ReactElement | null;
+  /** Leaves without asking, after a save. */
+  leave: (navigate: () => void) => void;
+}
+
+/** Asks before unsaved input is left behind. */
+export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
+  const { t } = useText();
+  const navigation = useNavigation();
+  const isSaved = useRef(false);
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data: { action } }) =>
+    isSaved.current ? navigation.dispatch(action) : setLeaving(action),
+  );
+  return {
+    leave(navigate) {
+      isSaved.current = true;
+      navigate();
+    },
+    dialog: leaving && (
+      <ConfirmDialog
+        title={t('common.discardTitle')}
+        message={t('common.discardMessage')}
+        confirmLabel={t('common.discard')}
+        onConfirm={() => {
+          setLeaving(null);
+          navigation.dispatch(leaving);
+        }}
+        onDismiss={() => setLeaving(null)}
+      />
+    ),
+  };
+}

@@ -1,0 +1,34 @@
+import type { Point } from '@/services/rules/projection';
+
+export type Shape = 'circle' | 'square' | 'cross' | 'triangle';
+
+export const SIDE_SHAPES = { A: 'circle', B: 'square' } as const;
+
+function outline(shape: Shape, r: number): string {
+  const d = 2 * r;
+  switch (shape) {
+    case 'circle':
+      return `m${-r} 0a${r} ${r} 0 1 0 ${d} 0a${r} ${r} 0 1 0 ${-d} 0`;
+    case 'square':
+      return `m${-r} ${-r}h${d}v${d}h${-d}z`;
+    case 'cross':
+      return `m${-r} ${-r}l${d} ${d}m0 ${-d}l${-d} ${d}`;
+    case 'triangle':
+      return `m0 ${-r}l${r} ${d}h${-d}z`;
+  }
+}
+
+/** Any number of marks as one SVG path. Marks on the same screen point are drawn once. */
+export function marksPath(shape: Shape, points: readonly Point[], radius: number): string {
+  const mark = outline(shape, radius);
+  const drawn = new Set<number>();
+  let path = '';
+  for (const point of points) {
+    const x = Math.round(point.x);
+    const y = Math.round(point.y);
+    const cell = x * 8192 + y;
+    if (!drawn.has(cell)) path += `M${x} ${y}${mark}`;
+    drawn.add(cell);
+  }
+  return path;
+}

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { SideBadge } from '@/components/shared/SideBadge';
+import { SIDES, type Spot } from '@/services/rules/model';
+import type { Projection } from '@/services/rules/projection';
+
+interface Props {
+  projection: Projection;
+  spot: Spot;
+  width: number;
+  /** Runs along a back line of a court that lies on its side. */
+  upright?: boolean;
+  children: ReactNode;
+}
+
+const HEIGHT = 44;
+
+/** Centres a label on a spot of the court. */
+export function CourtTag({ projection, spot, width, upright, children }: Props): ReactElement {
+  const { x, y } = projection.pointOf(spot);
+  const transform = upright ? [{ rotate: x < projection.width / 2 ? '-90deg' : '90deg' }] : [];
+  return (
+    <View
+      className="absolute items-center justify-center"
+      style={{
+        left: x - width / 2,
+        top: y - HEIGHT / 2,
+        width,
+        height: HEIGHT,
+        transform,
+        pointerEvents: 'box-none',
+      }}
+    >
+      {children}
+    </View>
+  );
+}
+
+export function EndBadges({ projection }: { projection: Projection }): ReactElement {
+  return (
+    <>
+      {SIDES.map((side) => (
+        <CourtTag
+          key={side}
+          projection={projection}
+          spot={{ x: 0.5, y: side === 'A' ? -0.04 : 1.04 }}
+          width={24}
+        >
+          <View testID={`end-${side}`}>
+            <SideBadge side={side} />
+          </View>
+        </CourtTag>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { Circle, G, Path } from 'react-native-svg';
+import { Marks, type MarkStyle } from '@/components/charts/Marks';
+import { SIDE_SHAPES } from '@/components/charts/shapes';
+import { COLORS, SIDE_COLORS } from '@/constants/tokens';
+import { serviceBox } from '@/services/rules/court';
+import type { Format, PlayState, Side, Spot } from '@/services/rules/model';
+import type { Point, Projection } from '@/services/rules/projection';
+import { boxPath } from './Court';
+
+const EDGE = 4;
+
+/** A spot tapped far out on a large screen stays in view on a small court. */
+function pointInView(projection: Projection, spot: Spot): Point {
+  const { x, y } = projection.pointOf(spot);
+  return {
+    x: Math.min(projection.width - EDGE, Math.max(EDGE, x)),
+    y: Math.min(projection.height - EDGE, Math.max(EDGE, y)),
+  };
+}
+
+export const sideMark = (side: Side): MarkStyle => ({ shape: SIDE_SHAPES[side], color: SIDE_COLORS[side] });
+
+interface SpotsProps extends MarkStyle {
+  projection: Projection;
+  spots: readonly Spot[];
+  radius: number;
+}
+
+export function Spots({ projection, spots, ...mark }: SpotsProps): ReactElement {
+  return <Marks {...mark} points={spots.map((spot) => pointInView(projection, spot))} />;
+}
+
+/** The spot being entered or looked at. */
+export function LandingMarker({
+  projection,
+  spot,
+  testID,
+}: {
+  projection: Projection;
+  spot: Spot;
+  testID?: string;
+}): ReactElement {
+  const { x, y } = pointInView(projection, spot);
+  return (
+    <G testID={testID}>
+      <Circle cx={x} cy={y} r={10} fill="none" stroke={COLORS.danger} strokeWidth={2} />
+      <Circle cx={x} cy={y} r={3} fill={COLORS.danger} />
+    </G>
+  );
+}
+
+export function TargetServiceBox({
+  projection,
+  format,
+  state,
+}: {
+  projection: Projection;
+  format: Format;
+  state: PlayState;
+}): ReactElement {
+  const box = serviceBox(format, state.servingSide, state.serviceCourt);
+  return <Path testID="service-box" d={boxPath(projection, box)} fill={COLORS.amber[100]} />;
+}

@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Tappable, type TappableProps } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { CARD_PADDING, SOFT_SHADOW } from '@/constants/tokens';
+
+interface CardProps {
+  title?: string;
+  note?: string;
+  testID?: string;
+  children: ReactNode;
+}
+
+const CARD_STYLE = { ...SOFT_SHADOW, padding: CARD_PADDING };
+
+export function Card({ title, note, testID, children }: CardProps): ReactElement {
+  return (
+    <View testID={testID} className="gap-2 rounded-xl border border-line bg-white" style={CARD_STYLE}>
+      {title ? (
+        <Text role="heading" kind="row">
+          {title}
+        </Text>
+      ) : null}
+      {children}
+      {note ? (
+        <Text kind="caption" tone="muted">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** A graph with nothing to draw says why. */
+export function EmptyCard({ why, ...card }: Omit<CardProps, 'children'> & { why: string }): ReactElement {
+  return (
+    <Card {...card}>
+      <Text kind="secondary" tone="soft">
+        {why}
+      </Text>
+    </Card>
+  );
+}
+
+interface CardRowProps extends TappableProps {
+  title: string;
+  subtitle?: string;
+  /** Beside the title, or beneath it where there is no room. */
+  aside?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  selected?: boolean;
+}
+
+export function CardRow({
+  title,
+  subtitle,
+  aside,
+  leading,
+  trailing,
+  selected,
+  children,
+  ...props
+}: CardRowProps): ReactElement {
+  return (
+    <Tappable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      className={`flex-row items-center gap-3 rounded-xl border px-4 py-3.5 ${selected ? 'border-teal-500 bg-teal-50' : 'border-line bg-white'}`}
+      style={SOFT_SHADOW}
+      {...props}
+    >
+      {leading}
+      <View className="flex-1 gap-0.5">
+        {aside ? (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text kind="row">{title}</Text>
+            {aside}
+          </View>
+        ) : (
+          <Text kind="row">{title}</Text>
+        )}
+        {subtitle ? (
+          <Text kind="secondary" tone="soft">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+    </Tappable>
+  );
+}

@@ -1,0 +1,28 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GUTTER } from '@/constants/tokens';
+import { usePagePadding } from './Page';
+
+const Gap = (): ReactElement => <View className="h-2" />;
+
+// A row added at the top must show, not be scrolled past.
+const NO_ANCHOR = { disabled: true };
+
+interface Props<Item> extends FlashListProps<Item> {
+  /** For a list in a sheet or a column, which is narrower than the window. */
+  inset?: boolean;
+}
+
+export function CardList<Item>({ inset, ...props }: Props<Item>): ReactElement {
+  const padding = usePagePadding();
+  return (
+    <FlashList
+      contentContainerStyle={inset ? { ...padding, paddingHorizontal: GUTTER } : padding}
+      ItemSeparatorComponent={Gap}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NO_ANCHOR}
+      {...props}
+    />
+  );
+}

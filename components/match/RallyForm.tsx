@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Court } from '@/components/court/Court';
+import { EndBadges } from '@/components/court/CourtTag';
+import { LandingMarker, TargetServiceBox } from '@/components/court/Markers';
+import { Card } from '@/components/layout/Card';
+import { useCardWidth } from '@/components/layout/Page';
+import type { NameOf } from '@/components/shared/wording';
+import { Choices } from '@/components/ui/Choice';
+import { useText } from '@/hooks/useText';
+import { BLANK_DRAFT, type Draft, draftFrom, outlookOf, type RallyInput } from '@/services/rules/draft';
+import type { Judgement } from '@/services/rules/judge';
+import { type Call, type Match, type PlayState, SIDES } from '@/services/rules/model';
+import { nearSide } from '@/services/rules/progress';
+import { projectCourt } from '@/services/rules/projection';
+import { CallPanel } from './CallPanel';
+import { HitterPicker } from './HitterPicker';
+import { ShotPicker } from './ShotPicker';
+
+interface Props {
+  match: Match;
+  before: PlayState;
+  stored?: Call;
+  nameOf: NameOf;
+  value: RallyInput;
+  judgement: Judgement | null;
+  onChange: (value: RallyInput) => void;
+}
+
+/** Every part of a rally, with the court as it was drawn at the time. */
+export function RallyForm({
+  match,
+  before,
+  stored,
+  nameOf,
+  value,
+  judgement,
+  onChange,
+}: Props): ReactElement {
+  const { t } = useText();
+  const window = useWindowDimensions();
+  const sideways = window.width > window.height;
+  const { draft, shot, pointOnly } = value;
+  const projection = projectCourt({
+    width: useCardWidth(),
+    height: window.height * (sideways ? 0.6 : 0.48),
+    nearSide: nearSide(match, before),
+    sideways,
+  });
+  const outlook = outlookOf(match, before, draft, stored);
+  const changeDraft = (change: Partial<Draft>): void =>
+    onChange({ shot, pointOnly: null, draft: { ...draft, ...change } });
+  return (
+    <>
+      <Card>
+        <Court
+          testID="edit-court"
+          label={t('scoring.court')}
+          projection={projection}
+          format={match.format}
+          onTap={(tap) => changeDraft({ ...draftFrom(tap), chosenHitter: draft.chosenHitter })}
+          ground={
+            shot === 'serve' && (
+              <TargetServiceBox projection={projection} format={match.format} state={before} />
+            )
+          }
+          marks={
+            draft.tap &&
+            !draft.isNet &&
+            !pointOnly && <LandingMarker projection={projection} spot={draft.tap.spot} />
+          }
+        >
+          <EndBadges projection={projection} />
+        </Court>
+        <CallPanel
+          match={match}
+          before={before}
+          draft={pointOnly ? BLANK_DRAFT : draft}
+          outlook={{ inPlay: judgement, asServe: null }}
+          sideways={sideways}
+          onChange={changeDraft}
+        />
+      </Card>
+      <Card title={t('rally.whoHit')}>
+        <HitterPicker
+          lineup={match}
+          nameOf={nameOf}
+          value={pointOnly ? null : outlook.hitterId}
+          onChange={(chosenHitter) => changeDraft({ chosenHitter })}
+        />
+      </Card>
+      <Card title={t('edit.shot')}>
+        <View>
+          <ShotPicker
+            hasHitter={!pointOnly}
+            canServe={!pointOnly && outlook.canServe}
+            value={pointOnly ? undefined : shot}
+            onPick={(picked) => onChange({ ...value, shot: picked })}
+          />
+        </View>
+      </Card>
+      <Card title={t('rally.pointOnly')}>
+        <Choices
+          label={t('rally.pointOnly')}
+          options={SIDES.map((side) => ({ value: side, label: `${side} +1`, testID: `edit-point-${side}` }))}
+          value={pointOnly ?? undefined}
+          onChange={(side) => onChange({ ...value, pointOnly: side })}
+        />
+      </Card>
+    </>
+  );
+}

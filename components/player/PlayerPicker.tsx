@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Choice } from '@/components/ui/Choice';
+import { Input } from '@/components/ui/Field';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useText } from '@/hooks/useText';
+import type { Player } from '@/services/rules/model';
+import { usePlayerSearch } from './usePlayerSearch';
+
+interface Props {
+  title: string;
+  players: readonly Player[];
+  /** Shown, but not to be picked. */
+  takenIds?: readonly string[];
+  onPick: (playerId: string) => void;
+  /** Offers a new player, named as far as the search was typed. */
+  onCreate?: (name: string) => void;
+  onDismiss: () => void;
+}
+
+export function PlayerPicker({
+  title,
+  players,
+  takenIds = [],
+  onPick,
+  onCreate,
+  onDismiss,
+}: Props): ReactElement {
+  const { t } = useText();
+  const [query, setQuery] = useState('');
+  const found = usePlayerSearch(players, query);
+  return (
+    <Sheet kind="list" title={title} onDismiss={onDismiss}>
+      <View className="flex-row gap-2 px-4 pb-2">
+        <View className="flex-1">
+          <Input
+            testID="picker-search"
+            label={t('players.search')}
+            placeholder={t('players.search')}
+            onChangeText={setQuery}
+          />
+        </View>
+        {onCreate && (
+          <Button tight testID="picker-add" label={t('players.new')} onPress={() => onCreate(query)} />
+        )}
+      </View>
+      <FlashList
+        data={found}
+        numColumns={3}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 12 }}
+        ListEmptyComponent={
+          <Text tone="soft" className="p-4 text-center">
+            {t(players.length ? 'players.noneFound' : 'players.empty')}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <View className="min-h-[72px] grow p-1">
+            <Choice
+              testID={`pick-${item.id}`}
+              label={item.name}
+              disabled={takenIds.includes(item.id)}
+              className="grow"
+              onPress={() => onPick(item.id)}
+            >
+              {item.team ? (
+                <Text kind="caption" tone="muted" tight className="text-center">
+                  {item.team}
+                </Text>
+              ) : null}
+            </Choice>
+          </View>
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { Legend } from '@/components/charts/Legend';
+import type { MarkStyle } from '@/components/charts/Marks';
+import { Spots } from '@/components/court/Markers';
+import { COLORS, OUTCOME_COLORS } from '@/constants/tokens';
+import { useText } from '@/hooks/useText';
+import type { RallyView } from '@/services/analysis/views';
+import { drawnSpot } from '@/services/analysis/zones';
+import type { Format } from '@/services/rules/model';
+import type { Projection } from '@/services/rules/projection';
+
+const KINDS = ['winners', 'outs', 'conceded'] as const;
+
+export type SpotGroups = Partial<Record<(typeof KINDS)[number], readonly RallyView[]>>;
+
+const MARKS: Record<keyof SpotGroups, MarkStyle> = {
+  winners: { shape: 'circle', color: OUTCOME_COLORS.won },
+  outs: { shape: 'cross', color: COLORS.ink },
+  conceded: { shape: 'triangle', color: OUTCOME_COLORS.lost },
+};
+
+const CROWDED = 400;
+
+export function ZoneSpots({
+  projection,
+  format,
+  groups,
+}: {
+  projection: Projection;
+  format: Format;
+  groups: SpotGroups;
+}): ReactElement {
+  const total = KINDS.reduce((sum, kind) => sum + (groups[kind]?.length ?? 0), 0);
+  return (
+    <>
+      {KINDS.map((kind) => (
+        <Spots
+          key={kind}
+          {...MARKS[kind]}
+          projection={projection}
+          radius={total > CROWDED ? 2 : 3.5}
+          spots={(groups[kind] ?? []).map((view) =>
+            drawnSpot(format, kind === 'conceded' ? 'defence' : 'attack', view),
+          )}
+        />
+      ))}
+    </>
+  );
+}
+
+export function SpotLegend({ groups }: { groups: SpotGroups }): ReactElement {
+  const { t } = useText();
+  return (
+    <Legend
+      items={KINDS.flatMap((kind) =>
+        groups[kind] ? [{ ...MARKS[kind], label: `${t(`zones.${kind}`)} ${groups[kind].length}` }] : [],
+      )}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+
+interface Props {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  locked?: boolean;
+  onConfirm: () => void;
+  onDismiss: () => void;
+}
+
+export function ConfirmDialog({ message, confirmLabel, onConfirm, ...dialog }: Props): ReactElement {
+  return (
+    <Dialog {...dialog} action={{ label: confirmLabel, look: 'danger', onPress: onConfirm }}>
+      <Text>{message}</Text>
+    </Dialog>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { COLORS } from '@/constants/tokens';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
+  return (
+    <View className="items-center gap-3 px-4 py-10">
+      <View className="rounded-full bg-teal-50 p-4">
+        <Icon name={icon} size={36} color={COLORS.teal[700]} />
+      </View>
+      <Text kind="section" className="text-center">
+        {title}
+      </Text>
+      {hint ? (
+        <Text kind="secondary" tone="soft" className="text-center">
+          {hint}
+        </Text>
+      ) : null}
+      {action && <Button {...action} />}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+
+export function ProgressDialog({ title, shareDone }: { title: string; shareDone: number }): ReactElement {
+  const percent = Math.round(shareDone * 100);
+  return (
+    <Dialog locked title={title} secondary={null} onDismiss={() => {}}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="h-2 rounded-full bg-line"
+      >
+        <View className="h-2 rounded-full bg-teal-600" style={{ width: `${percent}%` }} />
+      </View>
+      <Text kind="secondary" tone="soft">{`${percent}%`}</Text>
+    </Dialog>
+  );
+}

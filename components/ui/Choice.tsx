@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Tappable, type TappableProps } from './Tappable';
+import { Text } from './Text';
+
+export interface ChoiceProps extends TappableProps {
+  label: string;
+  /** Leave it out for a tile that acts at once and keeps no state. */
+  selected?: boolean;
+  lines?: number;
+  leading?: ReactNode;
+}
+
+/** A tile among alternatives. The chosen one has a heavier border, so colour is not the only sign. */
+export function Choice({
+  label,
+  selected,
+  lines,
+  leading,
+  children,
+  className = '',
+  ...props
+}: ChoiceProps): ReactElement {
+  const border = selected ? 'border-2 border-teal-500 bg-teal-50 px-[5px] py-[3px]' : 'border px-1.5 py-1';
+  const rest = props.disabled ? 'border-line bg-page' : 'border-field bg-white';
+  return (
+    <Tappable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-lg ${border} ${selected ? '' : rest} ${className}`}
+      {...props}
+    >
+      {leading}
+      <View className="shrink">
+        <Text
+          kind="label"
+          tone={selected ? 'teal' : props.disabled ? 'muted' : 'ink'}
+          tight
+          numberOfLines={lines}
+          className="text-center"
+        >
+          {label}
+        </Text>
+        {children}
+      </View>
+    </Tappable>
+  );
+}
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: ReactNode;
+  testID?: string;
+}
+
+interface ChoicesProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  /** Lets the tiles take their own width and flow onto more lines. */
+  wraps?: boolean;
+}
+
+export function Choices<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  wraps,
+}: ChoicesProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className={`flex-row gap-1.5 ${wraps ? 'flex-wrap' : ''}`}>
+      {options.map((option) => (
+        <Choice
+          key={String(option.value)}
+          label={option.label}
+          testID={option.testID}
+          selected={option.value === value}
+          className={wraps ? 'max-w-full grow' : 'flex-1'}
+          onPress={() => onChange(option.value)}
+        >
+          {option.detail}
+        </Choice>
+      ))}
+    </View>
+  );
+}

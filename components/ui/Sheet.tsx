@@ -1,0 +1,73 @@
+import { useKeyboardDismissable } from '@gluestack-ui/utils/aria';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useText } from '@/hooks/useText';
+import { Backdrop } from './Backdrop';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onDismiss: () => void;
+  /** A sheet that must open within a frame stays mounted, and is shown and hidden with this. */
+  open?: boolean;
+  /** `list` is tall and leaves scrolling to its content; `bare` has no title row and dims little. */
+  kind?: 'form' | 'list' | 'bare';
+  children: ReactNode;
+}
+
+/** Takes Android's back button, but only while the sheet's own screen is in front. */
+function BackCatcher({ onBack }: { onBack: () => void }): null {
+  const isFocused = useIsFocused();
+  useKeyboardDismissable({ enabled: isFocused, callback: () => void (isFocused && onBack()) });
+  return null;
+}
+
+export function Sheet({ title, onDismiss, open = true, kind = 'form', children }: Props): ReactElement {
+  const { t } = useText();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="absolute inset-0 items-center justify-end"
+      style={{
+        display: open ? 'flex' : 'none',
+        paddingTop: insets.top + 8,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      {open && <BackCatcher onBack={onDismiss} />}
+      <Backdrop faint={kind === 'bare'} onPress={onDismiss} />
+      <View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onDismiss}
+        className={`w-full max-w-[760px] shrink rounded-t-3xl bg-white ${kind === 'list' ? 'h-[680px]' : ''}`}
+        style={{ paddingBottom: insets.bottom }}
+      >
+        <View className="my-2 h-1 w-10 self-center rounded-full bg-grey" />
+        {kind !== 'bare' && (
+          <View className="flex-row items-center pb-1 pl-4 pr-1">
+            <Text role="heading" kind="section" tight className="flex-1">
+              {title}
+            </Text>
+            <IconButton testID="sheet-close" icon="close" label={t('common.close')} onPress={onDismiss} />
+          </View>
+        )}
+        {kind === 'list' ? (
+          <View className="flex-1">{children}</View>
+        ) : (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName={kind === 'bare' ? 'px-3 pb-3' : 'gap-3 px-4 pb-4'}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </View>
+    </View>
+  );
+}

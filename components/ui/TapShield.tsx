@@ -1,0 +1,61 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
+
+const SHIELD_SIZE = 40;
+const DOUBLE_TAP_MS = 300;
+
+type Raise = (event?: GestureResponderEvent) => void;
+
+export const RaiseShield = createContext<Raise>(() => {});
+
+function Shield({ ref }: { ref: Ref<Raise> }): ReactElement | null {
+  const [corner, setCorner] = useState<{ left: number; top: number } | null>(null);
+
+  useImperativeHandle(ref, () => (event) => {
+    const { pageX, pageY } = event?.nativeEvent ?? {};
+    // A press by keyboard or screen reader has no position.
+    if (pageX && pageY) setCorner({ left: pageX - SHIELD_SIZE / 2, top: pageY - SHIELD_SIZE / 2 });
+  });
+
+  useEffect(() => {
+    if (!corner) return;
+    const timer = setTimeout(() => setCorner(null), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [corner]);
+
+  return (
+    corner && (
+      <View
+        testID="tap-shield"
+        collapsable={false}
+        style={{ position: 'absolute', zIndex: 20_000, width: SHIELD_SIZE, height: SHIELD_SIZE, ...corner }}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={() => setCorner({ ...corner })}
+      />
+    )
+  );
+}
+
+/**
+ * Covers the spot just tapped for a moment. The second half of a double tap then reaches neither the
+ * same control nor whatever has appeared under the thumb, while the rest of the screen stays live.
+ */
+export function TapShield({ children }: { children: ReactNode }): ReactElement {
+  const shield = useRef<Raise>(null);
+  const raise: Raise = (event) => shield.current?.(event);
+  return (
+    <RaiseShield value={raise}>
+      {children}
+      <Shield ref={shield} />
+    </RaiseShield>
+  );
+}

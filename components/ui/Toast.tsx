@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './Text';
+
+const ABOVE_BOTTOM_BAR = 100;
+
+/** Never takes a touch. */
+export function Toast({ text, isError }: { text: string | null; isError: boolean }): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="status"
+      className="absolute inset-x-4 items-center"
+      style={{ bottom: insets.bottom + ABOVE_BOTTOM_BAR, pointerEvents: 'none', zIndex: 10_000 }}
+    >
+      {text !== null && (
+        <View testID="toast" className={`rounded-3xl px-5 py-2 ${isError ? 'bg-red-700' : 'bg-ink'}`}>
+          <Text kind="row" tone="white" className="text-center">
+            {text}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
