@@ -1,5 +1,4 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -7,7 +6,6 @@ import { MatchFigures, PointSources } from '@/components/match/MatchFigures';
 import { ProgressionCard } from '@/components/match/ProgressionCard';
 import { RallyListSheet } from '@/components/match/RallyListSheet';
 import { matchTitle } from '@/components/shared/wording';
-import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choice';
 import { useMatchAnalysis } from '@/hooks/analyses';
 import { useNameOf, useRecord } from '@/hooks/reads';
@@ -16,7 +14,6 @@ import type { Progression } from '@/services/analysis/match';
 import type { RallyView } from '@/services/analysis/views';
 import type { MatchRecord } from '@/services/rules/model';
 import { countedGames } from '@/services/rules/progress';
-import { everyoneIn } from '@/services/rules/sides';
 import { Loaded } from '../Loaded';
 import { rallyRoute, type ScreenProps } from '../routes';
 import { useRallyList } from '../useRallyList';
@@ -72,25 +69,17 @@ function MatchGraph({
             })),
           ]}
         />
-        <PointSources match={match} analysis={analysis} nameOf={nameOf} onOpen={open} />
+        <PointSources
+          onPlayer={(playerId) => navigation.push('PlayerAnalysis', { playerId, matchId: match.id })}
+          match={match}
+          analysis={analysis}
+          nameOf={nameOf}
+          onOpen={open}
+        />
         {chart(analysis.games[0])}
         {below?.games.slice(1).map(chart)}
         {below && below.rallyCount > 0 && (
           <MatchFigures match={match} analysis={below} nameOf={nameOf} onOpen={open} />
-        )}
-        {below && (
-          <View className="gap-2">
-            {everyoneIn(match).map((playerId) => (
-              <Button
-                key={playerId}
-                testID={`analyse-${playerId}`}
-                look="outline"
-                icon="person"
-                label={t('graph.analysePlayer', { name: nameOf(playerId) })}
-                onPress={() => navigation.push('PlayerAnalysis', { playerId, matchId: match.id })}
-              />
-            ))}
-          </View>
         )}
       </Page>
     </Screen>

@@ -151,17 +151,19 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
                   onZone={openZone}
                   onOpen={open}
                 />
-                <ZoneRateCard zones={zones} name={name} />
-                <Button
-                  testID="compare"
-                  look="outline"
-                  icon="compare"
-                  label={t('compare.title')}
-                  onPress={() => navigation.navigate('CompareZones', { playerId, filter, shot })}
-                />
               </Section>
             </View>
             <ZoneLists zones={zones} onZone={openZone} />
+            <View className="mt-4 gap-2">
+              <ZoneRateCard zones={zones} name={name} />
+              <Button
+                testID="compare"
+                look="outline"
+                icon="compare"
+                label={t('compare.title')}
+                onPress={() => navigation.navigate('CompareZones', { playerId, filter, shot })}
+              />
+            </View>
             <Section title={t('points.detail')}>
               <PointsDetail points={below.points} onOpen={open} />
               <TrendCard trend={below.trend} nameOf={nameOf} />

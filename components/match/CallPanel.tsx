@@ -61,7 +61,7 @@ export function CallPanel({ match, before, draft, outlook, sideways, onChange }:
           <Text testID="verdict" kind="row" tone={inPlay?.call.pointTo ?? 'ink'} tight>
             {inPlay
               ? verdictOf(t, inPlay.call)
-              : t(draft.tap || draft.isNet ? 'rally.whoHit' : 'edit.needSpot')}
+              : t(draft.tap || draft.isNet ? 'rally.needHitter' : 'edit.needSpot')}
           </Text>
           {serveDiffers && (
             <Text testID="serve-verdict" kind="caption" tone="soft" tight>

@@ -71,7 +71,7 @@ export function GameEndDialog({ record, played, winner, nameOf, locked, ...on }:
         <Button testID="game-end-graph" look="link" label={t('graph.short')} onPress={on.onGraph} />
         <Button look="link" label={t('scoring.pointList')} onPress={on.onPointList} />
         {servingSide && goOn && <Button look="link" {...goOn} />}
-        <Button look="link" label={t('scoring.leave')} onPress={on.onLeave} />
+        <Button testID="leave" look="link" label={t('scoring.leave')} onPress={on.onLeave} />
       </View>
     </Dialog>
   );

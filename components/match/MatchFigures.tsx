@@ -10,6 +10,7 @@ import {
 import { Card } from '@/components/layout/Card';
 import { SideBadge } from '@/components/shared/SideBadge';
 import { type NameOf, sideNames, wonOf } from '@/components/shared/wording';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { OUTCOME_COLORS, SIDE_COLORS } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
@@ -17,7 +18,7 @@ import type { MatchAnalysis, SideFigures } from '@/services/analysis/match';
 import type { Points } from '@/services/analysis/points';
 import { ERROR_KINDS } from '@/services/analysis/views';
 import { type Match, SHOT_TYPES, type Side, SIDES } from '@/services/rules/model';
-import { otherSide, sideOf } from '@/services/rules/sides';
+import { otherSide, playersOn, sideOf, slotName } from '@/services/rules/sides';
 
 interface Props {
   match: Match;
@@ -26,11 +27,11 @@ interface Props {
   onOpen: OpenRallies;
 }
 
-function SideHeading({ side, text }: { side: Side; text: string }): ReactElement {
+function SideHeading({ side, text, isLink }: { side: Side; text: string; isLink?: boolean }): ReactElement {
   return (
     <View className="flex-row items-center gap-1">
       <SideBadge side={side} />
-      <Text kind="tag" tone={side} tight numberOfLines={2} className="shrink">
+      <Text kind="tag" tone={side} tight numberOfLines={2} className={isLink ? 'shrink underline' : 'shrink'}>
         {text}
       </Text>
     </View>
@@ -55,15 +56,30 @@ const sideRow = (
 });
 
 /** Where each side's points came from: the answer at the interval. */
-export function PointSources(props: Props): ReactElement {
+export function PointSources({
+  onPlayer,
+  ...props
+}: Props & { onPlayer: (playerId: string) => void }): ReactElement {
   const { t } = useText();
-  const { analysis } = props;
+  const { analysis, match, nameOf } = props;
+  const linkedNames = (side: Side): ReactElement[] =>
+    playersOn(match, side).map((id) => (
+      <Tappable
+        key={id}
+        testID={`analyse-${slotName(match, id)}`}
+        aria-label={t('graph.analysePlayer', { name: nameOf(id) })}
+        className="min-h-11 justify-center"
+        onPress={() => onPlayer(id)}
+      >
+        <SideHeading isLink side={side} text={nameOf(id)} />
+      </Tappable>
+    ));
   const [a, b] = SIDES.map((side) => analysis.sides[side].points.total.won.length);
   return (
     <BarTable
       testID="sources"
       title={t('graph.sources', { score: `${a}–${b}` })}
-      columns={sideColumns(props)}
+      columns={sideColumns(props).map((column, at) => ({ ...column, heading: linkedNames(SIDES[at]) }))}
       whyEmpty={t('match.noRallies')}
       onOpen={props.onOpen}
       rows={(['own', 'opponent', 'unrecorded'] as const).map((source) =>

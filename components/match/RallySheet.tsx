@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { NameOf } from '@/components/shared/wording';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useText } from '@/hooks/useText';
 import { type Draft, outlookOf } from '@/services/rules/draft';
 import type { Match, PlayState, ShotType } from '@/services/rules/model';
@@ -40,7 +41,7 @@ export function RallySheet({
   return (
     <Sheet kind="bare" open={open} title={t('rally.sheet')} onDismiss={onDismiss}>
       <View className={`gap-3 ${sideways ? 'flex-row' : ''}`}>
-        <View className={`justify-end gap-3 ${sideways ? 'flex-1' : ''}`}>
+        <View className={`justify-end gap-2 ${sideways ? 'flex-1' : ''}`}>
           <CallPanel
             match={match}
             before={before}
@@ -49,12 +50,17 @@ export function RallySheet({
             sideways={sideways}
             onChange={onChange}
           />
-          <HitterPicker
-            lineup={match}
-            nameOf={nameOf}
-            value={outlook.hitterId}
-            onChange={(chosenHitter) => onChange({ chosenHitter })}
-          />
+          <View className="gap-1">
+            <Text kind="caption" tone="soft" tight>
+              {t('rally.whoHit')}
+            </Text>
+            <HitterPicker
+              lineup={match}
+              nameOf={nameOf}
+              value={outlook.hitterId}
+              onChange={(chosenHitter) => onChange({ chosenHitter })}
+            />
+          </View>
         </View>
         <View className={`${sideways ? 'flex-1' : ''} ${height > ROOMY_HEIGHT ? 'min-h-[232px]' : ''}`}>
           <ShotPicker hasHitter={outlook.hitterId !== null} canServe={outlook.canServe} onPick={onShot}>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { Choices } from '@/components/ui/Choice';
 import { useText } from '@/hooks/useText';
 import { SHOT_TYPES, type ShotType } from '@/services/rules/model';
@@ -16,5 +17,9 @@ export function ShotFilter({
     label: shot ? t(`shot.${shot}`) : t('zones.allShots'),
     testID: `zone-shot-${shot ?? 'all'}`,
   }));
-  return <Choices wraps label={t('zones.shotFilter')} options={options} value={value} onChange={onChange} />;
+  return (
+    <ScrollView horizontal>
+      <Choices inLine label={t('zones.shotFilter')} options={options} value={value} onChange={onChange} />
+    </ScrollView>
+  );
 }

@@ -93,10 +93,12 @@ export function ZoneCourt({ zones, width, spots, onZone, onNet }: Props): ReactE
               {...ink}
               kind={onZone ? (half === 'attack' ? 'tag' : 'row') : half === 'attack' ? 'fine' : 'tag'}
             >
-              {half === 'attack' ? wonOf(tally) : count}
+              {half === 'attack' ? `${wonOf(tally)} ` : count}
             </Text>
             {half === 'attack' && rateOf(tally) !== null && (
-              <Text {...ink} kind={onZone ? 'secondary' : 'tag'}>{` ${percent(rateOf(tally))}`}</Text>
+              <Text {...ink} kind={onZone ? 'secondary' : 'tag'}>
+                {percent(rateOf(tally))}
+              </Text>
             )}
           </>
         );

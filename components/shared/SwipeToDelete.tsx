@@ -11,7 +11,7 @@ interface Props {
 }
 
 const Bin = (): ReactElement => (
-  <View className="ml-2 w-20 items-center justify-center rounded-xl bg-danger">
+  <View className="m-1 w-20 items-center justify-center rounded-xl bg-danger">
     <Icon name="delete" color={COLORS.white} />
   </View>
 );

@@ -61,6 +61,8 @@ interface ChoicesProps<Value> {
   onChange: (value: Value) => void;
   /** Lets the tiles take their own width and flow onto more lines. */
   wraps?: boolean;
+  /** Keeps tiles of their own width on one line, for a parent that scrolls sideways. */
+  inLine?: boolean;
 }
 
 export function Choices<Value>({
@@ -69,6 +71,7 @@ export function Choices<Value>({
   value,
   onChange,
   wraps,
+  inLine,
 }: ChoicesProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className={`flex-row gap-1.5 ${wraps ? 'flex-wrap' : ''}`}>
@@ -78,7 +81,7 @@ export function Choices<Value>({
           label={option.label}
           testID={option.testID}
           selected={option.value === value}
-          className={wraps ? 'max-w-full grow' : 'flex-1'}
+          className={wraps ? 'max-w-full grow' : inLine ? 'min-w-[72px]' : 'flex-1'}
           onPress={() => onChange(option.value)}
         >
           {option.detail}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 
-const ABOVE_BOTTOM_BAR = 100;
+const ABOVE_BOTTOM_BAR = 70;
 
 /** Never takes a touch. */
 export function Toast({ text, isError }: { text: string | null; isError: boolean }): ReactElement {

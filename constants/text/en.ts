@@ -116,6 +116,7 @@ export const en = {
   },
   rally: {
     sheet: 'Record the rally',
+    needHitter: 'Choose the hitter',
     whoHit: 'Who hit the last shot?',
     lens: 'Magnified landing spot. Tap to move it',
     net: 'Net / not over',
@@ -218,7 +219,7 @@ export const en = {
     largestLead: 'Largest lead',
     gamePointsWon: 'Game points won',
     gamePointsSaved: 'Game points saved',
-    analysePlayer: '{{name}} in this match',
+    analysePlayer: 'Analyse {{name}} in this match',
   },
   filter: {
     title: 'Filters',

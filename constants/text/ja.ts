@@ -124,6 +124,7 @@ export const ja: Dictionary = {
   },
   rally: {
     sheet: 'ラリーを記録',
+    needHitter: '打った選手を選択',
     whoHit: '最後に打ったのは？',
     lens: '落下点の拡大図。タップで移動',
     net: 'ネット／届かず',
@@ -226,7 +227,7 @@ export const ja: Dictionary = {
     largestLead: '最大リード',
     gamePointsWon: '取ったゲームポイント',
     gamePointsSaved: 'しのいだゲームポイント',
-    analysePlayer: 'この試合の{{name}}',
+    analysePlayer: 'この試合の{{name}}を分析',
   },
   filter: {
     title: '絞り込み',

@@ -1,0 +1,47 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/.output', '<rootDir>/dist'];
+
+const UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gluestack-ui',
+  'nativewind',
+  'd3-',
+  'internmap',
+];
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/phone-setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNCOMPILED.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+});
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transform: { '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+      moduleNameMapper,
+      modulePathIgnorePatterns,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,143 @@
+import { hasReference, referenceJson } from '@/testing/reference';
+import { matchOf, replayed, scripted } from '@/testing/samples';
+import { consequencesOf, withoutRally } from './corrections';
+import { judge } from './judge';
+import { CAP_CHOICES } from './play';
+import { gameToScore, nextGameServer, pauseBefore, presentState, stakesFor, undoableRally } from './progress';
+import { replayMatch } from './replay';
+
+const play = (change, ...games) => replayed(scripted(matchOf('singles', change), ...games));
+const scores = (record) => record.games.map(({ game }) => `${game.scoreA}-${game.scoreB} ${game.winnerSide}`);
+
+test.each([
+  [21, 30],
+  [15, 24],
+  [11, 20],
+])('a game to %i needs a lead of two, up to the default cap of %i', (pointsPerGame, cap) => {
+  const system = { pointsPerGame, cap: CAP_CHOICES[pointsPerGame][0] };
+  expect(scores(play(system, `B*${pointsPerGame - 2} A*${pointsPerGame}`))).toEqual([
+    `${pointsPerGame}-${pointsPerGame - 2} A`,
+  ]);
+  expect(scores(play(system, `AB*${pointsPerGame - 1} A`))).toEqual([
+    `${pointsPerGame}-${pointsPerGame - 1} null`,
+  ]);
+  expect(scores(play(system, `AB*${cap - 1}`))).toEqual([`${cap - 1}-${cap - 1} null`]);
+  expect(scores(play(system, `AB*${cap - 1} B`))).toEqual([`${cap - 1}-${cap} B`]);
+});
+
+test('the match ends with the second game won, or the only one', () => {
+  expect(play({}, 'A*21', 'B*21').match).toMatchObject({ status: 'in_progress', winnerSide: null });
+  expect(play({}, 'A*21', 'B*21', 'B*21').match).toMatchObject({ status: 'completed', winnerSide: 'B' });
+  expect(play({ bestOf: 1 }, 'A*21').match).toMatchObject({ status: 'completed', winnerSide: 'A' });
+});
+
+test('an abandoned match has no winner and no next game', () => {
+  expect(play({ status: 'abandoned' }, 'A*21', 'A*21').match).toMatchObject({
+    status: 'abandoned',
+    winnerSide: null,
+  });
+  expect(nextGameServer(play({ status: 'abandoned' }, 'A*21'))).toBeNull();
+});
+
+test('at 29-all both sides have a game point, and for the side a game up it is match point', () => {
+  const record = play({}, 'A*21', 'AB*29');
+  expect(['A', 'B'].map((side) => stakesFor(record, presentState(record.games[1]), side))).toEqual([
+    'matchPoint',
+    'gamePoint',
+  ]);
+});
+
+test('the interval changes ends only in the last possible game', () => {
+  const pause = (...games) => pauseBefore(play({}, ...games).games.at(-1));
+  expect([pause('A*11'), pause('A*11 B*11'), pause('A*21', ''), pause('A*21', 'B*21', 'B*11')]).toEqual([
+    'interval',
+    null,
+    'changeEnds',
+    'intervalAndEnds',
+  ]);
+});
+
+describe('after a correction', () => {
+  test('rallies past the end of a game stay, uncounted and safe from undo', () => {
+    const [played] = play({}, 'A*21 B B').games;
+    expect([played.rallies.length, played.countedRallies, played.game.scoreB]).toEqual([23, 21, 0]);
+    expect(undoableRally(played)).toBeUndefined();
+  });
+
+  test('a game past the deciding one stays, uncounted', () => {
+    const record = play({}, 'A*21', 'A*21', 'B*21');
+    expect(record.gamesWon).toEqual({ A: 2, B: 0 });
+    expect(record.games[2]).toMatchObject({ isCounted: false, countedRallies: 0, rallies: { length: 21 } });
+  });
+
+  test('scoring opens the latest unfinished game', () => {
+    expect(gameToScore(play({}, 'A*20', 'B*21')).game.index).toBe(1);
+    expect(gameToScore(play({}, 'A*20', 'B*3')).game.index).toBe(2);
+  });
+
+  test('a new winner of a game serves first in the next', () => {
+    expect(play({}, 'B*21', '').games[1].game).toMatchObject({ firstServerId: 'B1', firstReceiverId: 'A1' });
+  });
+
+  test('the consequences are known before saving', () => {
+    const record = play({}, 'A*21', 'A*21');
+    const { game, rallies } = record.games[1];
+    expect(consequencesOf(record, game, rallies)).toBeNull();
+    expect(consequencesOf(record, game, withoutRally(rallies, rallies[4].id))).toMatchObject({
+      game: { after: { scoreA: 20, winnerSide: null } },
+      match: { status: 'in_progress' },
+      uncounted: null,
+    });
+  });
+});
+
+(hasReference ? describe : describe.skip)('against the reference data', () => {
+  test('every server, receiver, court, end, score and interval of the service traces', () => {
+    let checked = 0;
+    for (const { format, games, ...system } of referenceJson('service-traces.json')) {
+      const facts = games.map(({ firstServer, firstReceiver, rallies }, at) => ({
+        id: String(at),
+        firstServerId: firstServer,
+        firstReceiverId: firstReceiver,
+        rallies: rallies.map((line) => ({ hitterId: null, pointTo: line.split(' ')[4] })),
+      }));
+      const record = replayMatch(matchOf(format, system), facts);
+      const lines = record.games.map(({ states, rallies }) =>
+        rallies.map(({ pointTo }, at) => {
+          const [before, after] = states.slice(at);
+          const ends = before.endsChanged ? 'changed' : 'start';
+          return `${before.serverId} ${before.receiverId} ${before.serviceCourt} ${ends} ${pointTo} ${after.scoreA}-${after.scoreB}${after.atInterval ? ' interval' : ''}`;
+        }),
+      );
+      expect(lines).toEqual(games.map((game) => game.rallies));
+      checked += lines.flat().length;
+    }
+    expect(checked).toBe(5830);
+  });
+
+  test('every call and score of the ShuttleSet matches', () => {
+    const { matches, games, rallies } = referenceJson('shuttleset-backup.json');
+    let judged = 0;
+    for (const match of matches) {
+      const own = games.filter(({ matchId }) => matchId === match.id);
+      const facts = own.map((game) => ({
+        ...game,
+        rallies: rallies.filter(({ gameId }) => gameId === game.id),
+      }));
+      const record = replayMatch({ ...match, status: 'in_progress', winnerSide: null }, facts);
+      expect(record.match).toEqual(match);
+      expect(record.games.map(({ game }) => game)).toEqual(own);
+      record.games.forEach((played, at) => {
+        expect(played.rallies).toEqual(facts[at].rallies);
+        for (const rally of played.rallies.filter(({ hitterId }) => hitterId)) {
+          const tap =
+            rally.landing === 'net' ? null : { spot: { x: rally.landingX, y: rally.landingY }, tolerance: 0 };
+          const entry = { hitterId: rally.hitterId, shotType: rally.shotType, tap, calledOut: false };
+          expect(rally).toMatchObject(judge(match, played.states[rally.seq - 1], entry).call);
+          judged++;
+        }
+      });
+    }
+    expect(judged).toBe(2578 - 151);
+  });
+});
