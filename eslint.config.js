@@ -2,7 +2,7 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
-const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'testing/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'testing/**', 'bench/**'];
 const ASYNC_STORAGE = {
   name: '@react-native-async-storage/async-storage',
   message: 'Only services/storage/device-store.ts talks to AsyncStorage.',

@@ -43,6 +43,7 @@ export function layoutFaults(): string[] {
     ) {
       faults.push(`spills: ${name(element)}`);
     }
+    if (box.width < 40 && box.height > 44) faults.push(`squeezed: ${name(element)}`);
     if (/\{\{|^[a-z]+\.[a-zA-Z.]+$/.test(element.textContent!)) faults.push(`untranslated: ${name(element)}`);
     for (const other of texts.slice(at + 1)) {
       const across = Math.min(box.right, other.box.right) - Math.max(box.left, other.box.left);

@@ -18,7 +18,7 @@ export function Legend({ items }: { items: readonly LegendItem[] }): ReactElemen
         const width = line ? 30 : 12;
         return (
           <View key={`${mark.shape}${label}`} className="max-w-full flex-row items-center gap-1.5">
-            <Svg aria-hidden width={width} height={12}>
+            <Svg aria-hidden width={width} height={12} style={{ flexShrink: 0 }}>
               {line && (
                 <Path
                   d="M0 6h30"

@@ -75,13 +75,7 @@ function End({ projection, match, state, nameOf, side }: EndProps): ReactElement
                   {t(isServing ? 'scoring.server' : 'scoring.receiver')}
                 </Text>
               )}
-              <Text
-                kind="tag"
-                tone={isServer ? 'white' : side}
-                tight
-                numberOfLines={1}
-                className="max-w-full"
-              >
+              <Text kind="tag" tone={isServer ? 'white' : side} tight numberOfLines={1}>
                 {nameOf(id)}
               </Text>
             </View>

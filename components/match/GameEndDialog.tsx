@@ -41,7 +41,7 @@ export function GameEndDialog({ record, played, winner, nameOf, locked, ...on }:
     <Dialog
       insists
       locked={locked}
-      title={t('scoring.gameWon', { index: played.game.index, names: sideNames(match, winner, nameOf) })}
+      title={t('scoring.gameWon', { index: played.game.index, side: winner })}
       onDismiss={on.onLeave}
       secondary={{
         testID: 'undo-last',
@@ -57,6 +57,9 @@ export function GameEndDialog({ record, played, winner, nameOf, locked, ...on }:
     >
       <Text testID="game-result" kind="score" tone={winner} className="text-center">
         {scoreLine(played.game)}
+      </Text>
+      <Text kind="label" tone={winner} numberOfLines={2} className="-mt-3 text-center">
+        {sideNames(match, winner, nameOf)}
       </Text>
       {servingSide && (
         <OpeningPicker

@@ -42,7 +42,13 @@ function SideScore({ record, state, nameOf, side }: Props & { side: Side }): Rea
           </Text>
         </View>
       </View>
-      <Text testID={`score-${side}`} kind="score" tone={stakes ? 'danger' : 'ink'} tight className="py-1">
+      <Text
+        testID={`score-${side}`}
+        kind="score"
+        tone={stakes ? 'danger' : 'ink'}
+        tight
+        className="shrink-0 py-1"
+      >
         {scoreOf(state, side)}
       </Text>
     </View>
@@ -51,8 +57,8 @@ function SideScore({ record, state, nameOf, side }: Props & { side: Side }): Rea
 
 function Role({ label, name, testID }: { label: string; name: string; testID: string }): ReactElement {
   return (
-    <View className="shrink flex-row gap-1">
-      <Text kind="caption" tone="muted" tight>
+    <View className="max-w-[49%] flex-row gap-1">
+      <Text kind="caption" tone="muted" tight className="shrink-0">
         {label}
       </Text>
       <Text testID={testID} kind="tag" tight numberOfLines={1} className="shrink">
@@ -72,7 +78,7 @@ export function Scoreboard(props: Props): ReactElement {
           <SideScore key={side} side={side} {...props} />
         ))}
       </View>
-      <View className="flex-row justify-center gap-4">
+      <View className="flex-row justify-center gap-2">
         <Role testID="server" label={t('scoring.server')} name={nameOf(state.serverId)} />
         <Role testID="receiver" label={t('scoring.receiver')} name={nameOf(state.receiverId)} />
       </View>

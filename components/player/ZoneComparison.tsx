@@ -42,6 +42,9 @@ export function ZoneComparison({ first, second }: { first: Compared; second: Com
                 </Text>
               </View>
               <ZoneCourt zones={zones} width={width} />
+              <Text kind="caption" tone="soft" className="text-center">
+                {t('zones.netErrors', { count: zones.netErrors.length })}
+              </Text>
             </View>
           ))}
         </View>

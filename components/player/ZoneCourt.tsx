@@ -62,7 +62,6 @@ export function ZoneCourt({ zones, width, spots, onZone, onNet }: Props): ReactE
       };
     });
   });
-  const netLabel = t('zones.netErrors', { count: zones.netErrors.length });
   return (
     <Court
       plain
@@ -85,7 +84,7 @@ export function ZoneCourt({ zones, width, spots, onZone, onNet }: Props): ReactE
           tone: 'given',
           tight: true,
           style: { color: text },
-          className: 'max-w-full text-center',
+          className: 'text-center',
         } as const;
         const figures = !spots && (
           <>
@@ -96,7 +95,7 @@ export function ZoneCourt({ zones, width, spots, onZone, onNet }: Props): ReactE
               {half === 'attack' ? `${wonOf(tally)} ` : count}
             </Text>
             {half === 'attack' && rateOf(tally) !== null && (
-              <Text {...ink} kind={onZone ? 'secondary' : 'tag'}>
+              <Text {...ink} kind={onZone ? 'secondary' : 'fine'}>
                 {percent(rateOf(tally))}
               </Text>
             )}
@@ -112,15 +111,13 @@ export function ZoneCourt({ zones, width, spots, onZone, onNet }: Props): ReactE
           </View>
         );
       })}
-      <CourtTag projection={projection} spot={{ x: 0.5, y: 0.5 }} width={width}>
-        {onNet ? (
+      {onNet && (
+        <CourtTag projection={projection} spot={{ x: 0.5, y: 0.5 }} width={width}>
           <Tappable testID="net-errors" className="min-h-11 justify-center" onPress={onNet}>
-            <Pill look="grey" label={netLabel} />
+            <Pill look="grey" label={t('zones.netErrors', { count: zones.netErrors.length })} />
           </Tappable>
-        ) : (
-          <Pill look="grey" label={netLabel} />
-        )}
-      </CourtTag>
+        </CourtTag>
+      )}
     </Court>
   );
 }

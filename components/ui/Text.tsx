@@ -42,7 +42,8 @@ interface Props extends TextProps {
 export function Text({ kind = 'body', tone = 'ink', tight, className = '', ...props }: Props): ReactElement {
   return (
     <NativeText
-      className={`${KINDS[kind]} ${TONES[tone]} ${className}`}
+      // The two widths let a long name without spaces break in a browser, as it does on a phone.
+      className={`min-w-0 max-w-full ${KINDS[kind]} ${TONES[tone]} ${className}`}
       maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : undefined}
       {...props}
     />

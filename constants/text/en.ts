@@ -109,7 +109,7 @@ export const en = {
     abandon: 'Abandon match',
     abandonTitle: 'Abandon this match?',
     abandonMessage: 'It keeps its rallies and has no winner. You can resume it later.',
-    gameWon: 'Game {{index}} to {{names}}',
+    gameWon: 'Game {{index}} to {{side}}',
     nextGame: 'Next game',
     goToGame: 'Go to game {{index}}',
     leave: 'Leave',
@@ -239,14 +239,14 @@ export const en = {
   source: {
     won: {
       own: 'Own winners',
-      partner: 'Partner’s winners',
-      opponent: 'Opponents’ errors',
+      partner: "Partner's winners",
+      opponent: "Opponents' errors",
       unrecorded: 'Not recorded',
     },
     lost: {
       own: 'Own errors',
-      partner: 'Partner’s errors',
-      opponent: 'Opponents’ winners',
+      partner: "Partner's errors",
+      opponent: "Opponents' winners",
       unrecorded: 'Not recorded',
     },
   },
@@ -280,7 +280,7 @@ export const en = {
     errorsByShot: 'Errors by shot',
     bySituation: 'Win rate by situation',
     bySituationNote:
-      'Thirds go by the leading score. In a close finish both sides are within 4 of the game’s target.',
+      "Thirds go by the leading score. In a close finish both sides are within 4 of the game's target.",
     noShots: 'No last shot of this player has a shot type.',
     noErrors: 'No errors were recorded.',
     noShotWinners: 'No winner with a shot type was recorded.',
@@ -453,9 +453,9 @@ export const en = {
     missingValue: 'A value is missing',
     repeatedId: 'An id is already in use',
     unknownParent: 'An entry belongs to a match or game that is not in the file',
-    badGames: 'A match’s games are missing, too many, or not numbered from 1',
+    badGames: "A match's games are missing, too many, or not numbered from 1",
     repeatedSeq: 'Two rallies of a game have the same number',
-    badCall: 'A rally’s hitter, landing, spot and point contradict each other',
+    badCall: "A rally's hitter, landing, spot and point contradict each other",
   },
 };
 

@@ -117,7 +117,7 @@ export const ja: Dictionary = {
     abandon: '試合を中止',
     abandonTitle: 'この試合を中止しますか？',
     abandonMessage: 'ラリーの記録は残り、勝者なしになります。あとで再開できます。',
-    gameWon: '第{{index}}ゲーム {{names}}',
+    gameWon: '第{{index}}ゲームは{{side}}',
     nextGame: '次のゲーム',
     goToGame: '第{{index}}ゲームへ',
     leave: '画面を閉じる',
@@ -127,7 +127,8 @@ export const ja: Dictionary = {
     needHitter: '打った選手を選択',
     whoHit: '最後に打ったのは？',
     lens: '落下点の拡大図。タップで移動',
-    net: 'ネット／届かず',
+    // Word joiners keep a narrow button from breaking inside the second word.
+    net: 'ネット／届\u2060か\u2060ず',
     wasOut: 'アウトだった',
     serveWasOut: 'サービスはアウト',
     skipShot: 'ショットを省略',
