@@ -13,9 +13,10 @@ import { TapShield } from '@/components/ui/TapShield';
 import { Toast } from '@/components/ui/Toast';
 import { COLORS, FONTS } from '@/constants/tokens';
 import { DataProvider } from '@/hooks/DataProvider';
-import { useLibraryQuery } from '@/hooks/reads';
+import { type Library, useLibraryQuery } from '@/hooks/reads';
 import { applyLanguage } from '@/hooks/useText';
 import { useToast } from '@/hooks/useToast';
+import type { Language } from '@/services/rules/model';
 import { deviceStore } from '@/services/storage/device-store';
 import { Navigator } from './Navigator';
 
@@ -30,15 +31,16 @@ function CurrentToast(): ReactElement {
   return <Toast text={message?.text ?? null} isError={message?.isError ?? false} />;
 }
 
+const languageIn = ({ settings }: Library): Language | null => settings.language;
+
 /** Holds back the first screen until the fonts and the stored lists are there. */
 function Launch(): ReactElement | null {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const { data: library, error, refetch } = useLibraryQuery();
-  const language = library?.settings.language ?? null;
-  useLayoutEffect(() => applyLanguage(language), [language]);
+  const { data: language, error, refetch } = useLibraryQuery(languageIn);
+  useLayoutEffect(() => applyLanguage(language ?? null), [language]);
 
   if (!hasFonts && !fontError) return null;
-  if (library) return <Navigator />;
+  if (language !== undefined) return <Navigator />;
   return error && <Failure error={error} onRetry={() => void refetch()} />;
 }
 

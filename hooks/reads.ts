@@ -16,7 +16,6 @@ import { useText } from './useText';
 
 export interface Library {
   players: Player[];
-  playersById: Map<string, Player>;
   /** Newest first. */
   matches: Match[];
   settings: Settings;
@@ -29,22 +28,25 @@ export const recordKey = (matchId: string): string[] => ['record', matchId];
 
 const NOTHING: Library = {
   players: [],
-  playersById: new Map(),
+
   matches: [],
   settings: DEFAULT_SETTINGS,
   faults: [],
 };
 
 /** The lists that are read at start. A match's games and rallies are read when it is shown. */
-export function useLibraryQuery(): UseQueryResult<Library> {
+export function useLibraryQuery<Part>(
+  select: (library: Library) => Part,
+  subscribed = true,
+): UseQueryResult<Part> {
   const repository = useRepository();
   return useQuery({
     queryKey: LIBRARY_KEY,
+    select,
+    subscribed,
     queryFn: async (): Promise<Library> => {
-      const players = await listPlayers(repository);
       return {
-        players,
-        playersById: new Map(players.map((player) => [player.id, player])),
+        players: await listPlayers(repository),
         matches: await listMatches(repository),
         settings: await loadSettings(repository),
         faults: await listFaults(repository),
@@ -53,15 +55,26 @@ export function useLibraryQuery(): UseQueryResult<Library> {
   });
 }
 
-export const useLibrary = (): Library => useLibraryQuery().data ?? NOTHING;
+const whole = (library: Library): Library => library;
+
+// Screens underneath do not listen, here and below, so that a change redraws only the screen in front.
+export function useLibrary(): Library {
+  return useLibraryQuery(whole, useIsFocused()).data ?? NOTHING;
+}
+
+const nameMaps = new WeakMap<Player[], Map<string, string>>();
+
+function namesIn({ players }: Library): Map<string, string> {
+  if (!nameMaps.has(players)) nameMaps.set(players, new Map(players.map(({ id, name }) => [id, name])));
+  return nameMaps.get(players)!;
+}
 
 export function useNameOf(): (playerId: string) => string {
   const { t } = useText();
-  const { playersById } = useLibrary();
-  return (playerId) => playersById.get(playerId)?.name ?? t('players.unknown');
+  const names = useLibraryQuery(namesIn).data;
+  return (playerId) => names?.get(playerId) ?? t('players.unknown');
 }
 
-// Screens underneath do not listen, so that a rally redraws only the screen in front.
 export function useRecord(matchId: string): UseQueryResult<MatchRecord> {
   const repository = useRepository();
   const subscribed = useIsFocused();

@@ -2,11 +2,11 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getLocales } from 'expo-localization';
 import { createInstance, type TFunction } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
 import { en } from '@/constants/text/en';
 import { ja } from '@/constants/text/ja';
 import { type Language, LANGUAGES } from '@/services/rules/model';
 import { Refusal } from '@/services/rules/refusal';
+import { createSignal, useSignal } from './signal';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -31,18 +31,31 @@ const deviceLanguage = (): Language =>
     .find(Boolean) ?? 'en';
 
 const i18n = createInstance();
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: { en: { translation: en }, ja: { translation: ja } },
-  lng: deviceLanguage(),
+  lng: 'en',
   initAsync: false,
   interpolation: { escapeValue: false },
-  react: { useSuspense: false },
 });
+
+function wordingFor(language: Language): Wording {
+  const translate = i18n.getFixedT(language) as (key: string, values?: object) => string;
+  // A screen asks for hundreds of texts, nearly all without values; those are looked up once.
+  const plain = new Map<string, string>();
+  function t(key: string, values?: object): string {
+    if (values) return translate(key, values);
+    if (!plain.has(key)) plain.set(key, translate(key));
+    return plain.get(key)!;
+  }
+  return { t: t as Translate, language, day: (isoDay) => format(parseISO(isoDay), DAY_PATTERNS[language]) };
+}
+
+const current = createSignal(wordingFor(deviceLanguage()));
 
 /** Null follows the device. */
 export function applyLanguage(chosen: Language | null): void {
   const language = chosen ?? deviceLanguage();
-  if (language !== i18n.language) void i18n.changeLanguage(language);
+  if (language !== current.get().language) current.set(wordingFor(language));
   globalThis.document?.documentElement.setAttribute('lang', language);
 }
 
@@ -55,7 +68,5 @@ export function explain(t: Translate, error: unknown): string {
 }
 
 export function useText(): Wording {
-  const { t } = useTranslation();
-  const language = t('language') as Language;
-  return { t, language, day: (isoDay) => format(parseISO(isoDay), DAY_PATTERNS[language]) };
+  return useSignal(current);
 }

@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { createSignal, useSignal } from './signal';
 
 export interface ToastMessage {
   text: string;
@@ -9,27 +9,21 @@ export interface ToastMessage {
 const NEWS_MS = 1800;
 const ERROR_MS = 5000;
 
-const listeners = new Set<() => void>();
-let current: ToastMessage | null = null;
+const current = createSignal<ToastMessage | null>(null);
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-function publish(message: ToastMessage | null): void {
+export function hideToast(): void {
   clearTimeout(timer);
-  current = message;
-  listeners.forEach((listener) => listener());
+  current.set(null);
 }
 
-export const hideToast = (): void => publish(null);
-
 export function showToast(text: string, isError = false): void {
-  publish({ text, isError });
+  clearTimeout(timer);
+  current.set({ text, isError });
   timer = setTimeout(hideToast, isError ? ERROR_MS : NEWS_MS);
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+export function useToast(): ToastMessage | null {
+  return useSignal(current);
 }
-
-export const useToast = (): ToastMessage | null => useSyncExternalStore(subscribe, () => current);

@@ -1,18 +1,21 @@
-import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { MutationObserver, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 import type { MatchRecord } from '@/services/rules/model';
 import { Refusal } from '@/services/rules/refusal';
 import type { Repository } from '@/services/storage/repository-types';
 import { useRepository } from './DataProvider';
 import { HISTORY_KEY, type Library, LIBRARY_KEY, recordKey } from './reads';
-import { explain, useText } from './useText';
+import { explain, type Translate, useText } from './useText';
 import { showToast } from './useToast';
 
 type Service<Request, Result> = (repository: Repository, request: Request) => Promise<Result>;
+type Refresh<Result> = (client: QueryClient, result: Result) => Promise<void> | undefined;
+
+/** Calls `onSaved` if it worked, and else says why not. Asking again for a save under way does nothing. */
+export type Save<Request, Result> = (request: Request, onSaved?: (result: Result) => void) => Promise<void>;
 
 export interface Write<Request, Result> {
-  /** Calls `onSaved` if it worked, and else says why not. Asking again for a save under way does nothing. */
-  save: (request: Request, onSaved?: (result: Result) => void) => Promise<void>;
+  save: Save<Request, Result>;
   isSaving: boolean;
 }
 
@@ -22,49 +25,84 @@ export function refreshEverything(client: QueryClient): Promise<void> {
   return client.invalidateQueries();
 }
 
-async function refreshRecord(client: QueryClient, record: MatchRecord): Promise<void> {
+const refreshRecord: Refresh<MatchRecord> = (client, record) => {
   const { match } = record;
   client.setQueryData(recordKey(match.id), record);
   client.removeQueries({ type: 'inactive', queryKey: HISTORY_KEY });
   const listed = client.getQueryData<Library>(LIBRARY_KEY)?.matches.find(({ id }) => id === match.id);
-  if (listed?.status !== match.status) await client.invalidateQueries({ queryKey: LIBRARY_KEY });
+  return listed?.status === match.status ? undefined : client.invalidateQueries({ queryKey: LIBRARY_KEY });
+};
+
+function createSave<Request, Result>(
+  client: QueryClient,
+  mutationFn: (request: Request) => Promise<Result>,
+  refresh: Refresh<Result>,
+  t: Translate,
+): Save<Request, Result> {
+  const mutation = new MutationObserver(client, { mutationFn });
+  let underWay: { key: string; done: Promise<void> } | null = null;
+
+  async function run(request: Request, onSaved?: (result: Result) => void): Promise<void> {
+    let result: Result;
+    try {
+      result = await mutation.mutate(request);
+    } catch (error) {
+      showToast(explain(t, error), true);
+      // A refusal can mean that another tab has changed what this one shows.
+      return error instanceof Refusal ? refreshEverything(client) : undefined;
+    }
+    // With nothing to read again, the new data and whatever `onSaved` does are drawn together.
+    const reading = refresh(client, result);
+    if (reading) await reading;
+    onSaved?.(result);
+  }
+
+  return (request, onSaved) => {
+    const key = JSON.stringify([request]);
+    if (underWay?.key === key) return underWay.done;
+    const done: Promise<void> = run(request, onSaved).finally(() => {
+      if (underWay?.done === done) underWay = null;
+    });
+    underWay = { key, done };
+    return done;
+  };
 }
 
-function useService<Request, Result>(
+function useSave<Request, Result>(
   service: Service<Request, Result>,
-  refresh: (client: QueryClient, result: Result) => Promise<void>,
-): Write<Request, Result> {
+  refresh: Refresh<Result>,
+): Save<Request, Result> {
   const { t } = useText();
   const repository = useRepository();
   const client = useQueryClient();
-  const underWay = useRef<{ key: string; done: Promise<void> } | null>(null);
-  const { mutateAsync, isPending } = useMutation({
-    mutationFn: (request: Request) => service(repository, request),
-    onSuccess: (result) => refresh(client, result),
-    onError(error) {
-      showToast(explain(t, error), true);
-      // A refusal can mean that another tab has changed what this one shows.
-      if (error instanceof Refusal) void refreshEverything(client);
+  return useMemo(
+    () => createSave(client, (request: Request) => service(repository, request), refresh, t),
+    [client, service, repository, refresh, t],
+  );
+}
+
+function useTracked<Request, Result>(save: Save<Request, Result>): Write<Request, Result> {
+  const [isSaving, setIsSaving] = useState(false);
+  return {
+    isSaving,
+    save(request, onSaved) {
+      setIsSaving(true);
+      return save(request, onSaved).finally(() => setIsSaving(false));
     },
-  });
-  const save: Write<Request, Result>['save'] = (request, onSaved) => {
-    const key = JSON.stringify([request]);
-    if (underWay.current?.key === key) return underWay.current.done;
-    const done: Promise<void> = mutateAsync(request)
-      .then(onSaved, () => {})
-      .finally(() => {
-        if (underWay.current?.done === done) underWay.current = null;
-      });
-    underWay.current = { key, done };
-    return done;
   };
-  return { save, isSaving: isPending };
+}
+
+/** For a change within one match. Its result goes straight into the cache, and nothing is read again. */
+export function useMatchSave<Request>(service: Service<Request, MatchRecord>): Save<Request, MatchRecord> {
+  return useSave(service, refreshRecord);
+}
+
+/** The same, for a control that is locked while saving. */
+export function useMatchWrite<Request>(service: Service<Request, MatchRecord>): Write<Request, MatchRecord> {
+  return useTracked(useMatchSave(service));
 }
 
 /** For a change to players, settings or the list of matches. */
-export const useWrite = <Request, Result>(service: Service<Request, Result>): Write<Request, Result> =>
-  useService(service, refreshEverything);
-
-/** For a change within one match. Its result goes straight into the cache, and nothing is read again. */
-export const useMatchWrite = <Request>(service: Service<Request, MatchRecord>): Write<Request, MatchRecord> =>
-  useService(service, refreshRecord);
+export function useWrite<Request, Result>(service: Service<Request, Result>): Write<Request, Result> {
+  return useTracked(useSave(service, refreshEverything));
+}

@@ -2,7 +2,7 @@ import { DEFAULT_SETTINGS, type Match, type MatchRecord } from './rules/model';
 import { CAP_CHOICES } from './rules/play';
 import { newestFirst } from './rules/progress';
 import { Refusal, refuseIf } from './rules/refusal';
-import { factsOf, replayMatch } from './rules/replay';
+import { factsOf, hasOutcome, replayMatch } from './rules/replay';
 import { everyoneIn, playsIn } from './rules/sides';
 import { detailsProblem, type MatchDetails, type MatchSetup, setupProblem } from './rules/validation';
 import type { Repository, Tables } from './storage/repository-types';
@@ -23,7 +23,7 @@ export async function openMatch(repository: Repository, matchId: string): Promis
   const [record, listed] = await repository.read(
     async ({ records, matches }) => [await records.get(matchId), await matches.get(matchId)] as const,
   );
-  if (listed?.status !== record.match.status || listed.winnerSide !== record.match.winnerSide) {
+  if (!hasOutcome(listed, record.match)) {
     void quietly(repository.write(async ({ records }) => records.cacheStatus(await records.get(matchId))));
   }
   return record;

@@ -6,7 +6,6 @@ import { PlayCourt } from '@/components/court/PlayCourt';
 import { Screen } from '@/components/layout/Screen';
 import { BackButton } from '@/components/layout/TitleBar';
 import { GameStatus } from '@/components/match/GameStatus';
-import { RallySheet } from '@/components/match/RallySheet';
 import { Scoreboard } from '@/components/match/Scoreboard';
 import { ScoringBar } from '@/components/match/ScoringBar';
 import { IconButton } from '@/components/ui/Button';
@@ -17,11 +16,14 @@ import {
   acceptsRallies,
   findGame,
   gameToScore,
+  nearSide,
   presentState,
   undoableRally,
 } from '@/services/rules/progress';
+import type { Projection } from '@/services/rules/projection';
 import { Loaded } from '../Loaded';
 import type { ScreenProps } from '../routes';
+import { EntryMarker, EntrySheet } from './EntryViews';
 import { GameEnd } from './GameEnd';
 import { ScoringMenu } from './ScoringMenu';
 import { useRallyEntry } from './useRallyEntry';
@@ -43,9 +45,9 @@ function Scoring({
   const [openedGameId] = useState(() => gameToScore(record).game.id);
   const played = findGame(record, route.params.gameId ?? openedGameId) ?? gameToScore(record);
   const { match } = record;
-  const ref = { matchId: match.id, gameId: played.game.id };
+  const gameId = played.game.id;
   const state = presentState(played);
-  const entry = useRallyEntry(match, played.game.id);
+  const entry = useRallyEntry(match, gameId);
   const undo = useUndo();
 
   const isOver = match.status !== 'in_progress' && !acceptsRallies(record, played);
@@ -53,72 +55,64 @@ function Scoring({
     if (isOver && isFocused) navigation.replace('MatchDetail', { matchId: match.id, justFinished: true });
   }, [isOver, isFocused, navigation, match.id]);
 
-  const goToGame = (gameId: string): void => navigation.setParams({ gameId });
+  const goToGame = (id: string): void => navigation.setParams({ gameId: id });
+  const renderMarker = (projection: Projection): ReactElement => (
+    <EntryMarker entry={entry} projection={projection} />
+  );
   const sideways = width > height;
   const scoreboard = <Scoreboard record={record} state={state} nameOf={nameOf} />;
   return (
-    <Screen
-      covered={entry.isOpen || isMenuOpen}
-      header={
-        <>
-          <View className="flex-row items-center px-1">
-            <BackButton onPress={navigation.goBack} />
-            <GameStatus
-              record={record}
-              played={played}
-              onGraph={() => navigation.navigate('MatchGraph', ref)}
-              onGoToGame={goToGame}
-            />
-            {sideways && <View className="flex-[2]">{scoreboard}</View>}
-            <IconButton
-              testID="menu"
-              icon="more-vert"
-              label={t('scoring.menu')}
-              onPress={() => setIsMenuOpen(true)}
-            />
-          </View>
-          {!sideways && scoreboard}
-        </>
-      }
-      sheet={
-        <>
-          <RallySheet
-            open={entry.isOpen}
+    <>
+      <Screen
+        header={
+          <>
+            <View className="flex-row items-center px-1">
+              <BackButton onPress={navigation.goBack} />
+              <GameStatus
+                record={record}
+                played={played}
+                onGraph={() => navigation.navigate('MatchGraph', { matchId: match.id, gameId })}
+                onGoToGame={goToGame}
+              />
+              {sideways && <View className="flex-[2]">{scoreboard}</View>}
+              <IconButton
+                testID="menu"
+                icon="more-vert"
+                label={t('scoring.menu')}
+                onPress={() => setIsMenuOpen(true)}
+              />
+            </View>
+            {!sideways && scoreboard}
+          </>
+        }
+        sheet={
+          isMenuOpen && <ScoringMenu match={match} gameId={gameId} onDismiss={() => setIsMenuOpen(false)} />
+        }
+      >
+        <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
+          <PlayCourt
             match={match}
-            before={state}
+            state={state}
             nameOf={nameOf}
-            draft={entry.draft}
-            onChange={entry.change}
-            onShot={entry.saveShot}
-            onDismiss={entry.dismiss}
+            nearSide={nearSide(match, state)}
+            lastRally={played.rallies.at(-1)}
+            marker={renderMarker}
+            onTap={entry.begin}
           />
-          {isMenuOpen && (
-            <ScoringMenu match={match} gameId={played.game.id} onDismiss={() => setIsMenuOpen(false)} />
-          )}
-        </>
-      }
-    >
-      <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
-        <PlayCourt
-          match={match}
-          state={state}
-          nameOf={nameOf}
-          lastRally={played.rallies.at(-1)}
-          marker={entry.isOpen && !entry.draft.isNet ? (entry.draft.tap?.spot ?? null) : null}
-          onTap={entry.begin}
-        />
-        <ScoringBar
-          beside={sideways}
-          canUndo={undoableRally(played) !== undefined}
-          onUndo={() => undo(played)}
-          onNet={() => entry.begin(null)}
-          onPoint={entry.savePoint}
-        />
-      </View>
-      {state.winner && !isOver && isFocused && (
-        <GameEnd record={record} played={played} winner={state.winner} onGoToGame={goToGame} />
-      )}
-    </Screen>
+          <ScoringBar
+            beside={sideways}
+            canUndo={undoableRally(played) !== undefined}
+            onUndo={() => undo(played)}
+            onNet={entry.beginNet}
+            onPoint={entry.savePoint}
+          />
+        </View>
+        {state.winner && !isOver && isFocused && (
+          <GameEnd record={record} played={played} winner={state.winner} onGoToGame={goToGame} />
+        )}
+      </Screen>
+      <EntrySheet entry={entry} match={match} before={state} nameOf={nameOf} />
+    </>
   );
 }
 

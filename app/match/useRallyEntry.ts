@@ -1,73 +1,88 @@
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { useText } from '@/hooks/useText';
+import { useMemo, useState } from 'react';
+import { createSignal, type Signal } from '@/hooks/signal';
+import { type Translate, useText } from '@/hooks/useText';
 import { hideToast, showToast } from '@/hooks/useToast';
-import { useMatchWrite } from '@/hooks/writes';
+import { type Save, useMatchSave } from '@/hooks/writes';
 import { lightTap } from '@/services/device/haptics';
-import { addRally } from '@/services/rallies';
+import { addRally, type RallyRequest } from '@/services/rallies';
 import { BLANK_DRAFT, type Draft, draftFrom, entryFrom } from '@/services/rules/draft';
 import type { Entry, Tap } from '@/services/rules/judge';
 import type { Match, MatchRecord, ShotType, Side } from '@/services/rules/model';
 import { findGame, presentState } from '@/services/rules/progress';
 import { otherSide, scoreOf } from '@/services/rules/sides';
 
-export interface RallyEntry {
+interface SheetState {
   isOpen: boolean;
+  rallyId: string;
   draft: Draft;
-  /** Opens the sheet for a tap on the court, or for "Net" if `tap` is null. */
-  begin: (tap: Tap | null) => void;
+}
+
+/** Its functions never change, and only the sheet and the marker read `sheet`, so a tap redraws little. */
+export interface RallyEntry {
+  sheet: Signal<SheetState>;
+  begin: (tap: Tap) => void;
+  beginNet: () => void;
   change: (change: Partial<Draft>) => void;
   dismiss: () => void;
   saveShot: (shot: ShotType | null) => void;
   savePoint: (side: Side) => void;
 }
 
-/** A rally's way from the first tap to the saved point. After a failed save the entry stays, with its id. */
-export function useRallyEntry(match: Match, gameId: string): RallyEntry {
-  const { t } = useText();
-  const { save } = useMatchWrite(addRally);
-  const [sheet, setSheet] = useState({ isOpen: false, rallyId: '', draft: BLANK_DRAFT });
-  const pointIds = useRef<Partial<Record<Side, string>>>({});
+function createEntry(
+  sheet: Signal<SheetState>,
+  match: Match,
+  gameId: string,
+  save: Save<RallyRequest, MatchRecord>,
+  t: Translate,
+): RallyEntry {
+  const pointIds: Partial<Record<Side, string>> = {};
+  const dismiss = (): void => sheet.set({ ...sheet.get(), isOpen: false });
 
-  function record(rallyId: string, entry: Entry): Promise<void> {
-    return save({ matchId: match.id, gameId, rallyId, entry }, (saved: MatchRecord) => {
+  const record = (rallyId: string, entry: Entry): Promise<void> =>
+    save({ matchId: match.id, gameId, rallyId, entry }, (saved) => {
+      if (sheet.get().rallyId === rallyId) dismiss();
       const state = presentState(findGame(saved, gameId)!);
       const side = state.servingSide;
-      setSheet((now) => (now.rallyId === rallyId ? { ...now, isOpen: false } : now));
-      showToast(
-        t('scoring.toast', { side, own: scoreOf(state, side), other: scoreOf(state, otherSide(side)) }),
-      );
+      // Between games the dialog gives the score.
+      if (state.winner && !saved.match.winnerSide) hideToast();
+      else
+        showToast(
+          t('scoring.toast', { side, own: scoreOf(state, side), other: scoreOf(state, otherSide(side)) }),
+        );
     });
+
+  function begin(tap: Tap | null): void {
+    lightTap();
+    hideToast();
+    sheet.set({ isOpen: true, rallyId: randomUUID(), draft: draftFrom(tap) });
   }
 
-  // The ten shot keys get a handler that never changes, so that opening the sheet does not redraw them.
-  const latestSaveShot = useRef<RallyEntry['saveShot']>(null);
-  useLayoutEffect(() => {
-    latestSaveShot.current = (shot) => {
-      const entry = sheet.isOpen && entryFrom(match, sheet.draft, shot);
-      if (entry) void record(sheet.rallyId, entry);
-    };
-  });
-  const saveShot = useCallback((shot: ShotType | null) => latestSaveShot.current?.(shot), []);
-
   return {
-    isOpen: sheet.isOpen,
-    draft: sheet.draft,
-    saveShot,
-    begin(tap) {
-      lightTap();
-      hideToast();
-      setSheet({ isOpen: true, rallyId: randomUUID(), draft: draftFrom(tap) });
+    sheet,
+    begin,
+    dismiss,
+    beginNet: () => begin(null),
+    change: (change) => sheet.set({ ...sheet.get(), draft: { ...sheet.get().draft, ...change } }),
+    saveShot(shot) {
+      const { isOpen, rallyId, draft } = sheet.get();
+      const entry = isOpen && entryFrom(match, draft, shot);
+      if (entry) void record(rallyId, entry);
     },
-    change: (change) => setSheet((now) => ({ ...now, draft: { ...now.draft, ...change } })),
-    dismiss: () => setSheet((now) => ({ ...now, isOpen: false })),
     savePoint(side) {
       // A second tap while the first is being saved reuses its id.
-      const rallyId = pointIds.current[side] ?? randomUUID();
-      pointIds.current[side] = rallyId;
+      const rallyId = (pointIds[side] ??= randomUUID());
       void record(rallyId, { pointTo: side }).then(() => {
-        if (pointIds.current[side] === rallyId) pointIds.current[side] = undefined;
+        if (pointIds[side] === rallyId) delete pointIds[side];
       });
     },
   };
+}
+
+/** A rally's way from the first tap to the saved point. After a failed save the entry stays, with its id. */
+export function useRallyEntry(match: Match, gameId: string): RallyEntry {
+  const { t } = useText();
+  const save = useMatchSave(addRally);
+  const [sheet] = useState(() => createSignal({ isOpen: false, rallyId: '', draft: BLANK_DRAFT }));
+  return useMemo(() => createEntry(sheet, match, gameId, save, t), [sheet, match, gameId, save, t]);
 }

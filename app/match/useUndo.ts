@@ -1,7 +1,7 @@
 import { scoreLine } from '@/components/shared/wording';
 import { useText } from '@/hooks/useText';
 import { showToast } from '@/hooks/useToast';
-import { useMatchWrite } from '@/hooks/writes';
+import { useMatchSave } from '@/hooks/writes';
 import { warningBuzz } from '@/services/device/haptics';
 import { undoRally } from '@/services/rallies';
 import type { GameRecord } from '@/services/rules/model';
@@ -10,7 +10,7 @@ import { findGame, undoableRally } from '@/services/rules/progress';
 /** Removes a game's last rally. The scorer feels and reads that it happened. */
 export function useUndo(): (played: GameRecord, onUndone?: () => void) => void {
   const { t } = useText();
-  const { save } = useMatchWrite(undoRally);
+  const save = useMatchSave(undoRally);
   return (played, onUndone) => {
     const { matchId, id: gameId } = played.game;
     const rally = undoableRally(played);

@@ -36,7 +36,7 @@ interface Props extends ScreenProps<'PlayerAnalysis'> {
 
 function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement {
   const { t } = useText();
-  const { players, playersById } = useLibrary();
+  const { players } = useLibrary();
   const nameOf = useNameOf();
   const { playerId } = route.params;
   const name = nameOf(playerId);
@@ -89,7 +89,7 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
       header={
         <TitleBar
           title={name}
-          subtitle={playersById.get(playerId)?.team}
+          subtitle={players.find(({ id }) => id === playerId)?.team}
           onBack={navigation.goBack}
           action={{
             testID: 'filters',

@@ -7,22 +7,20 @@ interface Props {
   header: ReactNode;
   /** Shown over the screen, which is then out of reach. */
   sheet?: ReactNode;
-  /** Overrides that, for a sheet that stays mounted while closed. */
-  covered?: boolean;
   /** The tab bar keeps clear of the bottom edge itself. */
   inTab?: boolean;
   children?: ReactNode;
 }
 
 /** A fixed white header over a grey page, clear of the notch, the home bar and the keyboard. */
-export function Screen({ header, sheet, covered, inTab, children }: Props): ReactElement {
+export function Screen({ header, sheet, inTab, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View className="flex-1 bg-page">
-        <Coverable covered={covered ?? Boolean(sheet)}>
+        <Coverable covered={Boolean(sheet)}>
           <View className="border-b border-line bg-white" style={{ ...sides, paddingTop: insets.top }}>
             {header}
           </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SideBadge } from '@/components/shared/SideBadge';
 import { type NameOf, sideNames } from '@/components/shared/wording';
@@ -8,27 +8,42 @@ import { type MatchRecord, type PlayState, type Side, SIDES } from '@/services/r
 import { stakesFor } from '@/services/rules/progress';
 import { scoreOf } from '@/services/rules/sides';
 
-interface Props {
-  record: MatchRecord;
-  state: PlayState;
-  nameOf: NameOf;
+interface SideProps {
+  side: Side;
+  names: string;
+  games: number;
+  score: number;
+  isServing: boolean;
+  hasGamePoint: boolean;
 }
 
 const SERVING = { A: 'border-teal-500 bg-teal-50', B: 'border-orange-600 bg-orange-50' } as const;
 
-function SideScore({ record, state, nameOf, side }: Props & { side: Side }): ReactElement {
+const SideScore = memo(function SideScore({
+  side,
+  names,
+  games,
+  score,
+  isServing,
+  hasGamePoint,
+}: SideProps): ReactElement {
   const { t } = useText();
-  const stakes = stakesFor(record, state, side);
-  const align = side === 'A' ? 'text-left' : 'text-right';
+  const direction = side === 'A' ? 'flex-row' : 'flex-row-reverse';
   return (
     <View
-      className={`flex-1 items-center gap-1 rounded-xl border-2 px-1.5 ${side === 'A' ? 'flex-row' : 'flex-row-reverse'} ${state.servingSide === side ? SERVING[side] : 'border-transparent bg-page'}`}
+      className={`flex-1 items-center gap-1 rounded-xl border-2 px-1.5 ${direction} ${isServing ? SERVING[side] : 'border-transparent bg-page'}`}
     >
       <View className="flex-1 gap-0.5">
-        <Text kind="tag" tone={side} tight numberOfLines={1} className={align}>
-          {sideNames(record.match, side, nameOf)}
+        <Text
+          kind="tag"
+          tone={side}
+          tight
+          numberOfLines={1}
+          className={side === 'A' ? 'text-left' : 'text-right'}
+        >
+          {names}
         </Text>
-        <View className={`items-center gap-1 ${side === 'A' ? 'flex-row' : 'flex-row-reverse'}`}>
+        <View className={`items-center gap-1 ${direction}`}>
           <SideBadge side={side} />
           <Text
             testID={`games-${side}`}
@@ -38,49 +53,64 @@ function SideScore({ record, state, nameOf, side }: Props & { side: Side }): Rea
             numberOfLines={1}
             className="shrink"
           >
-            {t('scoring.gamesWon', { count: record.gamesWon[side] })}
+            {t('scoring.gamesWon', { count: games })}
           </Text>
         </View>
       </View>
       <Text
         testID={`score-${side}`}
         kind="score"
-        tone={stakes ? 'danger' : 'ink'}
+        tone={hasGamePoint ? 'danger' : 'ink'}
         tight
         className="shrink-0 py-1"
       >
-        {scoreOf(state, side)}
+        {score}
       </Text>
     </View>
   );
-}
+});
 
-function Role({ label, name, testID }: { label: string; name: string; testID: string }): ReactElement {
+function Role({ role, name }: { role: 'server' | 'receiver'; name: string }): ReactElement {
+  const { t } = useText();
   return (
     <View className="max-w-[49%] flex-row gap-1">
       <Text kind="caption" tone="muted" tight className="shrink-0">
-        {label}
+        {t(`scoring.${role}`)}
       </Text>
-      <Text testID={testID} kind="tag" tight numberOfLines={1} className="shrink">
+      <Text testID={role} kind="tag" tight numberOfLines={1} className="shrink">
         {name}
       </Text>
     </View>
   );
 }
 
-export function Scoreboard(props: Props): ReactElement {
-  const { t } = useText();
-  const { state, nameOf } = props;
+export function Scoreboard({
+  record,
+  state,
+  nameOf,
+}: {
+  record: MatchRecord;
+  state: PlayState;
+  nameOf: NameOf;
+}): ReactElement {
   return (
     <View className="gap-1 px-2 py-1">
       <View className="flex-row gap-1.5">
         {SIDES.map((side) => (
-          <SideScore key={side} side={side} {...props} />
+          <SideScore
+            key={side}
+            side={side}
+            names={sideNames(record.match, side, nameOf)}
+            games={record.gamesWon[side]}
+            score={scoreOf(state, side)}
+            isServing={state.servingSide === side}
+            hasGamePoint={stakesFor(record, state, side) !== null}
+          />
         ))}
       </View>
       <View className="flex-row justify-center gap-2">
-        <Role testID="server" label={t('scoring.server')} name={nameOf(state.serverId)} />
-        <Role testID="receiver" label={t('scoring.receiver')} name={nameOf(state.receiverId)} />
+        <Role role="server" name={nameOf(state.serverId)} />
+        <Role role="receiver" name={nameOf(state.receiverId)} />
       </View>
     </View>
   );

@@ -36,7 +36,7 @@ export function Input({ label, initialText, ...props }: InputProps): ReactElemen
       defaultValue={defaultValue}
       autoCorrect={false}
       placeholderTextColor={COLORS.muted}
-      className="min-h-11 rounded-lg border border-field bg-white px-3 py-2 font-regular text-[16px] text-ink web:placeholder:!text-muted"
+      className="min-h-11 rounded-lg border border-field bg-white px-3 py-2 font-regular text-[16px] text-ink"
       {...props}
     />
   );

@@ -16,7 +16,7 @@ interface Props<Value> {
 const TEXT = { color: COLORS.ink, fontFamily: FONTS.regular, fontSize: 16 };
 const BOX =
   Platform.OS === 'web'
-    ? { ...TEXT, minHeight: 44, paddingHorizontal: 8, backgroundColor: COLORS.white }
+    ? { ...TEXT, minHeight: 44, borderWidth: 0, paddingHorizontal: 8, backgroundColor: COLORS.white }
     : TEXT;
 
 export function Select<Value extends string | number>({

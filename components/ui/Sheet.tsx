@@ -30,6 +30,8 @@ export function Sheet({ title, onDismiss, open = true, kind = 'form', children }
   const insets = useSafeAreaInsets();
   return (
     <View
+      aria-hidden={!open}
+      accessibilityViewIsModal={open}
       className="absolute inset-0 items-center justify-end"
       style={{
         display: open ? 'flex' : 'none',

@@ -1,5 +1,4 @@
 export const en = {
-  language: 'en',
   common: {
     back: 'Back',
     cancel: 'Cancel',

@@ -1,7 +1,6 @@
 import type { Dictionary } from './en';
 
 export const ja: Dictionary = {
-  language: 'ja',
   common: {
     back: '戻る',
     cancel: 'キャンセル',

@@ -59,6 +59,11 @@ function replayGame(
   };
 }
 
+type Outcome = Pick<Match, 'status' | 'winnerSide'>;
+
+export const hasOutcome = (match: Match | undefined, { status, winnerSide }: Outcome): boolean =>
+  match?.status === status && match.winnerSide === winnerSide;
+
 /** Derives every score, server, end and status from the ordered rallies. */
 export function replayMatch(match: Match, gameFacts: readonly GameFacts[]): MatchRecord {
   const games: GameRecord[] = [];
@@ -71,11 +76,12 @@ export function replayMatch(match: Match, gameFacts: readonly GameFacts[]): Matc
     const { winnerSide } = played.game;
     if (played.isCounted && winnerSide && ++gamesWon[winnerSide] === gamesToWin(match)) winner = winnerSide;
   }
-  const outcome: Pick<Match, 'status' | 'winnerSide'> =
+  const outcome: Outcome =
     match.status === 'abandoned'
       ? { status: 'abandoned', winnerSide: null }
       : { status: winner ? 'completed' : 'in_progress', winnerSide: winner };
-  return { match: { ...match, ...outcome }, games, gamesWon };
+  // The same match stays the same object, so that what depends on it alone is not redrawn.
+  return { match: hasOutcome(match, outcome) ? match : { ...match, ...outcome }, games, gamesWon };
 }
 
 export const factsOf = (record: MatchRecord): GameFacts[] =>

@@ -2,7 +2,7 @@ import { withoutRally, withRallies, withRally } from '../rules/corrections';
 import type { GameFacts, MatchFacts, MatchRecord, Rally, RallyFacts } from '../rules/model';
 import { findGame } from '../rules/progress';
 import { Refusal } from '../rules/refusal';
-import { replayMatch } from '../rules/replay';
+import { hasOutcome, replayMatch } from '../rules/replay';
 import { addMatches, type Parts, settlePlayers, sweep } from './add-matches';
 import { type StoredList, storedLists } from './lists';
 import { matchValues } from './match-values';
@@ -40,8 +40,7 @@ function createTables(parts: Parts): Tables {
   const cacheStatus = ({ match }: MatchRecord): Promise<void> =>
     quietly(
       matches.get(match.id).then(async (listed) => {
-        if (listed?.status !== match.status || listed.winnerSide !== match.winnerSide)
-          await matches.put(match);
+        if (!hasOutcome(listed, match)) await matches.put(match);
       }),
     );
 
