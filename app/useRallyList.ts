@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { RallyView } from '@/services/analysis/views';
 
-interface RallyList {
+export interface RallyList {
   list: { title: string; rallies: readonly RallyView[]; header?: ReactElement } | null;
   open: (title: string, rallies: readonly RallyView[], header?: ReactElement) => void;
   close: () => void;

@@ -145,8 +145,8 @@ test('filters narrow the analysis, and two periods or players compare', async ({
   await app.tap('filter-both', 'filters');
   await app.id('period-from').fill('2026-03-22');
   await expect(app.id('basis')).toContainText('3 matches');
-  await app.tap('filter-match', `pick-${club.matches[55].match.id}`);
-  await expect(app.id('basis')).toContainText(/^1 match .*round 5$/);
+  await app.tap('filter-match', `pick-${club.matches[10].match.id}`);
+  await expect(app.id('basis')).toContainText(/^1 match .*round 50$/);
   await app.tap('filter-reset', 'filter-opponent', `pick-${club.matches[0].match.sideB[0]}`);
   await expect(app.id('basis')).toContainText('against Player');
   await app.tap('filter-opponent-clear', 'filter-done', 'compare');

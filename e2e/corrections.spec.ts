@@ -1,4 +1,4 @@
-import { clubOf, matchOf, scripted, shotAt } from '@/testing/samples';
+import { clubOf, matchOf, sampleClub, scripted, shotAt } from '@/testing/samples';
 import { type App, expect, test } from './app';
 
 const winners = (script: string) =>
@@ -85,6 +85,22 @@ test('check 11: a player in matches cannot be deleted until those are edited', a
   await expect(app.id('end-A')).toContainText('Player A2');
   await app.tap('menu', 'menu-points');
   await expect(app.id('rally-1')).toContainText('Player A2');
+});
+
+test('dragging a list scrolls it, and opens nothing', async ({ app, page }) => {
+  await app.open(sampleClub(1, 20));
+  const first = app.id(/^match-/).first();
+  const { y } = (await first.boundingBox())!;
+  const touch = await page.context().newCDPSession(page);
+  for (let at = 500; at >= 300; at -= 20) {
+    await touch.send('Input.dispatchTouchEvent', {
+      type: at === 500 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: 200, y: at }],
+    });
+  }
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(async () => (await first.boundingBox())?.y).not.toBe(y);
+  await expect(app.id('tab-matches')).toBeVisible();
 });
 
 test('a swipe deletes a match, after a confirm', async ({ app, page }) => {

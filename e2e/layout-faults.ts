@@ -1,7 +1,10 @@
 /** Runs in the page. Lists controls under 44 points, and text that overflows, collides or is left as a key. */
 export function layoutFaults(): string[] {
   const faults: string[] = [];
-  const isLive = (element: Element) => element.checkVisibility() && !element.closest('[inert]');
+  const front = [...document.querySelectorAll('[role=dialog]')]
+    .filter((dialog) => dialog.checkVisibility())
+    .at(-1);
+  const isLive = (element: Element) => element.checkVisibility() && (!front || front.contains(element));
   const name = (element: Element) =>
     (element as HTMLElement).dataset.testid ?? element.textContent!.slice(0, 24);
   const CONTROLS = 'button, input, select, [role=radio], [role=switch], [role=tab]';
@@ -16,7 +19,7 @@ export function layoutFaults(): string[] {
     !element || /auto|scroll/.test(getComputedStyle(element).overflow)
       ? element
       : scrollerOf(element.parentElement);
-  const texts = [...document.querySelectorAll('div[dir]')]
+  const texts = [...document.querySelectorAll(':not(span) > span[dir]')]
     .filter(
       (element) =>
         isLive(element) &&
@@ -43,7 +46,7 @@ export function layoutFaults(): string[] {
     ) {
       faults.push(`spills: ${name(element)}`);
     }
-    if (box.width < 40 && box.height > 44) faults.push(`squeezed: ${name(element)}`);
+    if (element.clientWidth < 40 && element.clientHeight > 44) faults.push(`squeezed: ${name(element)}`);
     if (/\{\{|^[a-z]+\.[a-zA-Z.]+$/.test(element.textContent!)) faults.push(`untranslated: ${name(element)}`);
     for (const other of texts.slice(at + 1)) {
       const across = Math.min(box.right, other.box.right) - Math.max(box.left, other.box.left);

@@ -98,6 +98,21 @@ test('check 9: a selected rally shows its spot and shot', async ({ app }) => {
   expect([first.x > 195, second.x < 195, first.y < second.y]).toEqual([true, true, true]);
 });
 
+test('a mouse scores too, and a dialog closes from its backdrop', async ({ app, page }) => {
+  await scoring(app);
+  const { x, y } = await app.pointOf(0.3, 0.8);
+  await page.mouse.click(x, y);
+  await app.id('shot-smash').dblclick();
+  await app.expectScore(1, 0);
+  await app.tap('menu', 'menu-abandon');
+  await expect(app.id('dialog-confirm')).toBeVisible();
+  await page.mouse.click(20, 20);
+  await expect(app.id('dialog-confirm')).toBeHidden();
+  expect(await storedRallies(app)).toMatchObject([
+    { landingX: expect.closeTo(0.3, 2), landingY: expect.closeTo(0.8, 2) },
+  ]);
+});
+
 test('the sheet says the call, the lens moves the spot, no button moves, and dismissing saves nothing', async ({
   app,
 }) => {

@@ -23,6 +23,10 @@ export function createSignal<Value>(initial: Value): Signal<Value> {
   };
 }
 
-export function useSignal<Value>({ subscribe, get }: Signal<Value>): Value {
-  return useSyncExternalStore(subscribe, get);
+/** Redraws only when the selected part changes. */
+export function useSignal<Value, Part>(
+  { subscribe, get }: Signal<Value>,
+  select: (value: Value) => Part,
+): Part {
+  return useSyncExternalStore(subscribe, () => select(get()));
 }

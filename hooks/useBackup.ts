@@ -77,7 +77,11 @@ export function useBackup(): BackupFlow {
     });
 
   async function pick(): Promise<void> {
+    // The phones' pickers refuse a second call while one is open.
+    if (isBusy.current) return;
+    isBusy.current = true;
     const file = await pickFile().catch(() => showToast(t('backup.cause.checking'), true));
+    isBusy.current = false;
     if (file)
       await run('checking', async (onProgress) => ({
         kind: 'confirm',

@@ -68,5 +68,5 @@ export function explain(t: Translate, error: unknown): string {
 }
 
 export function useText(): Wording {
-  return useSignal(current);
+  return useSignal(current, (wording) => wording);
 }

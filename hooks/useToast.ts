@@ -25,5 +25,5 @@ export function showToast(text: string, isError = false): void {
 }
 
 export function useToast(): ToastMessage | null {
-  return useSignal(current);
+  return useSignal(current, (message) => message);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { deviceWith, launch } from '@/testing/device';
 import { faultyStore } from '@/testing/faulty-store';
 import { seeded } from '@/testing/random';

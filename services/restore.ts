@@ -46,10 +46,13 @@ export const restoreBackup = (
   backup: Backup,
   onProgress: Progress,
 ): Promise<RestoreCounts> =>
-  repository.write(async (tables) => {
-    const additions = await missingFrom(tables, backup);
-    const hasSettings = (await tables.settings.get()) !== undefined;
-    await tables.records.add(additions, onProgress);
-    if (backup.settings && !hasSettings) await quietly(tables.settings.put(backup.settings));
-    return countsOf(additions);
-  });
+  repository.write(
+    async (tables) => {
+      const additions = await missingFrom(tables, backup);
+      const hasSettings = (await tables.settings.get()) !== undefined;
+      await tables.records.add(additions, onProgress);
+      if (backup.settings && !hasSettings) await quietly(tables.settings.put(backup.settings));
+      return countsOf(additions);
+    },
+    { isLong: true },
+  );

@@ -1,46 +1,95 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { LandingMarker } from '@/components/court/Markers';
+import { CallPanel } from '@/components/match/CallPanel';
+import { HitterPicker } from '@/components/match/HitterPicker';
 import { RallySheet } from '@/components/match/RallySheet';
+import { ShotPicker } from '@/components/match/ShotPicker';
 import type { NameOf } from '@/components/shared/wording';
+import { Button } from '@/components/ui/Button';
 import { useSignal } from '@/hooks/signal';
-import type { Match, PlayState } from '@/services/rules/model';
+import { useText } from '@/hooks/useText';
+import { outlookOf } from '@/services/rules/draft';
 import type { Projection } from '@/services/rules/projection';
 import type { RallyEntry } from './useRallyEntry';
 
-export function EntryMarker({
-  entry,
-  projection,
-}: {
-  entry: RallyEntry;
-  projection: Projection;
-}): ReactElement | null {
-  const { isOpen, draft } = useSignal(entry.sheet);
-  return isOpen && draft.tap && !draft.isNet ? (
-    <LandingMarker testID="marker" projection={projection} spot={draft.tap.spot} />
-  ) : null;
-}
+// Each view reads only its own part of the entry, so a tap redraws only what it changes.
 
 interface Props {
   entry: RallyEntry;
-  match: Match;
-  before: PlayState;
-  nameOf: NameOf;
 }
 
-export function EntrySheet({ entry, match, before, nameOf }: Props): ReactElement {
-  const { isOpen, draft } = useSignal(entry.sheet);
-  // A closed sheet keeps the state that it last showed, so that a new score does not redraw it.
-  const [shown, setShown] = useState(before);
-  if (isOpen && shown !== before) setShown(before);
+export function EntryMarker({ entry, projection }: Props & { projection: Projection }): ReactElement | null {
+  const spot = useSignal(entry.sheet, ({ isOpen, draft }) =>
+    isOpen && !draft.isNet ? draft.tap?.spot : undefined,
+  );
+  return spot ? <LandingMarker testID="marker" projection={projection} spot={spot} /> : null;
+}
+
+function EntryCall({ entry }: Props): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const draft = useSignal(entry.sheet, (sheet) => sheet.draft);
+  const before = useSignal(entry.sheet, (sheet) => sheet.before);
+  const { match } = entry;
+  return (
+    <CallPanel
+      match={match}
+      before={before}
+      draft={draft}
+      outlook={outlookOf(match, before, draft)}
+      sideways={width > height}
+      onChange={entry.change}
+    />
+  );
+}
+
+function EntryHitters({ entry, nameOf }: Props & { nameOf: NameOf }): ReactElement {
+  const hitterId = useSignal(
+    entry.sheet,
+    ({ before, draft }) => outlookOf(entry.match, before, draft).hitterId,
+  );
+  return (
+    <HitterPicker
+      lineup={entry.match}
+      nameOf={nameOf}
+      value={hitterId}
+      onChange={(chosenHitter) => entry.change({ chosenHitter })}
+    />
+  );
+}
+
+function EntryShots({ entry }: Props): ReactElement {
+  const { t } = useText();
+  const hasHitter = useSignal(
+    entry.sheet,
+    ({ before, draft }) => outlookOf(entry.match, before, draft).hitterId !== null,
+  );
+  const canServe = useSignal(
+    entry.sheet,
+    ({ before, draft }) => outlookOf(entry.match, before, draft).canServe,
+  );
+  return (
+    <ShotPicker hasHitter={hasHitter} canServe={canServe} onPick={entry.saveShot}>
+      <Button
+        tight
+        testID="sheet-cancel"
+        look="link"
+        label={t('common.cancel')}
+        className="flex-1"
+        onPress={entry.dismiss}
+      />
+    </ShotPicker>
+  );
+}
+
+export function EntrySheet({ entry, nameOf }: Props & { nameOf: NameOf }): ReactElement {
+  const isOpen = useSignal(entry.sheet, (sheet) => sheet.isOpen);
   return (
     <RallySheet
       open={isOpen}
-      match={match}
-      before={shown}
-      nameOf={nameOf}
-      draft={draft}
-      onChange={entry.change}
-      onShot={entry.saveShot}
+      call={<EntryCall entry={entry} />}
+      hitters={<EntryHitters entry={entry} nameOf={nameOf} />}
+      shots={<EntryShots entry={entry} />}
       onDismiss={entry.dismiss}
     />
   );

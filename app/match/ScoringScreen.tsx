@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { PlayCourt } from '@/components/court/PlayCourt';
 import { Screen } from '@/components/layout/Screen';
@@ -47,8 +47,10 @@ function Scoring({
   const { match } = record;
   const gameId = played.game.id;
   const state = presentState(played);
-  const entry = useRallyEntry(match, gameId);
+  const entry = useRallyEntry(match, gameId, state);
   const undo = useUndo();
+  // The score is drawn first; the players and the last landing follow a frame later.
+  const onCourt = useDeferredValue(played);
 
   const isOver = match.status !== 'in_progress' && !acceptsRallies(record, played);
   useEffect(() => {
@@ -92,10 +94,10 @@ function Scoring({
         <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
           <PlayCourt
             match={match}
-            state={state}
+            state={presentState(onCourt)}
             nameOf={nameOf}
             nearSide={nearSide(match, state)}
-            lastRally={played.rallies.at(-1)}
+            lastRally={onCourt.rallies.at(-1)}
             marker={renderMarker}
             onTap={entry.begin}
           />
@@ -111,7 +113,7 @@ function Scoring({
           <GameEnd record={record} played={played} winner={state.winner} onGoToGame={goToGame} />
         )}
       </Screen>
-      <EntrySheet entry={entry} match={match} before={state} nameOf={nameOf} />
+      <EntrySheet entry={entry} nameOf={nameOf} />
     </>
   );
 }

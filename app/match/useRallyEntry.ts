@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { createSignal, type Signal } from '@/hooks/signal';
 import { type Translate, useText } from '@/hooks/useText';
 import { hideToast, showToast } from '@/hooks/useToast';
@@ -8,7 +8,7 @@ import { lightTap } from '@/services/device/haptics';
 import { addRally, type RallyRequest } from '@/services/rallies';
 import { BLANK_DRAFT, type Draft, draftFrom, entryFrom } from '@/services/rules/draft';
 import type { Entry, Tap } from '@/services/rules/judge';
-import type { Match, MatchRecord, ShotType, Side } from '@/services/rules/model';
+import type { Match, MatchRecord, PlayState, ShotType, Side } from '@/services/rules/model';
 import { findGame, presentState } from '@/services/rules/progress';
 import { otherSide, scoreOf } from '@/services/rules/sides';
 
@@ -16,10 +16,13 @@ interface SheetState {
   isOpen: boolean;
   rallyId: string;
   draft: Draft;
+  /** The state of play that the sheet shows. */
+  before: PlayState;
 }
 
 /** Its functions never change, and only the sheet and the marker read `sheet`, so a tap redraws little. */
 export interface RallyEntry {
+  match: Match;
   sheet: Signal<SheetState>;
   begin: (tap: Tap) => void;
   beginNet: () => void;
@@ -31,6 +34,7 @@ export interface RallyEntry {
 
 function createEntry(
   sheet: Signal<SheetState>,
+  present: Signal<PlayState>,
   match: Match,
   gameId: string,
   save: Save<RallyRequest, MatchRecord>,
@@ -55,10 +59,11 @@ function createEntry(
   function begin(tap: Tap | null): void {
     lightTap();
     hideToast();
-    sheet.set({ isOpen: true, rallyId: randomUUID(), draft: draftFrom(tap) });
+    sheet.set({ isOpen: true, rallyId: randomUUID(), draft: draftFrom(tap), before: present.get() });
   }
 
   return {
+    match,
     sheet,
     begin,
     dismiss,
@@ -80,9 +85,20 @@ function createEntry(
 }
 
 /** A rally's way from the first tap to the saved point. After a failed save the entry stays, with its id. */
-export function useRallyEntry(match: Match, gameId: string): RallyEntry {
+export function useRallyEntry(match: Match, gameId: string, state: PlayState): RallyEntry {
   const { t } = useText();
   const save = useMatchSave(addRally);
-  const [sheet] = useState(() => createSignal({ isOpen: false, rallyId: '', draft: BLANK_DRAFT }));
-  return useMemo(() => createEntry(sheet, match, gameId, save, t), [sheet, match, gameId, save, t]);
+  const [sheet] = useState(() =>
+    createSignal({ isOpen: false, rallyId: '', draft: BLANK_DRAFT, before: state }),
+  );
+  const [present] = useState(() => createSignal(state));
+  useLayoutEffect(() => {
+    present.set(state);
+    // A closed sheet is left as it was, so that a new score does not redraw it.
+    if (sheet.get().isOpen) sheet.set({ ...sheet.get(), before: state });
+  }, [present, sheet, state]);
+  return useMemo(
+    () => createEntry(sheet, present, match, gameId, save, t),
+    [sheet, present, match, gameId, save, t],
+  );
 }

@@ -22,16 +22,28 @@ import { usePlayerAnalysis, useZones } from '@/hooks/analyses';
 import { useHistory, useLibrary, useNameOf } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { type MatchFilter, NO_FILTER } from '@/services/analysis/filter';
-import type { Half, Zone } from '@/services/analysis/zones';
+import type { Half, Zone, Zones } from '@/services/analysis/zones';
 import type { History } from '@/services/matches';
 import { localDay } from '@/services/rules/days';
 import { FORMATS, type ShotType } from '@/services/rules/model';
 import { Loaded } from '../Loaded';
 import { rallyRoute, type ScreenProps } from '../routes';
-import { useRallyList } from '../useRallyList';
+import { type RallyList, useRallyList } from '../useRallyList';
 
 interface Props extends ScreenProps<'PlayerAnalysis'> {
   history: History;
+}
+
+const NO_RECORDS: History['records'] = [];
+
+function useZoneOpener(zones: Zones, open: RallyList['open']): (half: Half, zone: Zone) => void {
+  const { t } = useText();
+  return (half, zone) =>
+    open(
+      joined(t(`zones.${half}`), zoneName(t, zone)),
+      ralliesIn(zones, half, zone),
+      <ZoneDetail zones={zones} half={half} zone={zone} />,
+    );
 }
 
 function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement {
@@ -52,15 +64,12 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
   // What lies below the first screenful follows a frame later.
   const below = useDeferredValue<typeof analysis | null>(analysis, null);
   const zones = useZones(below?.records ?? NO_RECORDS, playerId, shot);
+  const zonesBelow = useDeferredValue(zones);
   const matches = history.records.map(({ match }) => match);
 
   const changeFilter = (change: Partial<MatchFilter>): void => setFilter((now) => ({ ...now, ...change }));
-  const openZone = (half: Half, zone: Zone): void =>
-    open(
-      joined(t(`zones.${half}`), zoneName(t, zone)),
-      ralliesIn(zones, half, zone),
-      <ZoneDetail zones={zones} half={half} zone={zone} />,
-    );
+  const openZone = useZoneOpener(zones, open);
+  const openZoneBelow = useZoneOpener(zonesBelow, open);
 
   const filterSheet = isFiltering && (
     <FilterSheet
@@ -153,9 +162,9 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
                 />
               </Section>
             </View>
-            <ZoneLists zones={zones} onZone={openZone} />
+            <ZoneLists zones={zonesBelow} onZone={openZoneBelow} />
             <View className="mt-4 gap-2">
-              <ZoneRateCard zones={zones} name={name} />
+              <ZoneRateCard zones={zonesBelow} name={name} />
               <Button
                 testID="compare"
                 look="outline"
@@ -174,8 +183,6 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
     </Screen>
   );
 }
-
-const NO_RECORDS: History['records'] = [];
 
 export function PlayerAnalysisScreen(props: ScreenProps<'PlayerAnalysis'>): ReactElement {
   const { playerId } = props.route.params;

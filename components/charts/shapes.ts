@@ -4,7 +4,8 @@ export type Shape = 'circle' | 'square' | 'cross' | 'triangle';
 
 export const SIDE_SHAPES = { A: 'circle', B: 'square' } as const;
 
-function outline(shape: Shape, r: number): string {
+/** A shape around the path's current point. */
+export function outline(shape: Shape, r: number): string {
   const d = 2 * r;
   switch (shape) {
     case 'circle':
@@ -18,7 +19,7 @@ function outline(shape: Shape, r: number): string {
   }
 }
 
-/** Any number of marks as one SVG path. Marks on the same screen point are drawn once. */
+/** Any number of marks as one SVG path. Marks within the same two screen points are drawn once. */
 export function marksPath(shape: Shape, points: readonly Point[], radius: number): string {
   const mark = outline(shape, radius);
   const drawn = new Set<number>();
@@ -26,7 +27,7 @@ export function marksPath(shape: Shape, points: readonly Point[], radius: number
   for (const point of points) {
     const x = Math.round(point.x);
     const y = Math.round(point.y);
-    const cell = x * 8192 + y;
+    const cell = (x >> 1) * 8192 + (y >> 1);
     if (!drawn.has(cell)) path += `M${x} ${y}${mark}`;
     drawn.add(cell);
   }

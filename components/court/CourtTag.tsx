@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SideBadge } from '@/components/shared/SideBadge';
+import { TOUCH } from '@/components/ui/touch';
 import { SIDES, type Spot } from '@/services/rules/model';
 import type { Projection } from '@/services/rules/projection';
 
@@ -22,14 +23,10 @@ export function CourtTag({ projection, spot, width, upright, children }: Props):
   return (
     <View
       className="absolute items-center justify-center"
-      style={{
-        left: x - width / 2,
-        top: y - HEIGHT / 2,
-        width,
-        height: HEIGHT,
-        transform,
-        pointerEvents: 'box-none',
-      }}
+      style={[
+        TOUCH.childrenOnly,
+        { left: x - width / 2, top: y - HEIGHT / 2, width, height: HEIGHT, transform },
+      ]}
     >
       {children}
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { Marks, type MarkStyle } from '@/components/charts/Marks';
-import { SIDE_SHAPES } from '@/components/charts/shapes';
+import { outline, SIDE_SHAPES } from '@/components/charts/shapes';
 import { COLORS, SIDE_COLORS } from '@/constants/tokens';
 import { serviceBox } from '@/services/rules/court';
 import type { Format, PlayState, Side, Spot } from '@/services/rules/model';
@@ -42,12 +42,8 @@ export function LandingMarker({
   testID?: string;
 }): ReactElement {
   const { x, y } = pointInView(projection, spot);
-  return (
-    <G testID={testID}>
-      <Circle cx={x} cy={y} r={10} fill="none" stroke={COLORS.danger} strokeWidth={2} />
-      <Circle cx={x} cy={y} r={3} fill={COLORS.danger} />
-    </G>
-  );
+  const rings = [10, 1.5].map((radius) => `M${x} ${y}${outline('circle', radius)}`).join('');
+  return <Path testID={testID} d={rings} fill="none" stroke={COLORS.danger} strokeWidth={2.5} />;
 }
 
 export function TargetServiceBox({

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { NameOf } from '@/components/shared/wording';
 import { useText } from '@/hooks/useText';
@@ -22,7 +22,15 @@ interface Props {
 }
 
 /** The court as the scorer sees it, filling the space that it is given. */
-export function PlayCourt({ match, state, nearSide, nameOf, lastRally, marker, onTap }: Props): ReactElement {
+export const PlayCourt = memo(function PlayCourt({
+  match,
+  state,
+  nearSide,
+  nameOf,
+  lastRally,
+  marker,
+  onTap,
+}: Props): ReactElement {
   const { t } = useText();
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
   const projection = useMemo(
@@ -66,4 +74,4 @@ export function PlayCourt({ match, state, nearSide, nameOf, lastRally, marker, o
       )}
     </View>
   );
-}
+});

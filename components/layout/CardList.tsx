@@ -20,6 +20,7 @@ export function CardList<Item>({ inset, ...props }: Props<Item>): ReactElement {
     <FlashList
       contentContainerStyle={inset ? { ...padding, paddingHorizontal: GUTTER } : padding}
       ItemSeparatorComponent={Gap}
+      drawDistance={120}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_ANCHOR}
       {...props}

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
+import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { joined, matchTitle, type NameOf } from '@/components/shared/wording';
 import { Sheet } from '@/components/ui/Sheet';
@@ -30,36 +31,42 @@ export function RallyListSheet({
   onDismiss,
 }: Props): ReactElement {
   const { t, day } = useText();
+  // The sheet opens at once, and its rows follow a frame later.
+  const isListed = useDeferredValue(true, false);
   return (
     <Sheet
       kind="list"
       title={joined(title, t('count.rallies', { count: rallies.length }))}
       onDismiss={onDismiss}
     >
-      <CardList
-        inset
-        data={inListOrder(rallies)}
-        keyExtractor={({ rally }) => rally.id}
-        ListHeaderComponent={header}
-        renderItem={({ item, index }) => (
-          <RallyRow
-            testID={`listed-rally-${index}`}
-            match={item.match}
-            rally={item.rally}
-            nameOf={nameOf}
-            side={playerId ? sideOf(item.match, playerId) : null}
-            onPress={() => onOpen(item)}
-          >
-            <Text kind="caption" tone="muted">
-              {joined(
-                playerId && day(item.match.date),
-                playerId && matchTitle(t, item.match, nameOf),
-                t('match.game', { index: item.gameIndex }),
-              )}
-            </Text>
-          </RallyRow>
-        )}
-      />
+      {!isListed ? (
+        <View className="px-4 py-3">{header}</View>
+      ) : (
+        <CardList
+          inset
+          data={inListOrder(rallies)}
+          keyExtractor={({ rally }) => rally.id}
+          ListHeaderComponent={header}
+          renderItem={({ item, index }) => (
+            <RallyRow
+              testID={`listed-rally-${index}`}
+              match={item.match}
+              rally={item.rally}
+              nameOf={nameOf}
+              side={playerId ? sideOf(item.match, playerId) : null}
+              onPress={() => onOpen(item)}
+            >
+              <Text kind="caption" tone="muted">
+                {joined(
+                  playerId && day(item.match.date),
+                  playerId && matchTitle(t, item.match, nameOf),
+                  t('match.game', { index: item.gameIndex }),
+                )}
+              </Text>
+            </RallyRow>
+          )}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { Side } from '@/services/rules/model';
 
 /** A is a circle and B a square, here and on every court and graph. */
-export function SideBadge({ side }: { side: Side }): ReactElement {
+export const SideBadge = memo(function SideBadge({ side }: { side: Side }): ReactElement {
   return (
     <View
       className={`h-[22px] w-[22px] items-center justify-center ${side === 'A' ? 'rounded-full bg-teal-600' : 'rounded bg-orange-600'}`}
@@ -14,4 +14,4 @@ export function SideBadge({ side }: { side: Side }): ReactElement {
       </Text>
     </View>
   );
-}
+});

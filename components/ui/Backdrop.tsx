@@ -2,6 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { Tappable } from './Tappable';
 
+/** In a browser an opening panel takes the focus itself, so that none of its buttons looks chosen. */
+export const TAKES_FOCUS = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
+
 /** The dimmed area around a sheet or dialog. Both have a labelled way out of their own. */
 export function Backdrop({ faint, onPress }: { faint?: boolean; onPress: () => void }): ReactElement {
   return (
@@ -17,11 +20,10 @@ export function Backdrop({ faint, onPress }: { faint?: boolean; onPress: () => v
   );
 }
 
-/** Keeps screen readers and the keyboard out of what a sheet or dialog covers. */
+/** Keeps a phone's screen reader out of what a sheet or dialog covers. In a browser `aria-modal` does. */
 export function Coverable({ covered, children }: { covered: boolean; children: ReactNode }): ReactElement {
-  const hiding = Platform.OS === 'web' ? { inert: covered } : { 'aria-hidden': covered, collapsable: false };
   return (
-    <View className="flex-1" {...hiding}>
+    <View className="flex-1" collapsable={false} aria-hidden={covered && Platform.OS !== 'web'}>
       {children}
     </View>
   );

@@ -7,7 +7,7 @@ export interface ChoiceProps extends TappableProps {
   label: string;
   /** Leave it out for a tile that acts at once and keeps no state. */
   selected?: boolean;
-  lines?: number;
+  lines?: 1 | 2;
   leading?: ReactNode;
 }
 

@@ -4,9 +4,10 @@ import { createContext, type ReactElement, type ReactNode, use, useEffect, useSt
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '@/hooks/useText';
-import { Backdrop, Coverable } from './Backdrop';
+import { Backdrop, Coverable, TAKES_FOCUS } from './Backdrop';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
+import { TOUCH } from './touch';
 
 const CountDialog = createContext<(change: number) => void>(() => {});
 
@@ -64,21 +65,19 @@ export function Dialog({
       <Backdrop onPress={() => insists || dismiss()} />
       <KeyboardAvoidingView
         behavior="padding"
-        style={{
-          flex: 1,
-          alignItems: 'center',
-          justifyContent: 'center',
-          pointerEvents: 'box-none',
-          paddingTop: insets.top,
-        }}
+        style={[
+          TOUCH.childrenOnly,
+          { flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: insets.top },
+        ]}
       >
         <FocusScope contain autoFocus restoreFocus>
           <View
             role="dialog"
             aria-modal
+            {...TAKES_FOCUS}
             aria-label={title}
             onAccessibilityEscape={dismiss}
-            className="my-4 w-4/5 min-w-[288px] max-w-[510px] shrink rounded-xl bg-white"
+            className="my-4 w-4/5 min-w-[288px] max-w-[510px] shrink rounded-xl bg-white web:outline-none"
           >
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-6 pb-2 pt-6">
               <Text role="heading" kind="dialog">

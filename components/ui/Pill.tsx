@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants/lite';
 import { Text } from './Text';
@@ -19,7 +19,7 @@ const pill = tv({
 
 export type PillLook = NonNullable<VariantProps<typeof pill>['look']>;
 
-export function Pill({ label, look }: { label: string; look: PillLook }): ReactElement {
+export const Pill = memo(function Pill({ label, look }: { label: string; look: PillLook }): ReactElement {
   const { box, text } = pill({ look });
   return (
     <View className={box()}>
@@ -28,4 +28,4 @@ export function Pill({ label, look }: { label: string; look: PillLook }): ReactE
       </Text>
     </View>
   );
-}
+});

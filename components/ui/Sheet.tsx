@@ -1,10 +1,10 @@
-import { useKeyboardDismissable } from '@gluestack-ui/utils/aria';
+import { FocusScope, useKeyboardDismissable } from '@gluestack-ui/utils/aria';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '@/hooks/useText';
-import { Backdrop } from './Backdrop';
+import { Backdrop, TAKES_FOCUS } from './Backdrop';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -25,9 +25,18 @@ function BackCatcher({ onBack }: { onBack: () => void }): null {
   return null;
 }
 
+function HeldFocus({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <FocusScope contain autoFocus restoreFocus>
+      {children}
+    </FocusScope>
+  );
+}
+
 export function Sheet({ title, onDismiss, open = true, kind = 'form', children }: Props): ReactElement {
   const { t } = useText();
   const insets = useSafeAreaInsets();
+  const Focus = kind === 'bare' ? Fragment : HeldFocus;
   return (
     <View
       aria-hidden={!open}
@@ -42,34 +51,38 @@ export function Sheet({ title, onDismiss, open = true, kind = 'form', children }
     >
       {open && <BackCatcher onBack={onDismiss} />}
       <Backdrop faint={kind === 'bare'} onPress={onDismiss} />
-      <View
-        role="dialog"
-        aria-label={title}
-        onAccessibilityEscape={onDismiss}
-        className={`w-full max-w-[760px] shrink rounded-t-3xl bg-white ${kind === 'list' ? 'h-[680px]' : ''}`}
-        style={{ paddingBottom: insets.bottom }}
-      >
-        <View className="my-2 h-1 w-10 self-center rounded-full bg-grey" />
-        {kind !== 'bare' && (
-          <View className="flex-row items-center pb-1 pl-4 pr-1">
-            <Text role="heading" kind="section" tight className="flex-1">
-              {title}
-            </Text>
-            <IconButton testID="sheet-close" icon="close" label={t('common.close')} onPress={onDismiss} />
-          </View>
-        )}
-        {kind === 'list' ? (
-          <View className="flex-1">{children}</View>
-        ) : (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName={kind === 'bare' ? 'px-3 pb-3' : 'gap-3 px-4 pb-4'}
-          >
-            {children}
-          </ScrollView>
-        )}
-      </View>
+      <Focus>
+        <View
+          role="dialog"
+          aria-modal={open}
+          {...TAKES_FOCUS}
+          aria-label={title}
+          onAccessibilityEscape={onDismiss}
+          className={`w-full max-w-[760px] shrink rounded-t-3xl bg-white web:outline-none ${kind === 'list' ? 'h-[680px]' : ''}`}
+          style={{ paddingBottom: insets.bottom }}
+        >
+          <View className="my-2 h-1 w-10 self-center rounded-full bg-grey" />
+          {kind !== 'bare' && (
+            <View className="flex-row items-center pb-1 pl-4 pr-1">
+              <Text role="heading" kind="section" tight className="flex-1">
+                {title}
+              </Text>
+              <IconButton testID="sheet-close" icon="close" label={t('common.close')} onPress={onDismiss} />
+            </View>
+          )}
+          {kind === 'list' ? (
+            <View className="flex-1">{children}</View>
+          ) : (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName={kind === 'bare' ? 'px-3 pb-3' : 'gap-3 px-4 pb-4'}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </View>
+      </Focus>
     </View>
   );
 }

@@ -8,23 +8,26 @@ import {
   useRef,
   useState,
 } from 'react';
-import { type GestureResponderEvent, View } from 'react-native';
+import { View } from 'react-native';
+import type { Point } from '@/services/rules/projection';
 
 const SHIELD_SIZE = 40;
 const DOUBLE_TAP_MS = 300;
 
-type Raise = (event?: GestureResponderEvent) => void;
+type Raise = (point: Point) => void;
 
 export const RaiseShield = createContext<Raise>(() => {});
 
 function Shield({ ref }: { ref: Ref<Raise> }): ReactElement | null {
   const [corner, setCorner] = useState<{ left: number; top: number } | null>(null);
 
-  useImperativeHandle(ref, () => (event) => {
-    const { pageX, pageY } = event?.nativeEvent ?? {};
-    // A press by keyboard or screen reader has no position.
-    if (pageX && pageY) setCorner({ left: pageX - SHIELD_SIZE / 2, top: pageY - SHIELD_SIZE / 2 });
-  });
+  useImperativeHandle(
+    ref,
+    () =>
+      ({ x, y }) =>
+        setCorner({ left: x - SHIELD_SIZE / 2, top: y - SHIELD_SIZE / 2 }),
+    [],
+  );
 
   useEffect(() => {
     if (!corner) return;
@@ -51,7 +54,7 @@ function Shield({ ref }: { ref: Ref<Raise> }): ReactElement | null {
  */
 export function TapShield({ children }: { children: ReactNode }): ReactElement {
   const shield = useRef<Raise>(null);
-  const raise: Raise = (event) => shield.current?.(event);
+  const raise: Raise = (point) => shield.current?.(point);
   return (
     <RaiseShield value={raise}>
       {children}

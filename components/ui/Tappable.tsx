@@ -1,10 +1,9 @@
-import { type ReactElement, type ReactNode, use } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { type ReactElement, use } from 'react';
+import { PressArea, type PressAreaProps, type PressPlace } from './PressArea';
 import { RaiseShield } from './TapShield';
 
-export interface TappableProps extends Omit<PressableProps, 'onPress' | 'children'> {
+export interface TappableProps extends Omit<PressAreaProps, 'onPress'> {
   onPress: () => void;
-  children?: ReactNode;
   /** Leaves the look unchanged while pressed. */
   quiet?: boolean;
   /** For a control meant to be tapped in quick succession. */
@@ -14,14 +13,15 @@ export interface TappableProps extends Omit<PressableProps, 'onPress' | 'childre
 /** The base of every control: it shows the press, and a double tap acts once. */
 export function Tappable({ onPress, quiet, repeats, className = '', ...props }: TappableProps): ReactElement {
   const raiseShield = use(RaiseShield);
+  const press = (place: PressPlace | null): void => {
+    if (place && !repeats) raiseShield(place.page);
+    onPress();
+  };
   return (
-    <Pressable
+    <PressArea
       role="button"
       className={quiet ? className : `active:opacity-60 ${className}`}
-      onPress={(event) => {
-        if (!repeats) raiseShield(event);
-        onPress();
-      }}
+      onPress={press}
       {...props}
     />
   );

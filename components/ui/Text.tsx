@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
 import { TIGHT_TEXT_SCALE } from '@/constants/tokens';
+import { TextBox } from './TextBox';
 
 const KINDS = {
   score: 'font-strong text-[34px] leading-[42px]',
@@ -33,6 +34,7 @@ export type TextKind = keyof typeof KINDS;
 export type Tone = keyof typeof TONES;
 
 interface Props extends TextProps {
+  numberOfLines?: 1 | 2;
   kind?: TextKind;
   tone?: Tone;
   /** Limits how far the text grows with the system's text size. */
@@ -41,9 +43,8 @@ interface Props extends TextProps {
 
 export function Text({ kind = 'body', tone = 'ink', tight, className = '', ...props }: Props): ReactElement {
   return (
-    <NativeText
-      // The two widths let a long name without spaces break in a browser, as it does on a phone.
-      className={`min-w-0 max-w-full ${KINDS[kind]} ${TONES[tone]} ${className}`}
+    <TextBox
+      className={`${KINDS[kind]} ${TONES[tone]} ${className}`}
       maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : undefined}
       {...props}
     />

@@ -1,36 +1,31 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import type { Point } from '@/services/rules/projection';
-import { Tappable } from './Tappable';
+import { PressArea, type PressPlace } from './PressArea';
+import { RaiseShield } from './TapShield';
+import { TOUCH } from './touch';
 
 interface Props {
   label: string;
   onTouch: (point: Point) => void;
+  /** For a drawing meant to be tapped in quick succession. */
   repeats?: boolean;
   testID?: string;
   children: ReactNode;
 }
 
-/** Reports where a drawing was tapped. */
-export function TouchSurface({ label, onTouch, children, ...props }: Props): ReactElement {
-  // The web gives the position only when the press begins. A press by keyboard has none, and is ignored.
-  const pressedAt = useRef<Point | null>(null);
+/** Reports where a drawing was tapped. A press with no place is ignored. */
+export function TouchSurface({ label, onTouch, repeats, testID, children }: Props): ReactElement {
+  const raiseShield = use(RaiseShield);
+  const press = (place: PressPlace | null): void => {
+    if (!place) return;
+    if (!repeats) raiseShield(place.page);
+    onTouch(place.local);
+  };
   return (
-    <Tappable
-      {...props}
-      quiet
-      aria-label={label}
-      onPressIn={({ nativeEvent: { locationX: x, locationY: y } }) => {
-        pressedAt.current = Number.isFinite(x) && Number.isFinite(y) ? { x, y } : null;
-      }}
-      onPress={() => {
-        const point = pressedAt.current;
-        pressedAt.current = null;
-        if (point) onTouch(point);
-      }}
-    >
-      {/* On a phone the position is relative to the view that was touched, so no child may take the touch. */}
-      <View style={{ pointerEvents: 'none' }}>{children}</View>
-    </Tappable>
+    <PressArea role="button" aria-label={label} testID={testID} onPress={press}>
+      {/* On a phone a position is relative to the view that was touched, so no child may take the touch. */}
+      <View style={TOUCH.none}>{children}</View>
+    </PressArea>
   );
 }

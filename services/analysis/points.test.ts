@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { seeded } from '@/testing/random';
 import { matchOf, playOut, replayed, scripted, shotAt } from '@/testing/samples';
 import { countedGames } from '../rules/progress';

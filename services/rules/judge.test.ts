@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { matchOf, OPENING, shotAt } from '@/testing/samples';
 import { seenFrom } from './court';
 import { draftFrom, entryOfInput, inputOf, outlookOf } from './draft';

@@ -1,7 +1,20 @@
 import type { Peers } from './store';
 
+const NAME = 'badminton-score-analysis';
+
+let hasMetPeer = false;
+
+// A new tab says hello and the others answer, long before anyone can tap in it.
+const channel = new BroadcastChannel(NAME);
+channel.onmessage = ({ data }) => {
+  hasMetPeer = true;
+  if (data === 'hello') channel.postMessage('here');
+};
+channel.postMessage('hello');
+
 export const peers: Peers = {
-  exclusive: async (task) => navigator.locks.request('badminton-score-analysis', task),
+  // Waiting for the lock costs a frame, so a tab that is alone takes it only for a long task.
+  exclusive: async (task, isLong) => (hasMetPeer || isLong ? navigator.locks.request(NAME, task) : task()),
   watch(listener) {
     // A page that comes back from the browser's history cache has missed the storage events.
     const onShow = (event: PageTransitionEvent): void => void (event.persisted && listener());

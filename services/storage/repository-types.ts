@@ -63,7 +63,8 @@ export interface Tables {
 /** Tasks run one at a time, in the order asked. */
 export interface Repository {
   read<T>(task: (tables: Tables) => Promise<T>): Promise<T>;
-  write<T>(task: (tables: Tables) => Promise<T>): Promise<T>;
+  /** `isLong` is for a task that pauses to show progress, during which another tab may open. */
+  write<T>(task: (tables: Tables) => Promise<T>, options?: { isLong: boolean }): Promise<T>;
   /** Calls `listener` when another browser tab has written. Returns the way to stop. */
   watch(listener: () => void): () => void;
 }

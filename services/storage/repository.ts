@@ -156,13 +156,13 @@ export function createRepository(store: KeyValueStore): Repository {
 
   return {
     read: (task) => enqueue(() => task(tables)),
-    write<T>(task: (tables: Tables) => Promise<T>): Promise<T> {
+    write<T>(task: (tables: Tables) => Promise<T>, { isLong } = { isLong: false }): Promise<T> {
       const run = async (): Promise<T> => {
         await values.finishErase();
         await settlePlayers(parts);
         return task(tables);
       };
-      return enqueue(() => store.peers?.exclusive(run) ?? run());
+      return enqueue(() => store.peers?.exclusive(run, isLong) ?? run());
     },
     watch: (listener) => store.peers?.watch(listener) ?? (() => {}),
   };

@@ -12,7 +12,7 @@ export interface KeyValueStore {
 
 export interface Peers {
   /** Runs `task` while no peer is writing. */
-  exclusive<T>(task: () => Promise<T>): Promise<T>;
+  exclusive<T>(task: () => Promise<T>, isLong: boolean): Promise<T>;
   /** Calls `listener` when a peer has written. Returns the way to stop. */
   watch(listener: () => void): () => void;
 }

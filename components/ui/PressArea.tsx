@@ -1,0 +1,33 @@
+import { type ReactElement, useRef } from 'react';
+import { Pressable, type ViewProps } from 'react-native';
+import type { Point } from '@/services/rules/projection';
+
+/** Where a press was: in the window, and within the pressed view. */
+export interface PressPlace {
+  page: Point;
+  local: Point;
+}
+
+export interface PressAreaProps extends ViewProps {
+  disabled?: boolean;
+  /** A press by keyboard or screen reader has no place. */
+  onPress: (place: PressPlace | null) => void;
+}
+
+export function PressArea({ onPress, ...props }: PressAreaProps): ReactElement {
+  // Where the finger came down, not where it may have rolled to before lifting.
+  const place = useRef<PressPlace | null>(null);
+  return (
+    <Pressable
+      {...props}
+      onPressIn={({ nativeEvent: { pageX, pageY, locationX, locationY } }) => {
+        place.current = { page: { x: pageX, y: pageY }, local: { x: locationX, y: locationY } };
+      }}
+      onPress={() => {
+        const pressed = place.current;
+        place.current = null;
+        onPress(pressed);
+      }}
+    />
+  );
+}

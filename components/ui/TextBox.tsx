@@ -1,0 +1,1 @@
+export { Text as TextBox } from 'react-native';
