@@ -89,8 +89,8 @@ test('check 11: a player in matches cannot be deleted until those are edited', a
 
 test('dragging a list scrolls it, and opens nothing', async ({ app, page }) => {
   await app.open(sampleClub(1, 20));
-  const first = app.id(/^match-/).first();
-  const { y } = (await first.boundingBox())!;
+  const first = app.id(/^match-/).filter({ hasText: 'round 20' });
+  await expect(first).toContainText(/\d–\d/);
   const touch = await page.context().newCDPSession(page);
   for (let at = 500; at >= 300; at -= 20) {
     await touch.send('Input.dispatchTouchEvent', {
@@ -99,7 +99,7 @@ test('dragging a list scrolls it, and opens nothing', async ({ app, page }) => {
     });
   }
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await expect.poll(async () => (await first.boundingBox())?.y).not.toBe(y);
+  await expect(first).not.toBeInViewport();
   await expect(app.id('tab-matches')).toBeVisible();
 });
 

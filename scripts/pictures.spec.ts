@@ -39,7 +39,7 @@ test('English', async ({ app }) => {
   await picture(app, 'shots');
   await scrollTo(app, 'Strong zones');
   await picture(app, 'zone-lists');
-  await scrollTo(app, 'All shots');
+  await scrollTo(app, 'Court zones');
   await picture(app, 'zones');
   await app.tap('show-spots');
   await picture(app, 'spots');

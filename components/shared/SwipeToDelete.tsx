@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Animated, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Icon } from '@/components/ui/Icon';
 import { COLORS } from '@/constants/tokens';
 
@@ -10,25 +10,38 @@ interface Props {
   children: ReactNode;
 }
 
-const Bin = (): ReactElement => (
-  <View className="m-1 w-20 items-center justify-center rounded-xl bg-danger">
-    <Icon name="delete" color={COLORS.white} />
-  </View>
-);
+const FULL_SWIPE = 88;
+const SLOP = 12;
 
+// One gesture and one moving view: the library's Swipeable mounts several of each for every row.
 export function SwipeToDelete({ onSwiped, children }: Props): ReactElement {
-  const row = useRef<SwipeableMethods>(null);
+  const [shift] = useState(() => new Animated.Value(0));
+  const [isSwiping, setIsSwiping] = useState(false);
+  const pan = usePanGesture({
+    runOnJS: true,
+    disableReanimated: true,
+    activeOffsetX: -SLOP,
+    failOffsetY: [-SLOP, SLOP],
+    onActivate: () => setIsSwiping(true),
+    onUpdate: ({ translationX }) => shift.setValue(Math.max(-FULL_SWIPE, Math.min(0, translationX))),
+    onDeactivate: ({ translationX, canceled }) => {
+      Animated.timing(shift, { toValue: 0, duration: 150, useNativeDriver: false }).start(() =>
+        setIsSwiping(false),
+      );
+      if (!canceled && translationX < -FULL_SWIPE / 2) onSwiped();
+    },
+  });
+  // In a browser the detector turns touch scrolling off, whatever its `touchAction` says; the class restores it.
   return (
-    <Swipeable
-      ref={row}
-      overshootRight={false}
-      renderRightActions={() => <Bin />}
-      onSwipeableWillOpen={() => {
-        row.current?.close();
-        onSwiped();
-      }}
-    >
-      {children}
-    </Swipeable>
+    <GestureDetector gesture={pan}>
+      <View collapsable={false} className="web:!touch-pan-y">
+        {isSwiping && (
+          <View className="absolute inset-y-1 right-1 w-20 items-center justify-center rounded-xl bg-danger">
+            <Icon name="delete" color={COLORS.white} />
+          </View>
+        )}
+        <Animated.View style={{ transform: [{ translateX: shift }] }}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
   );
 }

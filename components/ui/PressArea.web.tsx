@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import type { Point } from '@/services/rules/projection';
 import type { PressAreaProps } from './PressArea';
 
-// A finger that moves further than this is scrolling or swiping.
+// A press that moves further than this is scrolling or swiping.
 const TAP_SLOP = 15;
 
 /**
@@ -18,32 +18,40 @@ const TAP_SLOP = 15;
  * redraws for each. This acts as the finger lifts, and leaves the pressed look to CSS.
  */
 export function PressArea({ onPress, disabled, className = '', ...props }: PressAreaProps): ReactElement {
-  const touchedAt = useRef<Point | null>(null);
+  const pressedAt = useRef<Point | null>(null);
 
-  function press({ currentTarget }: SyntheticEvent, page: Point): void {
+  function release(
+    { currentTarget }: SyntheticEvent,
+    page: Point,
+    end: { clientX: number; clientY: number },
+  ): void {
+    if (Math.hypot(end.clientX - page.x, end.clientY - page.y) > TAP_SLOP) return;
     const { left, top } = currentTarget.getBoundingClientRect();
     onPress({ page, local: { x: page.x - left, y: page.y - top } });
   }
 
   const handlers = {
     onTouchStart({ changedTouches: { 0: touch } }: TouchEvent): void {
-      touchedAt.current = { x: touch.clientX, y: touch.clientY };
+      pressedAt.current = { x: touch.clientX, y: touch.clientY };
     },
     onTouchEnd(event: TouchEvent): void {
-      const start = touchedAt.current;
-      const { clientX, clientY } = event.changedTouches[0];
-      touchedAt.current = null;
+      const start = pressedAt.current;
+      pressedAt.current = null;
       // A touch that scrolled, or that stopped a scroll, cannot be cancelled.
       if (!start || !event.cancelable) return;
       event.preventDefault();
-      if (Math.hypot(clientX - start.x, clientY - start.y) > TAP_SLOP) return;
       // The cancelled mouse events would have taken the focus away, and with it the keyboard.
       (document.activeElement as HTMLElement | null)?.blur();
-      press(event, start);
+      release(event, start, event.changedTouches[0]);
+    },
+    onMouseDown({ clientX, clientY }: MouseEvent): void {
+      pressedAt.current = { x: clientX, y: clientY };
     },
     onClick(event: MouseEvent): void {
-      if (event.detail === 0) onPress(null);
-      else press(event, { x: event.clientX, y: event.clientY });
+      const start = pressedAt.current;
+      pressedAt.current = null;
+      if (start) release(event, start, event);
+      else onPress(null);
     },
     onKeyDown(event: KeyboardEvent): void {
       if (event.key !== 'Enter' && event.key !== ' ') return;

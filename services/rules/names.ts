@@ -17,7 +17,7 @@ export const identityOf = ({ name, team }: Pick<Player, 'name' | 'team'>): strin
 const searchable = (text: string): string =>
   comparable(text).replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
 
-/** Indexes the players once. The search gives them by name when the query is blank, else best match first. */
+/** Indexes the players once. A search gives those that contain the query, or else the nearest spellings. */
 export function playerSearch(players: readonly Player[]): (query: string) => Player[] {
   const entries = players
     .map((player) => ({ player, name: searchable(player.name), team: searchable(player.team) }))
@@ -31,6 +31,11 @@ export function playerSearch(players: readonly Player[]): (query: string) => Pla
   });
   return (query) => {
     const wanted = searchable(query);
-    return wanted ? index.search(wanted).map(({ item }) => item.player) : everyone;
+    if (!wanted) return everyone;
+    const inName = entries.filter(({ name }) => name.includes(wanted));
+    const inTeam = entries.filter(({ name, team }) => team.includes(wanted) && !name.includes(wanted));
+    const found =
+      inName.length + inTeam.length ? [...inName, ...inTeam] : index.search(wanted).map(({ item }) => item);
+    return found.map(({ player }) => player);
   };
 }
