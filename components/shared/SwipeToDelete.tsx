@@ -34,7 +34,7 @@ export function SwipeToDelete({ onSwiped, children }: Props): ReactElement {
   // In a browser the detector turns touch scrolling off, whatever its `touchAction` says; the class restores it.
   return (
     <GestureDetector gesture={pan}>
-      <View collapsable={false} className="web:!touch-pan-y">
+      <View collapsable={false} className="web:![touch-action:pan-y]">
         {isSwiping && (
           <View className="absolute inset-y-1 right-1 w-20 items-center justify-center rounded-xl bg-danger">
             <Icon name="delete" color={COLORS.white} />
