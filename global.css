@@ -1,2 +1,2 @@
-/* No base layer: react-native-web has its own reset, and Tailwind's puts fifty variables on every element. */
+@tailwind base;
 @tailwind utilities;

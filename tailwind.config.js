@@ -3,6 +3,9 @@ const { COLORS, FONTS } = require('./constants/tokens');
 module.exports = {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // react-native-web has its own reset, and fifty variables on every element slow each restyle.
+  corePlugins: { preflight: false },
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: COLORS,
     fontFamily: { regular: [FONTS.regular], strong: [FONTS.bold] },

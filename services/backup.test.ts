@@ -82,6 +82,7 @@ const reversed = (_, value) =>
 test.each([
   ['a byte-order mark', `\uFEFF${FROZEN_BACKUP}`],
   ['tabs and CRLF', JSON.stringify(JSON.parse(FROZEN_BACKUP), null, '\t').replaceAll('\n', '\r\n')],
+  ['a space before the time', FROZEN_BACKUP.replace(/(-\d\d)T(\d\d:)/g, '$1 $2')],
   ['another key order', JSON.stringify(JSON.parse(FROZEN_BACKUP), reversed)],
   ['games and rallies out of order', edited(({ games, rallies }) => [games.reverse(), rallies.reverse()])],
   [

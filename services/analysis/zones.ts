@@ -60,7 +60,7 @@ export function drawnSpot(format: Format, half: Half, view: RallyView): Spot {
 }
 
 /** The lower end of the 95% Wilson interval for a rate of `hits` in `size`. */
-export function wilsonLowerBound(hits: number, size: number): number {
+function wilsonLowerBound(hits: number, size: number): number {
   const z2 = WILSON_Z ** 2;
   return (hits + z2 / 2 - WILSON_Z * Math.sqrt((hits * (size - hits)) / size + z2 / 4)) / (size + z2);
 }

@@ -23,6 +23,7 @@ const text = v.pipe(v.nullish(v.string(), ''), v.trim());
 const ordinal = v.pipe(v.number(), v.integer(), v.minValue(1));
 const instant = v.pipe(
   v.string(),
+  v.transform((value) => value.replace(' ', 'T')),
   v.check((value) => ISO_INSTANT.test(value) && !Number.isNaN(Date.parse(value))),
   v.transform((value) => new Date(value).toISOString()),
 );

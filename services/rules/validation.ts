@@ -5,8 +5,8 @@ import { CAP_CHOICES } from './play';
 import type { RefusalCode } from './refusal';
 import { everyoneIn, playersPerSide, playsIn, sideOf } from './sides';
 
-export const MAX_NAME_LENGTH = 40;
-export const MAX_TITLE_LENGTH = 60;
+const MAX_NAME_LENGTH = 40;
+const MAX_TITLE_LENGTH = 60;
 export const ERASE_WORD = 'DELETE';
 
 export type PlayerDetails = Pick<Player, 'id' | 'name' | 'team'>;
