@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { seeded } from '@/testing/random';
 import { matchOf, player, playOut, scripted } from '@/testing/samples';
 import { expect, test } from './app';
