@@ -8,3 +8,24 @@
   content-visibility: hidden;
   pointer-events: none;
 }
+
+/* React Native's defaults for the twins in components/ui. `:where` lets any class overrule them. */
+:where(.view) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  box-sizing: border-box;
+  min-width: 0;
+  min-height: 0;
+  border: 0 solid;
+}
+
+[data-touches='box-none'] > * {
+  pointer-events: auto;
+}
+
+[data-touches='none'],
+[data-touches='box-none'] {
+  pointer-events: none;
+}

@@ -7,7 +7,7 @@ export function layoutFaults(): string[] {
   const isLive = (element: Element) => element.checkVisibility() && (!front || front.contains(element));
   const name = (element: Element) =>
     (element as HTMLElement).dataset.testid ?? element.textContent!.slice(0, 24);
-  const CONTROLS = 'button, input, select, [role=radio], [role=switch], [role=tab]';
+  const CONTROLS = '[role=button], input, select, [role=radio], [role=switch], [role=tab]';
 
   for (const control of [...document.querySelectorAll(CONTROLS)].filter(isLive)) {
     const { width, height } = control.getBoundingClientRect();

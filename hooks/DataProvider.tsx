@@ -25,7 +25,6 @@ const createQueryClient = (): QueryClient =>
         retry: false,
         structuralSharing: false,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 

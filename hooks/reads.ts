@@ -26,13 +26,7 @@ export const LIBRARY_KEY = ['library'];
 export const HISTORY_KEY = ['history'];
 export const recordKey = (matchId: string): string[] => ['record', matchId];
 
-const NOTHING: Library = {
-  players: [],
-
-  matches: [],
-  settings: DEFAULT_SETTINGS,
-  faults: [],
-};
+const NOTHING: Library = { players: [], matches: [], settings: DEFAULT_SETTINGS, faults: [] };
 
 /** The lists that are read at start. A match's games and rallies are read when it is shown. */
 export function useLibraryQuery<Part>(
@@ -44,14 +38,12 @@ export function useLibraryQuery<Part>(
     queryKey: LIBRARY_KEY,
     select,
     subscribed,
-    queryFn: async (): Promise<Library> => {
-      return {
-        players: await listPlayers(repository),
-        matches: await listMatches(repository),
-        settings: await loadSettings(repository),
-        faults: await listFaults(repository),
-      };
-    },
+    queryFn: async (): Promise<Library> => ({
+      players: await listPlayers(repository),
+      matches: await listMatches(repository),
+      settings: await loadSettings(repository),
+      faults: await listFaults(repository),
+    }),
   });
 }
 

@@ -1,4 +1,4 @@
-import { MutationObserver, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import type { MatchRecord } from '@/services/rules/model';
 import { Refusal } from '@/services/rules/refusal';
@@ -35,17 +35,16 @@ const refreshRecord: Refresh<MatchRecord> = (client, record) => {
 
 function createSave<Request, Result>(
   client: QueryClient,
-  mutationFn: (request: Request) => Promise<Result>,
+  write: (request: Request) => Promise<Result>,
   refresh: Refresh<Result>,
   t: Translate,
 ): Save<Request, Result> {
-  const mutation = new MutationObserver(client, { mutationFn });
   let underWay: { key: string; done: Promise<void> } | null = null;
 
   async function run(request: Request, onSaved?: (result: Result) => void): Promise<void> {
     let result: Result;
     try {
-      result = await mutation.mutate(request);
+      result = await write(request);
     } catch (error) {
       showToast(explain(t, error), true);
       // A refusal can mean that another tab has changed what this one shows.

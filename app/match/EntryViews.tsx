@@ -9,7 +9,6 @@ import type { NameOf } from '@/components/shared/wording';
 import { Button } from '@/components/ui/Button';
 import { useSignal } from '@/hooks/signal';
 import { useText } from '@/hooks/useText';
-import { outlookOf } from '@/services/rules/draft';
 import type { Projection } from '@/services/rules/projection';
 import type { RallyEntry } from './useRallyEntry';
 
@@ -20,34 +19,20 @@ interface Props {
 }
 
 export function EntryMarker({ entry, projection }: Props & { projection: Projection }): ReactElement | null {
-  const spot = useSignal(entry.sheet, ({ isOpen, draft }) =>
-    isOpen && !draft.isNet ? draft.tap?.spot : undefined,
+  const spot = useSignal(entry.sheet, ({ rallyId, shown: { draft } }) =>
+    rallyId && !draft.isNet ? draft.tap?.spot : undefined,
   );
   return spot ? <LandingMarker testID="marker" projection={projection} spot={spot} /> : null;
 }
 
 function EntryCall({ entry }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
-  const draft = useSignal(entry.sheet, (sheet) => sheet.draft);
-  const before = useSignal(entry.sheet, (sheet) => sheet.before);
-  const { match } = entry;
-  return (
-    <CallPanel
-      match={match}
-      before={before}
-      draft={draft}
-      outlook={outlookOf(match, before, draft)}
-      sideways={width > height}
-      onChange={entry.change}
-    />
-  );
+  const shown = useSignal(entry.sheet, (sheet) => sheet.shown);
+  return <CallPanel {...shown} match={entry.match} sideways={width > height} onChange={entry.change} />;
 }
 
 function EntryHitters({ entry, nameOf }: Props & { nameOf: NameOf }): ReactElement {
-  const hitterId = useSignal(
-    entry.sheet,
-    ({ before, draft }) => outlookOf(entry.match, before, draft).hitterId,
-  );
+  const hitterId = useSignal(entry.sheet, ({ shown }) => shown.outlook.hitterId);
   return (
     <HitterPicker
       lineup={entry.match}
@@ -60,14 +45,8 @@ function EntryHitters({ entry, nameOf }: Props & { nameOf: NameOf }): ReactEleme
 
 function EntryShots({ entry }: Props): ReactElement {
   const { t } = useText();
-  const hasHitter = useSignal(
-    entry.sheet,
-    ({ before, draft }) => outlookOf(entry.match, before, draft).hitterId !== null,
-  );
-  const canServe = useSignal(
-    entry.sheet,
-    ({ before, draft }) => outlookOf(entry.match, before, draft).canServe,
-  );
+  const hasHitter = useSignal(entry.sheet, ({ shown }) => shown.outlook.hitterId !== null);
+  const canServe = useSignal(entry.sheet, ({ shown }) => shown.outlook.canServe);
   return (
     <ShotPicker hasHitter={hasHitter} canServe={canServe} onPick={entry.saveShot}>
       <Button
@@ -83,7 +62,7 @@ function EntryShots({ entry }: Props): ReactElement {
 }
 
 export function EntrySheet({ entry, nameOf }: Props & { nameOf: NameOf }): ReactElement {
-  const isOpen = useSignal(entry.sheet, (sheet) => sheet.isOpen);
+  const isOpen = useSignal(entry.sheet, (sheet) => sheet.rallyId !== null);
   return (
     <RallySheet
       open={isOpen}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { useMatchWrite } from '@/hooks/writes';
 import { resumeMatch } from '@/services/matches';

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -7,6 +7,7 @@ import { MatchSummary } from '@/components/match/MatchSummary';
 import { PointPanel } from '@/components/match/PointPanel';
 import { RallyRow } from '@/components/match/RallyRow';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useNameOf, useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import type { MatchRecord } from '@/services/rules/model';

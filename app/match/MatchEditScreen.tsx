@@ -5,33 +5,29 @@ import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { DetailsFields } from '@/components/match/DetailsFields';
 import { FormFooter } from '@/components/match/FormFooter';
-import { LineupSlots } from '@/components/match/LineupSlots';
 import { Button } from '@/components/ui/Button';
-import { useLibrary, useNameOf } from '@/hooks/reads';
+import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { useWrite } from '@/hooks/writes';
 import { editMatch } from '@/services/matches';
-import { lineupOf, seatsOf, type SlotName } from '@/services/rules/seats';
+import { seatsOf } from '@/services/rules/seats';
 import { everyoneIn } from '@/services/rules/sides';
 import { detailsProblem } from '@/services/rules/validation';
 import type { ScreenProps } from '../routes';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { DeleteMatchDialog } from './DeleteMatchDialog';
-import { SeatPicker } from './SeatPicker';
+import { useLineupChoice } from './useLineupChoice';
 
 export function MatchEditScreen({ navigation, route }: ScreenProps<'MatchEdit'>): ReactElement {
   const { t } = useText();
   const { matches } = useLibrary();
-  const nameOf = useNameOf();
   const edit = useWrite(editMatch);
   const [match] = useState(() => matches.find(({ id }) => id === route.params.matchId)!);
   const [details, setDetails] = useState({ title: match.title, date: match.date });
-  const [seats, setSeats] = useState(() => seatsOf(match));
-  const [picking, setPicking] = useState<SlotName | null>(null);
+  const { lineup, slots, picker } = useLineupChoice(match.format, seatsOf(match));
   const [isDeleting, setIsDeleting] = useState(false);
 
-  const { format } = match;
-  const edited = { id: match.id, format, ...details, ...lineupOf(format, seats) };
+  const edited = { id: match.id, ...details, ...lineup };
   const problem = detailsProblem(edited);
   const guard = useLeaveGuard(
     details.title !== match.title ||
@@ -46,27 +42,12 @@ export function MatchEditScreen({ navigation, route }: ScreenProps<'MatchEdit'>)
       : navigation.popToTop();
 
   return (
-    <Screen
-      header={<TitleBar title={t('matches.edit')} onBack={navigation.goBack} />}
-      sheet={
-        picking && (
-          <SeatPicker
-            slot={picking}
-            format={format}
-            seats={seats}
-            onChange={setSeats}
-            onDismiss={() => setPicking(null)}
-          />
-        )
-      }
-    >
+    <Screen header={<TitleBar title={t('matches.edit')} onBack={navigation.goBack} />} sheet={picker}>
       <Page>
         <Card>
           <DetailsFields value={details} onChange={setDetails} />
         </Card>
-        <Card note={t('matches.replaceHint')}>
-          <LineupSlots format={format} seats={seats} nameOf={nameOf} onPick={setPicking} />
-        </Card>
+        <Card note={t('matches.replaceHint')}>{slots}</Card>
         <Button
           testID="delete-match"
           look="dangerLink"

@@ -6,7 +6,6 @@ import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { DetailsFields } from '@/components/match/DetailsFields';
 import { FormFooter } from '@/components/match/FormFooter';
-import { LineupSlots } from '@/components/match/LineupSlots';
 import { OpeningPicker } from '@/components/match/OpeningPicker';
 import { SystemFields } from '@/components/match/SystemFields';
 import { Choices } from '@/components/ui/Choice';
@@ -17,12 +16,11 @@ import { startMatch } from '@/services/matches';
 import { localDay } from '@/services/rules/days';
 import { type Format, FORMATS, type Opening, type ScoringSystem } from '@/services/rules/model';
 import { openingAmong, preferredCap } from '@/services/rules/play';
-import { lineupOf, type Seats, type SlotName } from '@/services/rules/seats';
 import { everyoneIn } from '@/services/rules/sides';
 import { lineupProblem, setupProblem } from '@/services/rules/validation';
 import type { ScreenProps } from '../routes';
 import { useLeaveGuard } from '../useLeaveGuard';
-import { SeatPicker } from './SeatPicker';
+import { useLineupChoice } from './useLineupChoice';
 
 export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactElement {
   const { t } = useText();
@@ -32,8 +30,7 @@ export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactEl
   const [ids] = useState(() => ({ id: randomUUID(), firstGameId: randomUUID() }));
   const [details, setDetails] = useState(() => ({ title: '', date: localDay(new Date()) }));
   const [format, setFormat] = useState<Format>('singles');
-  const [seats, setSeats] = useState<Seats>({});
-  const [picking, setPicking] = useState<SlotName | null>(null);
+  const { lineup, slots, picker } = useLineupChoice(format, {});
   const [wish, setWish] = useState<Partial<Opening>>({});
   const [system, setSystem] = useState<ScoringSystem>({
     pointsPerGame: settings.pointsPerGame,
@@ -42,7 +39,6 @@ export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactEl
   });
   const guard = useLeaveGuard(details.title.trim() !== '');
 
-  const lineup = { format, ...lineupOf(format, seats) };
   const opening = openingAmong(lineup, everyoneIn(lineup), wish);
   const setup = { ...ids, ...details, ...lineup, ...system, ...opening };
   const problem = setupProblem(setup);
@@ -50,20 +46,7 @@ export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactEl
     void start.save(setup, () => guard.leave(() => navigation.replace('Scoring', { matchId: ids.id })));
 
   return (
-    <Screen
-      header={<TitleBar title={t('matches.new')} onBack={navigation.goBack} />}
-      sheet={
-        picking && (
-          <SeatPicker
-            slot={picking}
-            format={format}
-            seats={seats}
-            onChange={setSeats}
-            onDismiss={() => setPicking(null)}
-          />
-        )
-      }
-    >
+    <Screen header={<TitleBar title={t('matches.new')} onBack={navigation.goBack} />} sheet={picker}>
       <Page>
         <Card>
           <Choices
@@ -76,7 +59,7 @@ export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactEl
             value={format}
             onChange={setFormat}
           />
-          <LineupSlots format={format} seats={seats} nameOf={nameOf} onPick={setPicking} />
+          {slots}
           {!lineupProblem(lineup) && (
             <OpeningPicker
               lineup={lineup}

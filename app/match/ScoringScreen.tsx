@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { PlayCourt } from '@/components/court/PlayCourt';
 import { Screen } from '@/components/layout/Screen';
 import { BackButton } from '@/components/layout/TitleBar';
@@ -9,6 +9,7 @@ import { GameStatus } from '@/components/match/GameStatus';
 import { Scoreboard } from '@/components/match/Scoreboard';
 import { ScoringBar } from '@/components/match/ScoringBar';
 import { IconButton } from '@/components/ui/Button';
+import { View } from '@/components/ui/View';
 import { useNameOf, useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import type { MatchRecord } from '@/services/rules/model';
@@ -16,7 +17,6 @@ import {
   acceptsRallies,
   findGame,
   gameToScore,
-  nearSide,
   presentState,
   undoableRally,
 } from '@/services/rules/progress';
@@ -49,8 +49,6 @@ function Scoring({
   const state = presentState(played);
   const entry = useRallyEntry(match, gameId, state);
   const undo = useUndo();
-  // The score is drawn first; the players and the last landing follow a frame later.
-  const onCourt = useDeferredValue(played);
 
   const isOver = match.status !== 'in_progress' && !acceptsRallies(record, played);
   useEffect(() => {
@@ -94,10 +92,8 @@ function Scoring({
         <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
           <PlayCourt
             match={match}
-            state={presentState(onCourt)}
+            played={played}
             nameOf={nameOf}
-            nearSide={nearSide(match, state)}
-            lastRally={onCourt.rallies.at(-1)}
             marker={renderMarker}
             onTap={entry.begin}
           />

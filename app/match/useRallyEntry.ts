@@ -6,18 +6,31 @@ import { hideToast, showToast } from '@/hooks/useToast';
 import { type Save, useMatchSave } from '@/hooks/writes';
 import { lightTap } from '@/services/device/haptics';
 import { addRally, type RallyRequest } from '@/services/rallies';
-import { BLANK_DRAFT, type Draft, draftFrom, entryFrom } from '@/services/rules/draft';
+import {
+  BLANK_DRAFT,
+  type Draft,
+  draftFrom,
+  entryFrom,
+  type Outlook,
+  outlookOf,
+} from '@/services/rules/draft';
 import type { Entry, Tap } from '@/services/rules/judge';
 import type { Match, MatchRecord, PlayState, ShotType, Side } from '@/services/rules/model';
 import { findGame, presentState } from '@/services/rules/progress';
 import { otherSide, scoreOf } from '@/services/rules/sides';
 
-interface SheetState {
-  isOpen: boolean;
-  rallyId: string;
+interface Shown {
   draft: Draft;
-  /** The state of play that the sheet shows. */
   before: PlayState;
+  outlook: Outlook;
+}
+
+interface SheetState {
+  /** The rally being entered, or null while the sheet is closed. */
+  rallyId: string | null;
+  present: PlayState;
+  /** A closed sheet keeps what it last showed, so that a new score does not redraw it. */
+  shown: Shown;
 }
 
 /** Its functions never change, and only the sheet and the marker read `sheet`, so a tap redraws little. */
@@ -32,16 +45,26 @@ export interface RallyEntry {
   savePoint: (side: Side) => void;
 }
 
+const shownFor = (match: Match, before: PlayState, draft: Draft): Shown => ({
+  draft,
+  before,
+  outlook: outlookOf(match, before, draft),
+});
+
 function createEntry(
   sheet: Signal<SheetState>,
-  present: Signal<PlayState>,
   match: Match,
   gameId: string,
   save: Save<RallyRequest, MatchRecord>,
   t: Translate,
 ): RallyEntry {
   const pointIds: Partial<Record<Side, string>> = {};
-  const dismiss = (): void => sheet.set({ ...sheet.get(), isOpen: false });
+  const dismiss = (): void => sheet.set({ ...sheet.get(), rallyId: null });
+
+  function show(rallyId: string | null, draft: Draft): void {
+    const { present } = sheet.get();
+    sheet.set({ rallyId, present, shown: shownFor(match, present, draft) });
+  }
 
   const record = (rallyId: string, entry: Entry): Promise<void> =>
     save({ matchId: match.id, gameId, rallyId, entry }, (saved) => {
@@ -59,7 +82,7 @@ function createEntry(
   function begin(tap: Tap | null): void {
     lightTap();
     hideToast();
-    sheet.set({ isOpen: true, rallyId: randomUUID(), draft: draftFrom(tap), before: present.get() });
+    show(randomUUID(), draftFrom(tap));
   }
 
   return {
@@ -68,11 +91,14 @@ function createEntry(
     begin,
     dismiss,
     beginNet: () => begin(null),
-    change: (change) => sheet.set({ ...sheet.get(), draft: { ...sheet.get().draft, ...change } }),
+    change(change) {
+      const { rallyId, shown } = sheet.get();
+      show(rallyId, { ...shown.draft, ...change });
+    },
     saveShot(shot) {
-      const { isOpen, rallyId, draft } = sheet.get();
-      const entry = isOpen && entryFrom(match, draft, shot);
-      if (entry) void record(rallyId, entry);
+      const { rallyId, shown } = sheet.get();
+      const entry = entryFrom(match, shown.draft, shot);
+      if (rallyId && entry) void record(rallyId, entry);
     },
     savePoint(side) {
       // A second tap while the first is being saved reuses its id.
@@ -85,20 +111,15 @@ function createEntry(
 }
 
 /** A rally's way from the first tap to the saved point. After a failed save the entry stays, with its id. */
-export function useRallyEntry(match: Match, gameId: string, state: PlayState): RallyEntry {
+export function useRallyEntry(match: Match, gameId: string, present: PlayState): RallyEntry {
   const { t } = useText();
   const save = useMatchSave(addRally);
   const [sheet] = useState(() =>
-    createSignal({ isOpen: false, rallyId: '', draft: BLANK_DRAFT, before: state }),
+    createSignal<SheetState>({ rallyId: null, present, shown: shownFor(match, present, BLANK_DRAFT) }),
   );
-  const [present] = useState(() => createSignal(state));
   useLayoutEffect(() => {
-    present.set(state);
-    // A closed sheet is left as it was, so that a new score does not redraw it.
-    if (sheet.get().isOpen) sheet.set({ ...sheet.get(), before: state });
-  }, [present, sheet, state]);
-  return useMemo(
-    () => createEntry(sheet, present, match, gameId, save, t),
-    [sheet, present, match, gameId, save, t],
-  );
+    const { rallyId, shown } = sheet.get();
+    sheet.set({ rallyId, present, shown: rallyId ? shownFor(match, present, shown.draft) : shown });
+  }, [sheet, match, present]);
+  return useMemo(() => createEntry(sheet, match, gameId, save, t), [sheet, match, gameId, save, t]);
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
-import { type ScrollViewInstance, View } from 'react-native';
+import { View as MeasuredView, type ScrollViewInstance } from 'react-native';
 import { Page, Section } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -18,6 +18,7 @@ import { Warning } from '@/components/shared/Warning';
 import { joined, zoneName } from '@/components/shared/wording';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choice';
+import { View } from '@/components/ui/View';
 import { usePlayerAnalysis, useZones } from '@/hooks/analyses';
 import { useHistory, useLibrary, useNameOf } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
@@ -150,7 +151,7 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
         )}
         {analysis.hasEnoughData && below?.hasEnoughData && (
           <>
-            <View onLayout={({ nativeEvent }) => (zonesTop.current = nativeEvent.layout.y)}>
+            <MeasuredView onLayout={({ nativeEvent }) => (zonesTop.current = nativeEvent.layout.y)}>
               <Section title={t('zones.title')}>
                 <ZoneCard
                   zones={zones}
@@ -161,7 +162,7 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
                   onOpen={open}
                 />
               </Section>
-            </View>
+            </MeasuredView>
             <ZoneLists zones={zonesBelow} onZone={openZoneBelow} />
             <View className="mt-4 gap-2">
               <ZoneRateCard zones={zonesBelow} name={name} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Warning } from '@/components/shared/Warning';
+import { View } from '@/components/ui/View';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { CardRow } from '@/components/layout/Card';
 import { CardList } from '@/components/layout/CardList';
 import { usePagePadding } from '@/components/layout/Page';
@@ -10,6 +9,7 @@ import { usePlayerSearch } from '@/components/player/usePlayerSearch';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { IconButton } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Field';
+import { View } from '@/components/ui/View';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import type { Player } from '@/services/rules/model';
@@ -28,7 +28,7 @@ const ListedPlayer = memo(function ListedPlayer({
   const { t } = useText();
   const navigation = useNavigation<Navigation>();
   return (
-    <View className="justify-center">
+    <View className="relative justify-center">
       <CardRow
         testID={`player-${player.id}`}
         title={player.name}
@@ -52,7 +52,7 @@ const ListedPlayer = memo(function ListedPlayer({
 export function PlayersTab(): ReactElement {
   const { t } = useText();
   const { players } = useLibrary();
-  const { paddingHorizontal } = usePagePadding();
+  const { paddingLeft, paddingRight } = usePagePadding();
   const [query, setQuery] = useState('');
   const [editing, setEditing] = useState<Player | 'new' | null>(null);
   const found = usePlayerSearch(players, query);
@@ -62,7 +62,7 @@ export function PlayersTab(): ReactElement {
   return (
     <Screen inTab header={<TitleBar title={t('tabs.players')} action={isEmpty ? undefined : add} />}>
       {!isEmpty && (
-        <View className="pt-3" style={{ paddingHorizontal }}>
+        <View className="pt-3" style={{ paddingLeft, paddingRight }}>
           <Input
             testID="player-search"
             label={t('players.search')}

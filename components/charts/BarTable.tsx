@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Card, EmptyCard } from '@/components/layout/Card';
 import { joined, rateWithCount } from '@/components/shared/wording';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { COLORS } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
 import { type RallyView, rateOf, sizeOf, type Tally } from '@/services/analysis/views';

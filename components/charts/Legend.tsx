@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { Marks, type MarkStyle } from './Marks';
 
 export interface LegendItem extends MarkStyle {

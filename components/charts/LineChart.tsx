@@ -1,10 +1,10 @@
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import { useCardWidth } from '@/components/layout/Page';
 import { TouchSurface } from '@/components/ui/TouchSurface';
+import { View } from '@/components/ui/View';
 import { COLORS, FONTS } from '@/constants/tokens';
 import { DASHES, Legend, type LegendItem } from './Legend';
 import { Marks } from './Marks';

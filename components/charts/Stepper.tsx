@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 
 interface Props {

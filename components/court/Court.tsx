@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { TouchSurface } from '@/components/ui/TouchSurface';
+import { View } from '@/components/ui/View';
 import { COLORS } from '@/constants/tokens';
 import { type Box, LINES, playingArea } from '@/services/rules/court';
 import type { Tap } from '@/services/rules/judge';
@@ -72,7 +72,7 @@ export function Court({
   const inPlay = boxPath(projection, playingArea(format));
   const weight = Math.max(width, height) > 400 || projection.focus ? 2 : 1;
   const drawing = (
-    <View style={{ width, height }}>
+    <View className="relative" style={{ width, height }}>
       <Svg aria-hidden width={width} height={height}>
         <Path d={inPlay} fill={COLORS.teal[50]} />
         {ground}
@@ -97,7 +97,8 @@ export function Court({
         <View
           testID={testID}
           className="absolute"
-          style={{ ...projection.frameOf(playingArea('doubles')), pointerEvents: 'none' }}
+          pointerEvents="none"
+          style={projection.frameOf(playingArea('doubles'))}
         />
       )}
       {children}

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { SideBadge } from '@/components/shared/SideBadge';
 import { type NameOf, sideNames } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { playingArea, seenFrom } from '@/services/rules/court';
 import {

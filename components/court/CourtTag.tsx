@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { SideBadge } from '@/components/shared/SideBadge';
-import { TOUCH } from '@/components/ui/touch';
+import { View } from '@/components/ui/View';
 import { SIDES, type Spot } from '@/services/rules/model';
 import type { Projection } from '@/services/rules/projection';
 
@@ -19,14 +18,18 @@ const HEIGHT = 44;
 /** Centres a label on a spot of the court. */
 export function CourtTag({ projection, spot, width, upright, children }: Props): ReactElement {
   const { x, y } = projection.pointOf(spot);
-  const transform = upright ? [{ rotate: x < projection.width / 2 ? '-90deg' : '90deg' }] : [];
+  const transform = upright ? `rotate(${x < projection.width / 2 ? -90 : 90}deg)` : undefined;
   return (
     <View
       className="absolute items-center justify-center"
-      style={[
-        TOUCH.childrenOnly,
-        { left: x - width / 2, top: y - HEIGHT / 2, width, height: HEIGHT, transform },
-      ]}
+      pointerEvents="box-none"
+      style={{
+        left: x - width / 2,
+        top: y - HEIGHT / 2,
+        width,
+        height: HEIGHT,
+        ...(transform && { transform }),
+      }}
     >
       {children}
     </View>

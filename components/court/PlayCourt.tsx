@@ -1,10 +1,12 @@
-import { memo, type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { View as MeasuredView } from 'react-native';
 import type { NameOf } from '@/components/shared/wording';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { spotOf } from '@/services/rules/court';
 import type { Tap } from '@/services/rules/judge';
-import type { Match, PlayState, Rally, Side } from '@/services/rules/model';
+import type { GameRecord, Match } from '@/services/rules/model';
+import { nearSide, presentState } from '@/services/rules/progress';
 import { projectCourt, type Projection } from '@/services/rules/projection';
 import { Court } from './Court';
 import { EndLabels, Standers } from './CourtPlayers';
@@ -12,66 +14,76 @@ import { sideMark, Spots, TargetServiceBox } from './Markers';
 
 interface Props {
   match: Match;
-  state: PlayState;
-  nearSide: Side;
+  played: GameRecord;
   nameOf: NameOf;
-  lastRally?: Rally;
   /** Draws the spot being entered. */
   marker: (projection: Projection) => ReactElement;
   onTap: (tap: Tap) => void;
 }
 
-/** The court as the scorer sees it, filling the space that it is given. */
-export const PlayCourt = memo(function PlayCourt({
+function Play({
+  projection,
   match,
-  state,
-  nearSide,
+  played,
   nameOf,
-  lastRally,
   marker,
   onTap,
-}: Props): ReactElement {
+}: Props & { projection: Projection }): ReactElement {
   const { t } = useText();
-  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
-  const projection = useMemo(
-    () => size && projectCourt({ ...size, nearSide, sideways: size.width > size.height }),
-    [size, nearSide],
-  );
+  const state = presentState(played);
+  const lastRally = played.rallies.at(-1);
   const lastSpot = lastRally && spotOf(lastRally);
   return (
-    <View
+    <Court
+      testID="court"
+      label={t('scoring.court')}
+      projection={projection}
+      format={match.format}
+      onTap={onTap}
+      ground={<TargetServiceBox projection={projection} format={match.format} state={state} />}
+      marks={
+        <>
+          {lastSpot && (
+            <Spots projection={projection} spots={[lastSpot]} radius={5} {...sideMark(lastRally.pointTo)} />
+          )}
+          {marker(projection)}
+        </>
+      }
+    >
+      <EndLabels projection={projection} lineup={match} nameOf={nameOf} />
+      <Standers projection={projection} lineup={match} nameOf={nameOf} state={state} />
+    </Court>
+  );
+}
+
+/** The court as the scorer sees it, filling the space that it is given. */
+export function PlayCourt({ match, played, nameOf, marker, onTap }: Props): ReactElement {
+  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
+  const near = nearSide(match, presentState(played));
+  const projection = useMemo(
+    () => size && projectCourt({ ...size, nearSide: near, sideways: size.width > size.height }),
+    [size, near],
+  );
+  // The score and the ends are drawn first; the players and the last landing follow a frame later.
+  const drawn = useDeferredValue(played);
+  return (
+    <MeasuredView
       testID="court-area"
       className="flex-1 overflow-hidden"
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
       {projection && (
         <View className="absolute">
-          <Court
-            testID="court"
-            label={t('scoring.court')}
+          <Play
             projection={projection}
-            format={match.format}
+            match={match}
+            played={drawn}
+            nameOf={nameOf}
+            marker={marker}
             onTap={onTap}
-            ground={<TargetServiceBox projection={projection} format={match.format} state={state} />}
-            marks={
-              <>
-                {lastSpot && (
-                  <Spots
-                    projection={projection}
-                    spots={[lastSpot]}
-                    radius={5}
-                    {...sideMark(lastRally.pointTo)}
-                  />
-                )}
-                {marker(projection)}
-              </>
-            }
-          >
-            <EndLabels projection={projection} lineup={match} nameOf={nameOf} />
-            <Standers projection={projection} lineup={match} nameOf={nameOf} state={state} />
-          </Court>
+          />
         </View>
       )}
-    </View>
+    </MeasuredView>
   );
-});
+}

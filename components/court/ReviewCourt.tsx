@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 import { spotOf } from '@/services/rules/court';
 import { type Format, type Rally, SIDES } from '@/services/rules/model';
 import { courtAspect, projectCourt } from '@/services/rules/projection';

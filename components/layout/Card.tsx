@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { CARD_PADDING, SOFT_SHADOW } from '@/constants/tokens';
 
 interface CardProps {

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 import { GUTTER } from '@/constants/tokens';
-import { usePagePadding } from './Page';
+import { paddingWith, usePagePadding } from './Page';
 
 const Gap = (): ReactElement => <View className="h-2" />;
 
@@ -18,7 +18,7 @@ export function CardList<Item>({ inset, ...props }: Props<Item>): ReactElement {
   const padding = usePagePadding();
   return (
     <FlashList
-      contentContainerStyle={inset ? { ...padding, paddingHorizontal: GUTTER } : padding}
+      contentContainerStyle={inset ? paddingWith(GUTTER) : padding}
       ItemSeparatorComponent={Gap}
       drawDistance={120}
       keyboardShouldPersistTaps="handled"

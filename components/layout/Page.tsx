@@ -1,8 +1,18 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, type ScrollViewInstance, useWindowDimensions, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { CARD_PADDING, GUTTER, MAX_CONTENT_WIDTH } from '@/constants/tokens';
+
+type Padding = Record<`padding${'Left' | 'Right' | 'Top' | 'Bottom'}`, number>;
+
+export const paddingWith = (sides: number): Padding => ({
+  paddingLeft: sides,
+  paddingRight: sides,
+  paddingTop: 12,
+  paddingBottom: 12,
+});
 
 function useSafeWidth(): number {
   const { left, right } = useSafeAreaInsets();
@@ -10,11 +20,8 @@ function useSafeWidth(): number {
 }
 
 /** The padding that centres a page's column on a wide screen. */
-export function usePagePadding(): { paddingHorizontal: number; paddingVertical: number } {
-  return {
-    paddingHorizontal: Math.max(GUTTER, (useSafeWidth() - MAX_CONTENT_WIDTH) / 2),
-    paddingVertical: 12,
-  };
+export function usePagePadding(): Padding {
+  return paddingWith(Math.max(GUTTER, (useSafeWidth() - MAX_CONTENT_WIDTH) / 2));
 }
 
 /** The width inside a card. It is worked out, not measured, so that drawings paint with the first frame. */

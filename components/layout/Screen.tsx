@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Coverable } from '@/components/ui/Backdrop';
+import { Coverable } from '@/components/ui/Coverable';
+import { View } from '@/components/ui/View';
 
 interface Props {
   header: ReactNode;
@@ -19,7 +20,7 @@ export function Screen({ header, sheet, inTab, children }: Props): ReactElement 
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View className="flex-1 bg-page">
+      <View className="relative flex-1 bg-page">
         <Coverable covered={Boolean(sheet)}>
           <View className="border-b border-line bg-white" style={{ ...sides, paddingTop: insets.top }}>
             {header}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Court } from '@/components/court/Court';
 import { LandingMarker, TargetServiceBox } from '@/components/court/Markers';
 import { Choice } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { type Translate, useText } from '@/hooks/useText';
 import { crossedNet, spotOf } from '@/services/rules/court';
 import type { Draft, Outlook } from '@/services/rules/draft';

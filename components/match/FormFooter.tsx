@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { usePagePadding } from '@/components/layout/Page';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 /** A form's main button. While there is a `problem` it is disabled, and says why. */
 export function FormFooter({ problem, ...button }: ButtonProps & { problem: string | null }): ReactElement {

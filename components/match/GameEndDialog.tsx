@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { type NameOf, scoreLine, sideNames } from '@/components/shared/wording';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import type { GameRecord, MatchRecord, Opening, Side } from '@/services/rules/model';
 import { openingAmong } from '@/services/rules/play';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { type GameRecord, type MatchRecord, SIDES } from '@/services/rules/model';
 import { pauseBefore, presentState, stakesFor, unfinishedGames } from '@/services/rules/progress';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { SideBadge } from '@/components/shared/SideBadge';
 import type { NameOf } from '@/components/shared/wording';
 import { Choice } from '@/components/ui/Choice';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { type Lineup, SIDES } from '@/services/rules/model';
 import { playersOn, slotName } from '@/services/rules/sides';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { SideBadge } from '@/components/shared/SideBadge';
 import type { NameOf } from '@/components/shared/wording';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import type { Format, Side } from '@/services/rules/model';
 import { type Seats, seatsOn, type SlotName } from '@/services/rules/seats';

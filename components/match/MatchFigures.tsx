@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import {
   type Bar,
   type BarColumn,
@@ -12,6 +11,7 @@ import { SideBadge } from '@/components/shared/SideBadge';
 import { type NameOf, sideNames, wonOf } from '@/components/shared/wording';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { OUTCOME_COLORS, SIDE_COLORS } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
 import type { MatchAnalysis, SideFigures } from '@/services/analysis/match';

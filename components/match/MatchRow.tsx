@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { CardRow } from '@/components/layout/Card';
 import { joined, type NameOf, scoreLine, versus } from '@/components/shared/wording';
 import { Pill, type PillLook } from '@/components/ui/Pill';
 import type { TappableProps } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import type { Match, MatchRecord } from '@/services/rules/model';
 import { countedGames } from '@/services/rules/progress';

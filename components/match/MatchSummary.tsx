@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { SideBadge } from '@/components/shared/SideBadge';
 import { joined, type NameOf, scoreLine, sideNames } from '@/components/shared/wording';
 import { Choices } from '@/components/ui/Choice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { type MatchRecord, SIDES } from '@/services/rules/model';
 import { StatusBadge } from './MatchRow';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Legend } from '@/components/charts/Legend';
 import { sideMark } from '@/components/court/Markers';
 import { ReviewCourt } from '@/components/court/ReviewCourt';
@@ -7,6 +7,7 @@ import { joined, rallyEnding } from '@/components/shared/wording';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { type Format, type GameRecord, type Rally, SIDES } from '@/services/rules/model';
 import { courtAspect } from '@/services/rules/projection';

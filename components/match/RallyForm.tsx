@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Court } from '@/components/court/Court';
 import { EndBadges } from '@/components/court/CourtTag';
 import { LandingMarker, TargetServiceBox } from '@/components/court/Markers';
@@ -7,6 +7,7 @@ import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/Page';
 import type { NameOf } from '@/components/shared/wording';
 import { Choices } from '@/components/ui/Choice';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { BLANK_DRAFT, type Draft, draftFrom, outlookOf, type RallyInput } from '@/services/rules/draft';
 import type { Judgement } from '@/services/rules/judge';

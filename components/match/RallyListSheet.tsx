@@ -1,9 +1,9 @@
 import { type ReactElement, useDeferredValue } from 'react';
-import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { joined, matchTitle, type NameOf } from '@/components/shared/wording';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { inListOrder, type RallyView } from '@/services/analysis/views';
 import { sideOf } from '@/services/rules/sides';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { CardRow } from '@/components/layout/Card';
 import { type NameOf, rallyEnding, scoreAfter } from '@/components/shared/wording';
 import { Pill } from '@/components/ui/Pill';
 import type { TappableProps } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import type { Match, Rally, Side } from '@/services/rules/model';
 

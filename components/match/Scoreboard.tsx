@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { SideBadge } from '@/components/shared/SideBadge';
 import { type NameOf, sideNames } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { type MatchRecord, type PlayState, type Side, SIDES } from '@/services/rules/model';
 import { stakesFor } from '@/services/rules/progress';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { COLORS } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
 import { type Side, SIDES } from '@/services/rules/model';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Choice } from '@/components/ui/Choice';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { SHOT_TYPES, type ShotType } from '@/services/rules/model';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Choices } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
 import { Select } from '@/components/ui/Select';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { MATCH_LENGTHS, type ScoringSystem, type Settings } from '@/services/rules/model';
 import { CAP_CHOICES, preferredCap } from '@/services/rules/play';

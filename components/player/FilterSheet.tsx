@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { CardRow } from '@/components/layout/Card';
 import { CardList } from '@/components/layout/CardList';
 import { joined, matchTitle, type NameOf, versus } from '@/components/shared/wording';
@@ -7,6 +6,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import {
   type MatchFilter,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { DateInput } from '@/components/ui/DateInput';
 import { Field } from '@/components/ui/Field';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import type { Period } from '@/services/analysis/filter';
 

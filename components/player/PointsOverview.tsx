@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { BarTable, type OpenRallies } from '@/components/charts/BarTable';
 import { Card } from '@/components/layout/Card';
 import { joined, percent } from '@/components/shared/wording';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { OUTCOME_COLORS } from '@/constants/tokens';
 import { type Translate, useText } from '@/hooks/useText';
 import type { Highlight } from '@/services/analysis/highlights';

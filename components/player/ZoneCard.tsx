@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import type { OpenRallies } from '@/components/charts/BarTable';
 import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/Page';
 import { Choices } from '@/components/ui/Choice';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import type { Half, Zone, Zones } from '@/services/analysis/zones';
 import type { ShotType } from '@/services/rules/model';

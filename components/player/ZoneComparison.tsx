@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/Page';
 import { joined, rateWithCount, signed, zoneName } from '@/components/shared/wording';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import type { PlayerAnalysis } from '@/services/analysis/player';
 import { rateChanges, ZONES, type Zones } from '@/services/analysis/zones';

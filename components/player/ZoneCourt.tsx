@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { boxPath, Court } from '@/components/court/Court';
 import { CourtTag } from '@/components/court/CourtTag';
@@ -7,6 +6,7 @@ import { percent, rateWithCount, wonOf, zoneName } from '@/components/shared/wor
 import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { COLORS, HEAT_STEPS } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
 import { rateOf } from '@/services/analysis/views';

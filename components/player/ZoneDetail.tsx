@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { boxPath, Court } from '@/components/court/Court';
 import { rateWithCount, zoneName } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { COLORS } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
 import { type Half, shotCounts, type Zone, zoneBox, type Zones } from '@/services/analysis/zones';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { LineChart, type Series } from '@/components/charts/LineChart';
 import { Card, EmptyCard } from '@/components/layout/Card';
 import { rateWithCount, wonOf, zoneName } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { COLORS, OUTCOME_COLORS } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
 import { rateOf, sizeOf, type Tally } from '@/services/analysis/views';

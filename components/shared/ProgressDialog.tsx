@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 export function ProgressDialog({ title, shareDone }: { title: string; shareDone: number }): ReactElement {
   const percent = Math.round(shareDone * 100);

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { Side } from '@/services/rules/model';
 
 /** A is a circle and B a square, here and on every court and graph. */

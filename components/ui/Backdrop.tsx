@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Tappable } from './Tappable';
 
 /** In a browser an opening panel takes the focus itself, so that none of its buttons looks chosen. */
@@ -17,14 +17,5 @@ export function Backdrop({ faint, onPress }: { faint?: boolean; onPress: () => v
       className={`absolute inset-0 ${faint ? 'bg-black/20' : 'bg-black/50'}`}
       onPress={onPress}
     />
-  );
-}
-
-/** Keeps a phone's screen reader out of what a sheet or dialog covers. In a browser `aria-modal` does. */
-export function Coverable({ covered, children }: { covered: boolean; children: ReactNode }): ReactElement {
-  return (
-    <View className="flex-1" collapsable={false} aria-hidden={covered && Platform.OS !== 'web'}>
-      {children}
-    </View>
   );
 }

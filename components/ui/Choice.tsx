@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
+import { View } from './View';
 
 export interface ChoiceProps extends TappableProps {
   label: string;

@@ -1,13 +1,19 @@
 import { Overlay, OverlayProvider } from '@gluestack-ui/core/overlay/creator';
 import { FocusScope } from '@gluestack-ui/utils/aria';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '@/hooks/useText';
-import { Backdrop, Coverable, TAKES_FOCUS } from './Backdrop';
+import { Backdrop, TAKES_FOCUS } from './Backdrop';
 import { Button, type ButtonProps } from './Button';
+import { Coverable } from './Coverable';
 import { Text } from './Text';
-import { TOUCH } from './touch';
+import { View } from './View';
+
+// In a browser `box-none` works only from a style sheet, not from an inline style.
+const STYLES = StyleSheet.create({
+  centred: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+});
 
 const CountDialog = createContext<(change: number) => void>(() => {});
 
@@ -63,13 +69,7 @@ export function Dialog({
   return (
     <Overlay isOpen onRequestClose={dismiss}>
       <Backdrop onPress={() => insists || dismiss()} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          TOUCH.childrenOnly,
-          { flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: insets.top },
-        ]}
-      >
+      <KeyboardAvoidingView behavior="padding" style={[STYLES.centred, { paddingTop: insets.top }]}>
         <FocusScope contain autoFocus restoreFocus>
           <View
             role="dialog"

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { COLORS } from '@/constants/tokens';
 import { Text } from './Text';
+import { View } from './View';
 
 interface FieldProps {
   label: string;

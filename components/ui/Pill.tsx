@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants/lite';
 import { Text } from './Text';
+import { View } from './View';
 
 const pill = tv({
   slots: { box: 'rounded-full px-3 py-1', text: 'text-center' },

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef } from 'react';
-import { Pressable, type ViewProps } from 'react-native';
+import { Pressable } from 'react-native';
 import type { Point } from '@/services/rules/projection';
+import type { ViewProps } from './View';
 
 /** Where a press was: in the window, and within the pressed view. */
 export interface PressPlace {

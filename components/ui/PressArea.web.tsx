@@ -6,9 +6,9 @@ import {
   type TouchEvent,
   useRef,
 } from 'react';
-import { View } from 'react-native';
 import type { Point } from '@/services/rules/projection';
 import type { PressAreaProps } from './PressArea';
+import { View } from './View';
 
 // A press that moves further than this is scrolling or swiping.
 const TAP_SLOP = 15;

@@ -1,9 +1,10 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { COLORS, FONTS } from '@/constants/tokens';
 import type { Option } from './Choice';
 import { Field } from './Field';
+import { View } from './View';
 
 interface Props<Value> {
   label: string;

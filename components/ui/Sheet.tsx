@@ -1,12 +1,13 @@
 import { FocusScope, useKeyboardDismissable } from '@gluestack-ui/utils/aria';
 import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '@/hooks/useText';
 import { Backdrop, TAKES_FOCUS } from './Backdrop';
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   title: string;
@@ -58,7 +59,7 @@ export function Sheet({ title, onDismiss, open = true, kind = 'form', children }
           {...TAKES_FOCUS}
           aria-label={title}
           onAccessibilityEscape={onDismiss}
-          className={`w-full max-w-[760px] shrink rounded-t-3xl bg-white web:outline-none ${kind === 'list' ? 'h-[680px]' : ''}`}
+          className={`relative w-full max-w-[760px] shrink rounded-t-3xl bg-white web:outline-none ${kind === 'list' ? 'h-[680px]' : ''}`}
           style={{ paddingBottom: insets.bottom }}
         >
           <View className="my-2 h-1 w-10 self-center rounded-full bg-grey" />

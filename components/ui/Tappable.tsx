@@ -2,8 +2,7 @@ import { type ReactElement, use } from 'react';
 import { PressArea, type PressAreaProps, type PressPlace } from './PressArea';
 import { RaiseShield } from './TapShield';
 
-export interface TappableProps extends Omit<PressAreaProps, 'onPress'> {
-  onPress: () => void;
+export interface TappableProps extends PressAreaProps {
   /** Leaves the look unchanged while pressed. */
   quiet?: boolean;
   /** For a control meant to be tapped in quick succession. */
@@ -15,7 +14,7 @@ export function Tappable({ onPress, quiet, repeats, className = '', ...props }: 
   const raiseShield = use(RaiseShield);
   const press = (place: PressPlace | null): void => {
     if (place && !repeats) raiseShield(place.page);
-    onPress();
+    onPress(place);
   };
   return (
     <PressArea

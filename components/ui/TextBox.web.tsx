@@ -20,7 +20,7 @@ export function TextBox({
       role={role}
       aria-level={role === 'heading' ? 2 : undefined}
       aria-live={props['aria-live']}
-      className={`relative box-border min-w-0 max-w-full break-words ${LINE_LIMITS[numberOfLines]} ${className}`}
+      className={`box-border min-w-0 max-w-full break-words ${LINE_LIMITS[numberOfLines]} ${className}`}
       style={style as CSSProperties}
     >
       {children}

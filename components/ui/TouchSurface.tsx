@@ -1,31 +1,20 @@
-import { type ReactElement, type ReactNode, use } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import type { Point } from '@/services/rules/projection';
-import { PressArea, type PressPlace } from './PressArea';
-import { RaiseShield } from './TapShield';
-import { TOUCH } from './touch';
+import { Tappable, type TappableProps } from './Tappable';
+import { View } from './View';
 
-interface Props {
+interface Props extends Pick<TappableProps, 'repeats' | 'testID'> {
   label: string;
   onTouch: (point: Point) => void;
-  /** For a drawing meant to be tapped in quick succession. */
-  repeats?: boolean;
-  testID?: string;
   children: ReactNode;
 }
 
 /** Reports where a drawing was tapped. A press with no place is ignored. */
-export function TouchSurface({ label, onTouch, repeats, testID, children }: Props): ReactElement {
-  const raiseShield = use(RaiseShield);
-  const press = (place: PressPlace | null): void => {
-    if (!place) return;
-    if (!repeats) raiseShield(place.page);
-    onTouch(place.local);
-  };
+export function TouchSurface({ label, onTouch, children, ...props }: Props): ReactElement {
   return (
-    <PressArea role="button" aria-label={label} testID={testID} onPress={press}>
+    <Tappable quiet aria-label={label} onPress={(place) => place && onTouch(place.local)} {...props}>
       {/* On a phone a position is relative to the view that was touched, so no child may take the touch. */}
-      <View style={TOUCH.none}>{children}</View>
-    </PressArea>
+      <View pointerEvents="none">{children}</View>
+    </Tappable>
   );
 }
