@@ -1,4 +1,15 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), { input: './global.css', inlineRem: 16 });
+// NativeWind needs these on a phone. In a browser only gesture-handler asks for them, and does without.
+const PHONE_ONLY = ['react-native-reanimated', 'react-native-worklets'];
+
+const config = getDefaultConfig(__dirname);
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    platform === 'web' && PHONE_ONLY.includes(name) ? `absent-${name}` : name,
+    platform,
+  );
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -29,3 +29,10 @@
 [data-touches='box-none'] {
   pointer-events: none;
 }
+
+:where(.text) {
+  box-sizing: border-box;
+  min-width: 0;
+  max-width: 100%;
+  overflow-wrap: break-word;
+}

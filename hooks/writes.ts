@@ -1,5 +1,5 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import type { MatchRecord } from '@/services/rules/model';
 import { Refusal } from '@/services/rules/refusal';
 import type { Repository } from '@/services/storage/repository-types';
@@ -85,8 +85,9 @@ function useTracked<Request, Result>(save: Save<Request, Result>): Write<Request
   return {
     isSaving,
     save(request, onSaved) {
-      setIsSaving(true);
-      return save(request, onSaved).finally(() => setIsSaving(false));
+      // A save that ends within the frame is then never drawn as locked.
+      startTransition(() => setIsSaving(true));
+      return save(request, onSaved).finally(() => startTransition(() => setIsSaving(false)));
     },
   };
 }

@@ -1,5 +1,5 @@
 import { BACKUP_APP, BACKUP_VERSION, MAX_BACKUP_BYTES } from './rules/backup-schema';
-import type { MatchRecord, Player } from './rules/model';
+import type { MatchRecord, Player, Rally } from './rules/model';
 import { everyoneIn } from './rules/sides';
 import type { Progress, Repository } from './storage/repository-types';
 
@@ -20,10 +20,12 @@ const MATCHES_PER_STEP = 25;
 const elements = (items: readonly unknown[]): string => JSON.stringify(items).slice(1, -1);
 const byteLength = (text: string): number => new TextEncoder().encode(text).length;
 
+const filed = (rally: Rally): object => ({ ...rally, createdAt: new Date(rally.createdAt).toISOString() });
+
 const textOf = ({ match, games }: MatchRecord): MatchText => ({
   match: JSON.stringify(match),
   games: elements(games.map(({ game }) => game)),
-  rallies: elements(games.flatMap(({ rallies }) => rallies)),
+  rallies: elements(games.flatMap(({ rallies }) => rallies.map(filed))),
 });
 
 function fileText(header: object, matches: readonly MatchText[]): string {

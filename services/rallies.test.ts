@@ -138,7 +138,7 @@ describe('for any match', () => {
         const existing = { ...fresh, rallyId: rallies[at]?.id };
         if (kind === 'insert' || (kind === 'add' && acceptsRallies(record, played))) {
           await addRally(repository, { ...fresh, beforeId: existing.rallyId });
-          rallies.splice(at, 0, { ...call, id: fresh.rallyId, createdAt: expect.any(String) });
+          rallies.splice(at, 0, { ...call, id: fresh.rallyId, createdAt: expect.any(Number) });
         } else if (kind === 'edit') {
           await editRally(repository, existing);
           rallies[at] = { ...rallies[at], ...call };

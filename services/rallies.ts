@@ -48,7 +48,7 @@ export const addRally = (
     const at = beforeId ? positionIn(played, beforeId) : played.rallies.length;
     if (at < 0) throw new Refusal('gone');
     const call = callFor(record.match, played, at, request.entry);
-    return rallies.put(request, { ...call, id: request.rallyId, createdAt: new Date().toISOString() }, at);
+    return rallies.put(request, { ...call, id: request.rallyId, createdAt: Date.now() }, at);
   });
 
 export const editRally = (repository: Repository, request: RallyRequest): Promise<MatchRecord> =>

@@ -78,7 +78,7 @@ export function scripted(match: Match, ...games: (string | Entry[])[]): MatchFac
       const rallies = (typeof game === 'string' ? entriesOf(game) : game).map((entry, seq) => {
         const { call } = judge(match, state, entry);
         state = stateAfter(match, at + 1, state, call.pointTo);
-        return { ...call, id: `${id}-r${seq + 1}`, createdAt: WHEN };
+        return { ...call, id: `${id}-r${seq + 1}`, createdAt: Date.parse(WHEN) };
       });
       return { id, ...OPENING, rallies };
     }),
@@ -140,7 +140,7 @@ export function playOut(random: Random, match: Match, maxRallies = Infinity): Ma
     while (!state.winner && left-- > 0) {
       const { call } = judge(match, state, randomEntry(random, match, state));
       time += 12_000 + random.below(40_000);
-      rallies.push({ ...call, id: random.uuid(), createdAt: new Date(time).toISOString() });
+      rallies.push({ ...call, id: random.uuid(), createdAt: time });
       state = stateAfter(match, games.length, state, call.pointTo);
     }
     if (!state.winner || ++won[state.winner] === gamesToWin(match) || left <= 0) return { match, games };

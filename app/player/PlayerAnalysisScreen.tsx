@@ -9,42 +9,25 @@ import { FilterSummary } from '@/components/player/FilterSummary';
 import { PointsDetail } from '@/components/player/PointsDetail';
 import { PointsOverview } from '@/components/player/PointsOverview';
 import { TrendCard } from '@/components/player/TrendCard';
-import { ZoneCard } from '@/components/player/ZoneCard';
-import { ralliesIn, ZoneDetail } from '@/components/player/ZoneDetail';
-import { ZoneLists } from '@/components/player/ZoneLists';
-import { ZoneRateCard } from '@/components/player/ZoneRateCard';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Warning } from '@/components/shared/Warning';
-import { joined, zoneName } from '@/components/shared/wording';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choice';
 import { View } from '@/components/ui/View';
-import { usePlayerAnalysis, useZones } from '@/hooks/analyses';
+import { usePlayerAnalysis } from '@/hooks/analyses';
 import { useHistory, useLibrary, useNameOf } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { type MatchFilter, NO_FILTER } from '@/services/analysis/filter';
-import type { Half, Zone, Zones } from '@/services/analysis/zones';
 import type { History } from '@/services/matches';
 import { localDay } from '@/services/rules/days';
-import { FORMATS, type ShotType } from '@/services/rules/model';
+import { FORMATS } from '@/services/rules/model';
 import { Loaded } from '../Loaded';
 import { rallyRoute, type ScreenProps } from '../routes';
-import { type RallyList, useRallyList } from '../useRallyList';
+import { useRallyList } from '../useRallyList';
+import { ZoneSection } from './ZoneSection';
 
 interface Props extends ScreenProps<'PlayerAnalysis'> {
   history: History;
-}
-
-const NO_RECORDS: History['records'] = [];
-
-function useZoneOpener(zones: Zones, open: RallyList['open']): (half: Half, zone: Zone) => void {
-  const { t } = useText();
-  return (half, zone) =>
-    open(
-      joined(t(`zones.${half}`), zoneName(t, zone)),
-      ralliesIn(zones, half, zone),
-      <ZoneDetail zones={zones} half={half} zone={zone} />,
-    );
 }
 
 function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement {
@@ -55,7 +38,6 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
   const name = nameOf(playerId);
   const [today] = useState(() => localDay(new Date()));
   const [filter, setFilter] = useState<MatchFilter>({ ...NO_FILTER, matchId: route.params.matchId ?? null });
-  const [shot, setShot] = useState<ShotType | null>(null);
   const [isFiltering, setIsFiltering] = useState(false);
   const { list, open, close } = useRallyList(history);
   const page = useRef<ScrollViewInstance>(null);
@@ -64,13 +46,9 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
   const analysis = usePlayerAnalysis(history.records, playerId, filter);
   // What lies below the first screenful follows a frame later.
   const below = useDeferredValue<typeof analysis | null>(analysis, null);
-  const zones = useZones(below?.records ?? NO_RECORDS, playerId, shot);
-  const zonesBelow = useDeferredValue(zones);
   const matches = history.records.map(({ match }) => match);
 
   const changeFilter = (change: Partial<MatchFilter>): void => setFilter((now) => ({ ...now, ...change }));
-  const openZone = useZoneOpener(zones, open);
-  const openZoneBelow = useZoneOpener(zonesBelow, open);
 
   const filterSheet = isFiltering && (
     <FilterSheet
@@ -152,28 +130,14 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
         {analysis.hasEnoughData && below?.hasEnoughData && (
           <>
             <MeasuredView onLayout={({ nativeEvent }) => (zonesTop.current = nativeEvent.layout.y)}>
-              <Section title={t('zones.title')}>
-                <ZoneCard
-                  zones={zones}
-                  name={name}
-                  shot={shot}
-                  onShot={setShot}
-                  onZone={openZone}
-                  onOpen={open}
-                />
-              </Section>
-            </MeasuredView>
-            <ZoneLists zones={zonesBelow} onZone={openZoneBelow} />
-            <View className="mt-4 gap-2">
-              <ZoneRateCard zones={zonesBelow} name={name} />
-              <Button
-                testID="compare"
-                look="outline"
-                icon="compare"
-                label={t('compare.title')}
-                onPress={() => navigation.navigate('CompareZones', { playerId, filter, shot })}
+              <ZoneSection
+                records={below.records}
+                playerId={playerId}
+                name={name}
+                onOpen={open}
+                onCompare={(shot) => navigation.navigate('CompareZones', { playerId, filter, shot })}
               />
-            </View>
+            </MeasuredView>
             <Section title={t('points.detail')}>
               <PointsDetail points={below.points} onOpen={open} />
               <TrendCard trend={below.trend} nameOf={nameOf} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { COLORS } from '@/constants/tokens';
 import type { Point } from '@/services/rules/projection';
-import { marksPath, type Shape } from './shapes';
+import { marksPath, outline, type Shape } from './shapes';
 
 export interface MarkStyle {
   shape: Shape;
@@ -18,10 +18,21 @@ export function Marks({
   radius,
 }: MarkStyle & { points: readonly Point[]; radius: number }): ReactElement | null {
   if (points.length === 0) return null;
+  // A dot as the round end of a very short line is far quicker to parse and draw than two arcs.
+  if (shape === 'circle' && !hollow)
+    return (
+      <Path
+        d={marksPath('h.1', points)}
+        fill="none"
+        stroke={color}
+        strokeWidth={2 * radius}
+        strokeLinecap="round"
+      />
+    );
   const isStroked = hollow || shape === 'cross';
   return (
     <Path
-      d={marksPath(shape, points, radius)}
+      d={marksPath(outline(shape, radius), points)}
       fill={shape === 'cross' ? 'none' : hollow ? COLORS.white : color}
       stroke={isStroked ? color : undefined}
       strokeWidth={1.5}

@@ -20,8 +20,7 @@ export function outline(shape: Shape, r: number): string {
 }
 
 /** Any number of marks as one SVG path. Marks within the same two screen points are drawn once. */
-export function marksPath(shape: Shape, points: readonly Point[], radius: number): string {
-  const mark = outline(shape, radius);
+export function marksPath(mark: string, points: readonly Point[]): string {
   const drawn = new Set<number>();
   let path = '';
   for (const point of points) {

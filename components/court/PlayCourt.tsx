@@ -69,7 +69,7 @@ export function PlayCourt({ match, played, nameOf, marker, onTap }: Props): Reac
   return (
     <MeasuredView
       testID="court-area"
-      className="flex-1 overflow-hidden"
+      style={{ flex: 1, overflow: 'hidden' }}
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
       {projection && (

@@ -15,7 +15,11 @@ const CARD_STYLE = { ...SOFT_SHADOW, padding: CARD_PADDING };
 
 export function Card({ title, note, testID, children }: CardProps): ReactElement {
   return (
-    <View testID={testID} className="gap-2 rounded-xl border border-line bg-white" style={CARD_STYLE}>
+    <View
+      testID={testID}
+      className="gap-2 rounded-xl border border-line bg-white web:[contain:content]"
+      style={CARD_STYLE}
+    >
       {title ? (
         <Text role="heading" kind="row">
           {title}

@@ -1,137 +1,15 @@
 import type { ReactElement } from 'react';
-import {
-  type Bar,
-  type BarColumn,
-  type BarRow,
-  BarTable,
-  type OpenRallies,
-} from '@/components/charts/BarTable';
-import { Card } from '@/components/layout/Card';
-import { SideBadge } from '@/components/shared/SideBadge';
-import { type NameOf, sideNames, wonOf } from '@/components/shared/wording';
-import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
-import { View } from '@/components/ui/View';
-import { OUTCOME_COLORS, SIDE_COLORS } from '@/constants/tokens';
+import { type BarRow, BarTable } from '@/components/charts/BarTable';
+import { OUTCOME_COLORS } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
-import type { MatchAnalysis, SideFigures } from '@/services/analysis/match';
-import type { Points } from '@/services/analysis/points';
 import { ERROR_KINDS } from '@/services/analysis/views';
-import { type Match, SHOT_TYPES, type Side, SIDES } from '@/services/rules/model';
-import { otherSide, playersOn, sideOf, slotName } from '@/services/rules/sides';
+import { SHOT_TYPES } from '@/services/rules/model';
+import { sideOf } from '@/services/rules/sides';
+import { MomentumCard } from './MomentumCard';
+import { type FigureProps, sideColumns, sideRow } from './side-table';
 
-interface Props {
-  match: Match;
-  analysis: MatchAnalysis;
-  nameOf: NameOf;
-  onOpen: OpenRallies;
-}
-
-function SideHeading({ side, text, isLink }: { side: Side; text: string; isLink?: boolean }): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1">
-      <SideBadge side={side} />
-      <Text kind="tag" tone={side} tight numberOfLines={2} className={isLink ? 'shrink underline' : 'shrink'}>
-        {text}
-      </Text>
-    </View>
-  );
-}
-
-const sideColumns = ({ match, nameOf }: Props): BarColumn[] =>
-  SIDES.map((side) => {
-    const label = sideNames(match, side, nameOf);
-    return { label, color: SIDE_COLORS[side], heading: <SideHeading side={side} text={label} /> };
-  });
-
-const sideRow = (
-  { sides }: MatchAnalysis,
-  key: string,
-  label: string,
-  barOf: (points: Points) => Bar,
-): BarRow => ({
-  key,
-  label,
-  bars: SIDES.map((side) => barOf(sides[side].points)),
-});
-
-/** Where each side's points came from: the answer at the interval. */
-export function PointSources({
-  onPlayer,
-  ...props
-}: Props & { onPlayer: (playerId: string) => void }): ReactElement {
-  const { t } = useText();
-  const { analysis, match, nameOf } = props;
-  const linkedNames = (side: Side): ReactElement[] =>
-    playersOn(match, side).map((id) => (
-      <Tappable
-        key={id}
-        testID={`analyse-${slotName(match, id)}`}
-        aria-label={t('graph.analysePlayer', { name: nameOf(id) })}
-        className="min-h-11 justify-center"
-        onPress={() => onPlayer(id)}
-      >
-        <SideHeading isLink side={side} text={nameOf(id)} />
-      </Tappable>
-    ));
-  const [a, b] = SIDES.map((side) => analysis.sides[side].points.total.won.length);
-  return (
-    <BarTable
-      testID="sources"
-      title={t('graph.sources', { score: `${a}–${b}` })}
-      columns={sideColumns(props).map((column, at) => ({ ...column, heading: linkedNames(SIDES[at]) }))}
-      whyEmpty={t('match.noRallies')}
-      onOpen={props.onOpen}
-      rows={(['own', 'opponent', 'unrecorded'] as const).map((source) =>
-        sideRow(analysis, source, t(`source.won.${source}`), ({ sources }) => ({
-          rallies: sources[source].won,
-        })),
-      )}
-    />
-  );
-}
-
-function Momentum(props: Props): ReactElement {
-  const { t } = useText();
-  const { sides } = props.analysis;
-  const lines: [string, (own: SideFigures, other: SideFigures) => string | number][] = [
-    [t('graph.longestRun'), (own) => own.longestRun],
-    [t('graph.largestLead'), (own) => own.largestLead],
-    [t('graph.gamePointsWon'), (own) => wonOf(own.gamePoints)],
-    [
-      t('graph.gamePointsSaved'),
-      (_, { gamePoints }) => wonOf({ won: gamePoints.lost, lost: gamePoints.won }),
-    ],
-  ];
-  return (
-    <Card testID="momentum" title={t('graph.momentum')}>
-      <View className="flex-row justify-end">
-        {SIDES.map((side) => (
-          <View key={side} className="w-1/4">
-            <SideBadge side={side} />
-          </View>
-        ))}
-      </View>
-      {lines.map(([label, valueOf]) => (
-        <View key={label} className="flex-row items-center">
-          <Text kind="secondary" className="w-1/2 pr-2">
-            {label}
-          </Text>
-          {SIDES.map((side) => {
-            const value = valueOf(sides[side], sides[otherSide(side)]);
-            return (
-              <Text key={side} kind="label" accessibilityLabel={`${side}: ${value}`} className="w-1/4">
-                {value}
-              </Text>
-            );
-          })}
-        </View>
-      ))}
-    </Card>
-  );
-}
-
-export function MatchFigures(props: Props): ReactElement {
+/** The graphs below the score progression. */
+export function MatchFigures(props: FigureProps): ReactElement {
   const { t } = useText();
   const { match, analysis, nameOf, onOpen } = props;
   const table = { columns: sideColumns(props), onOpen };
@@ -198,7 +76,7 @@ export function MatchFigures(props: Props): ReactElement {
           sideRow(analysis, key, t(`situation.${key}`), ({ situations }) => ({ rate: situations[key] })),
         )}
       />
-      <Momentum {...props} />
+      <MomentumCard sides={analysis.sides} />
     </>
   );
 }

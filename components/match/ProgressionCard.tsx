@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
-import { ChartLabel, LineChart, type Plot, type Series } from '@/components/charts/LineChart';
+import { ChartLabel } from '@/components/charts/ChartLabel';
+import type { Plot, Series } from '@/components/charts/Curve';
+import { LineChart } from '@/components/charts/LineChart';
 import { Stepper } from '@/components/charts/Stepper';
 import { sideMark } from '@/components/court/Markers';
 import { ReviewCourt } from '@/components/court/ReviewCourt';

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { LineChart, type Series } from '@/components/charts/LineChart';
+import type { Series } from '@/components/charts/Curve';
+import { LineChart } from '@/components/charts/LineChart';
 import { Stepper } from '@/components/charts/Stepper';
 import { Card, EmptyCard } from '@/components/layout/Card';
 import { joined, matchTitle, type NameOf } from '@/components/shared/wording';

@@ -7,8 +7,9 @@ import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import type { Half, Zone, Zones } from '@/services/analysis/zones';
 import type { ShotType } from '@/services/rules/model';
+import { HeatLegend } from './HeatLegend';
 import { ShotFilter } from './ShotFilter';
-import { HeatLegend, ZoneCourt } from './ZoneCourt';
+import { ZoneCourt } from './ZoneCourt';
 import { SpotLegend, type SpotGroups } from './ZoneSpots';
 
 interface Props {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { LineChart, type Series } from '@/components/charts/LineChart';
+import type { Series } from '@/components/charts/Curve';
+import { LineChart } from '@/components/charts/LineChart';
 import { Card, EmptyCard } from '@/components/layout/Card';
 import { rateWithCount, wonOf, zoneName } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';

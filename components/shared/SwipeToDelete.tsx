@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Icon } from '@/components/ui/Icon';
+import { View } from '@/components/ui/View';
 import { COLORS } from '@/constants/tokens';
 
 interface Props {
@@ -34,7 +35,7 @@ export function SwipeToDelete({ onSwiped, children }: Props): ReactElement {
   // In a browser the detector turns touch scrolling off, whatever its `touchAction` says; the class restores it.
   return (
     <GestureDetector gesture={pan}>
-      <View collapsable={false} className="web:![touch-action:pan-y]">
+      <View collapsable={false} className="relative web:![touch-action:pan-y]">
         {isSwiping && (
           <View className="absolute inset-y-1 right-1 w-20 items-center justify-center rounded-xl bg-danger">
             <Icon name="delete" color={COLORS.white} />

@@ -37,8 +37,7 @@ export const rateWithCount = (tally: Tally): string =>
 export const periodText = ({ t, day }: Wording, { from, to }: Period): string =>
   t('filter.range', { from: from ? day(from) : '', to: to ? day(to) : '' });
 
-export const zoneName = (t: Translate, zone: Zone): string =>
-  t('zone', { row: t(`zoneRow.${rowOf(zone)}`), column: t(`zoneColumn.${columnOf(zone)}`) });
+export const zoneName = (t: Translate, zone: Zone): string => t(`zone.${rowOf(zone)}.${columnOf(zone)}`);
 
 /** Such as "Smash · Winner". */
 export function rallyEnding(t: Translate, format: Format, rally: Rally): string {

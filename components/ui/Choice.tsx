@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 import { View } from './View';
@@ -54,6 +54,22 @@ export interface Option<Value> {
   testID?: string;
 }
 
+type TileProps<Value> = Option<Value> & {
+  selected: boolean;
+  className: string;
+  onChange: (value: Value) => void;
+};
+
+function Tile<Value>({ value, detail, onChange, ...tile }: TileProps<Value>): ReactElement {
+  return (
+    <Choice {...tile} onPress={() => onChange(value)}>
+      {detail}
+    </Choice>
+  );
+}
+
+const OptionTile = memo(Tile) as typeof Tile;
+
 interface ChoicesProps<Value> {
   label: string;
   options: readonly Option<Value>[];
@@ -76,16 +92,13 @@ export function Choices<Value>({
   return (
     <View role="radiogroup" aria-label={label} className={`flex-row gap-1.5 ${wraps ? 'flex-wrap' : ''}`}>
       {options.map((option) => (
-        <Choice
+        <OptionTile
           key={String(option.value)}
-          label={option.label}
-          testID={option.testID}
+          {...option}
           selected={option.value === value}
           className={wraps ? 'max-w-full grow' : inLine ? 'min-w-[72px]' : 'flex-1'}
-          onPress={() => onChange(option.value)}
-        >
-          {option.detail}
-        </Choice>
+          onChange={onChange}
+        />
       ))}
     </View>
   );

@@ -13,6 +13,7 @@ import { View } from './View';
 // In a browser `box-none` works only from a style sheet, not from an inline style.
 const STYLES = StyleSheet.create({
   centred: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  content: { gap: 16, padding: 24, paddingBottom: 8 },
 });
 
 const CountDialog = createContext<(change: number) => void>(() => {});
@@ -79,7 +80,7 @@ export function Dialog({
             onAccessibilityEscape={dismiss}
             className="my-4 w-4/5 min-w-[288px] max-w-[510px] shrink rounded-xl bg-white web:outline-none"
           >
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-6 pb-2 pt-6">
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={STYLES.content}>
               <Text role="heading" kind="dialog">
                 {title}
               </Text>

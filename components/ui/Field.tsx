@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { COLORS } from '@/constants/tokens';
+import { COLORS, FONTS } from '@/constants/tokens';
 import { Text } from './Text';
 import { View } from './View';
 
@@ -26,6 +26,19 @@ export function Field({ label, error, children }: FieldProps): ReactElement {
   );
 }
 
+const INPUT = {
+  minHeight: 44,
+  paddingHorizontal: 12,
+  paddingVertical: 8,
+  borderWidth: 1,
+  borderRadius: 8,
+  borderColor: COLORS.field,
+  backgroundColor: COLORS.white,
+  color: COLORS.ink,
+  fontFamily: FONTS.regular,
+  fontSize: 16,
+};
+
 // Left uncontrolled: writing the value back mid-composition breaks Japanese input.
 type InputProps = Omit<TextInputProps, 'value' | 'defaultValue'> & { label: string; initialText?: string };
 
@@ -37,7 +50,7 @@ export function Input({ label, initialText, ...props }: InputProps): ReactElemen
       defaultValue={defaultValue}
       autoCorrect={false}
       placeholderTextColor={COLORS.muted}
-      className="min-h-11 rounded-lg border border-field bg-white px-3 py-2 font-regular text-[16px] text-ink"
+      style={INPUT}
       {...props}
     />
   );

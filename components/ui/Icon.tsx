@@ -1,8 +1,9 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { COLORS } from '@/constants/tokens';
+import { TextBox } from './TextBox';
 
-export type IconName = ComponentProps<typeof MaterialIcons>['name'];
+export type IconName = keyof typeof MaterialIcons.glyphMap;
 
 interface Props {
   name: IconName;
@@ -10,6 +11,16 @@ interface Props {
   color?: string;
 }
 
+/** The font is loaded at launch, so an icon is one character of text. */
 export function Icon({ name, size = 24, color = COLORS.soft }: Props): ReactElement {
-  return <MaterialIcons aria-hidden name={name} size={size} color={color} />;
+  return (
+    <TextBox
+      aria-hidden
+      allowFontScaling={false}
+      className="shrink-0"
+      style={{ fontFamily: MaterialIcons.getFontFamily(), fontSize: size, color }}
+    >
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </TextBox>
+  );
 }

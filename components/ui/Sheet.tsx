@@ -74,12 +74,8 @@ export function Sheet({ title, onDismiss, open = true, kind = 'form', children }
           {kind === 'list' ? (
             <View className="flex-1">{children}</View>
           ) : (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName={kind === 'bare' ? 'px-3 pb-3' : 'gap-3 px-4 pb-4'}
-            >
-              {children}
+            <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+              <View className={kind === 'bare' ? 'px-3 pb-3' : 'gap-3 px-4 pb-4'}>{children}</View>
             </ScrollView>
           )}
         </View>

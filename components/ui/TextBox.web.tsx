@@ -20,7 +20,8 @@ export function TextBox({
       role={role}
       aria-level={role === 'heading' ? 2 : undefined}
       aria-live={props['aria-live']}
-      className={`box-border min-w-0 max-w-full break-words ${LINE_LIMITS[numberOfLines]} ${className}`}
+      aria-hidden={props['aria-hidden']}
+      className={`text ${LINE_LIMITS[numberOfLines]} ${className}`}
       style={style as CSSProperties}
     >
       {children}

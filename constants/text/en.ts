@@ -53,9 +53,12 @@ export const en = {
   },
   ending: { winner: 'Winner', net: 'Net', long: 'Out long', wide: 'Out wide', serve: 'Missed the box' },
   errorKind: { net: 'Net', long: 'Long', wide: 'Wide', serve: 'Serve' },
-  zone: '{{row}} {{column}}',
+  zone: {
+    front: { left: 'Front left', centre: 'Front centre', right: 'Front right' },
+    mid: { left: 'Mid left', centre: 'Mid centre', right: 'Mid right' },
+    rear: { left: 'Rear left', centre: 'Rear centre', right: 'Rear right' },
+  },
   zoneRow: { front: 'Front', mid: 'Mid', rear: 'Rear' },
-  zoneColumn: { left: 'left', centre: 'centre', right: 'right' },
   zoneColumnShort: { left: 'L', centre: 'C', right: 'R' },
   matches: {
     new: 'New match',

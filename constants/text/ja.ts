@@ -61,9 +61,12 @@ export const ja: Dictionary = {
     serve: 'サービスアウト',
   },
   errorKind: { net: 'ネット', long: 'バックアウト', wide: 'サイドアウト', serve: 'サービス' },
-  zone: '{{row}}{{column}}',
+  zone: {
+    front: { left: 'フロント左', centre: 'フロント中央', right: 'フロント右' },
+    mid: { left: 'ミッド左', centre: 'ミッド中央', right: 'ミッド右' },
+    rear: { left: 'リア左', centre: 'リア中央', right: 'リア右' },
+  },
   zoneRow: { front: 'フロント', mid: 'ミッド', rear: 'リア' },
-  zoneColumn: { left: '左', centre: '中央', right: '右' },
   zoneColumnShort: { left: '左', centre: '中', right: '右' },
   matches: {
     new: '新しい試合',

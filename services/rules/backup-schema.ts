@@ -21,11 +21,15 @@ const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
 const id = v.pipe(v.string(), v.nonEmpty(), v.maxLength(64));
 const text = v.pipe(v.nullish(v.string(), ''), v.trim());
 const ordinal = v.pipe(v.number(), v.integer(), v.minValue(1));
-const instant = v.pipe(
+const time = v.pipe(
   v.string(),
   v.transform((value) => value.replace(' ', 'T')),
   v.check((value) => ISO_INSTANT.test(value) && !Number.isNaN(Date.parse(value))),
-  v.transform((value) => new Date(value).toISOString()),
+  v.transform(Date.parse),
+);
+const instant = v.pipe(
+  time,
+  v.transform((milliseconds) => new Date(milliseconds).toISOString()),
 );
 const coordinate = v.nullish(
   v.pipe(v.number(), v.minValue(SPOT_LIMITS.minX), v.maxValue(SPOT_LIMITS.maxX)),
@@ -87,7 +91,7 @@ export const rallySchema = v.object({
   landingX: coordinate,
   landingY: coordinate,
   pointTo: v.picklist(SIDES),
-  createdAt: instant,
+  createdAt: time,
 });
 
 export type FiledGame = v.InferOutput<typeof gameSchema>;

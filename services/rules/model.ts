@@ -94,7 +94,8 @@ export interface Call {
 /** What is stored of a rally; replay derives the rest. */
 export interface RallyFacts extends Call {
   id: string;
-  createdAt: string;
+  /** Milliseconds since 1970, and ISO text only in a backup: an analysis reads thousands and shows none. */
+  createdAt: number;
 }
 
 export interface Rally extends RallyFacts {

@@ -17,9 +17,8 @@ export function packRallies(lineup: Lineup, rallies: readonly RallyFacts[]): str
   let previous = 0;
   return pack(
     rallies.map(({ id, createdAt, hitterId, shotType, landing, landingX, landingY, pointTo }) => {
-      const time = Date.parse(createdAt);
-      const row: (string | number)[] = [shortenId(id), time - previous];
-      previous = time;
+      const row: (string | number)[] = [shortenId(id), createdAt - previous];
+      previous = createdAt;
       if (hitterId === null) row.push(SIDES.indexOf(pointTo));
       else row.push(slots.indexOf(hitterId), SHOT_CODES.indexOf(shotType));
       if (landingX !== null && landingY !== null) {
@@ -62,7 +61,7 @@ export function unpackRallies(lineup: Lineup, raw: string | null): Unpacked<Rall
     const isIn = hasSpot && row[4] === 1;
     return {
       id,
-      createdAt: new Date(time).toISOString(),
+      createdAt: time,
       hitterId,
       shotType,
       landing: hasSpot ? (isIn ? 'in' : 'out') : isPointOnly ? null : 'net',

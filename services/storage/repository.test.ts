@@ -70,7 +70,7 @@ describe.each([
   test('lists, gets, puts and removes rallies', async () => {
     const facts = {
       id: 'r',
-      createdAt: WHEN,
+      createdAt: Date.parse(WHEN),
       hitterId: 'B1',
       shotType: 'drop',
       landing: 'out',
@@ -154,7 +154,7 @@ test('the longest possible match takes under 10 KB, and a rally under 80 bytes',
     rallies: each.rallies.map((rally, at) => ({
       ...rally,
       id: random.uuid(),
-      createdAt: new Date(Date.parse(WHEN) + at * 45_000).toISOString(),
+      createdAt: Date.parse(WHEN) + at * 45_000,
     })),
   }));
   const values = await storedValues({ players: [], matches: [{ match, games: renamed }] });

@@ -1,0 +1,61 @@
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { Section } from '@/components/layout/Page';
+import { ZoneCard } from '@/components/player/ZoneCard';
+import { ralliesIn, ZoneDetail } from '@/components/player/ZoneDetail';
+import { ZoneLists } from '@/components/player/ZoneLists';
+import { ZoneRateCard } from '@/components/player/ZoneRateCard';
+import { joined, zoneName } from '@/components/shared/wording';
+import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/View';
+import { useZones } from '@/hooks/analyses';
+import { useText } from '@/hooks/useText';
+import type { Half, Zone, Zones } from '@/services/analysis/zones';
+import type { MatchRecord, ShotType } from '@/services/rules/model';
+import type { RallyList } from '../useRallyList';
+
+interface Props {
+  records: readonly MatchRecord[];
+  playerId: string;
+  name: string;
+  onOpen: RallyList['open'];
+  onCompare: (shot: ShotType | null) => void;
+}
+
+function useZoneOpener(zones: Zones, open: RallyList['open']): (half: Half, zone: Zone) => void {
+  const { t } = useText();
+  return (half, zone) =>
+    open(
+      joined(t(`zones.${half}`), zoneName(t, zone)),
+      ralliesIn(zones, half, zone),
+      <ZoneDetail zones={zones} half={half} zone={zone} />,
+    );
+}
+
+/** The court, the lists and the line of Player Analysis, under their own shot filter. */
+export function ZoneSection({ records, playerId, name, onOpen, onCompare }: Props): ReactElement {
+  const { t } = useText();
+  const [shot, setShot] = useState<ShotType | null>(null);
+  const zones = useZones(records, playerId, shot);
+  // The court fills the screen, so what lies below it follows a frame later.
+  const below = useDeferredValue(zones);
+  const openZone = useZoneOpener(zones, onOpen);
+  const openZoneBelow = useZoneOpener(below, onOpen);
+  return (
+    <View className="gap-2">
+      <Section title={t('zones.title')}>
+        <ZoneCard zones={zones} name={name} shot={shot} onShot={setShot} onZone={openZone} onOpen={onOpen} />
+      </Section>
+      <ZoneLists zones={below} onZone={openZoneBelow} />
+      <View className="mt-4 gap-2">
+        <ZoneRateCard zones={below} name={name} />
+        <Button
+          testID="compare"
+          look="outline"
+          icon="compare"
+          label={t('compare.title')}
+          onPress={() => onCompare(shot)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/layout/Card';
+import { SideBadge } from '@/components/shared/SideBadge';
+import { wonOf } from '@/components/shared/wording';
+import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
+import { useText } from '@/hooks/useText';
+import type { MatchAnalysis, SideFigures } from '@/services/analysis/match';
+import { SIDES } from '@/services/rules/model';
+import { otherSide } from '@/services/rules/sides';
+
+export function MomentumCard({ sides }: Pick<MatchAnalysis, 'sides'>): ReactElement {
+  const { t } = useText();
+  const lines: [string, (own: SideFigures, other: SideFigures) => string | number][] = [
+    [t('graph.longestRun'), (own) => own.longestRun],
+    [t('graph.largestLead'), (own) => own.largestLead],
+    [t('graph.gamePointsWon'), (own) => wonOf(own.gamePoints)],
+    [
+      t('graph.gamePointsSaved'),
+      (_, { gamePoints }) => wonOf({ won: gamePoints.lost, lost: gamePoints.won }),
+    ],
+  ];
+  return (
+    <Card testID="momentum" title={t('graph.momentum')}>
+      <View className="flex-row justify-end">
+        {SIDES.map((side) => (
+          <View key={side} className="w-1/4">
+            <SideBadge side={side} />
+          </View>
+        ))}
+      </View>
+      {lines.map(([label, valueOf]) => (
+        <View key={label} className="flex-row items-center">
+          <Text kind="secondary" className="w-1/2 pr-2">
+            {label}
+          </Text>
+          {SIDES.map((side) => {
+            const value = valueOf(sides[side], sides[otherSide(side)]);
+            return (
+              <Text key={side} kind="label" accessibilityLabel={`${side}: ${value}`} className="w-1/4">
+                {value}
+              </Text>
+            );
+          })}
+        </View>
+      ))}
+    </Card>
+  );
+}
