@@ -13,6 +13,7 @@ import { TapShield } from '@/components/ui/TapShield';
 import { Toast } from '@/components/ui/Toast';
 import { COLORS, FONTS } from '@/constants/tokens';
 import { DataProvider } from '@/hooks/DataProvider';
+import { NamesProvider } from '@/hooks/names';
 import { type Library, useLibraryQuery } from '@/hooks/reads';
 import { applyLanguage } from '@/hooks/useText';
 import { useToast } from '@/hooks/useToast';
@@ -40,7 +41,12 @@ function Launch(): ReactElement | null {
   useLayoutEffect(() => applyLanguage(language ?? null), [language]);
 
   if (!hasFonts && !fontError) return null;
-  if (language !== undefined) return <Navigator />;
+  if (language !== undefined)
+    return (
+      <NamesProvider>
+        <Navigator />
+      </NamesProvider>
+    );
   return error && <Failure error={error} onRetry={() => void refetch()} />;
 }
 

@@ -12,7 +12,6 @@ import {
 import { listFaults, loadSettings } from '@/services/settings';
 import type { ListFault } from '@/services/storage/repository-types';
 import { useRepository } from './DataProvider';
-import { useText } from './useText';
 
 export interface Library {
   players: Player[];
@@ -52,19 +51,6 @@ const whole = (library: Library): Library => library;
 // Screens underneath do not listen, here and below, so that a change redraws only the screen in front.
 export function useLibrary(): Library {
   return useLibraryQuery(whole, useIsFocused()).data ?? NOTHING;
-}
-
-const nameMaps = new WeakMap<Player[], Map<string, string>>();
-
-function namesIn({ players }: Library): Map<string, string> {
-  if (!nameMaps.has(players)) nameMaps.set(players, new Map(players.map(({ id, name }) => [id, name])));
-  return nameMaps.get(players)!;
-}
-
-export function useNameOf(): (playerId: string) => string {
-  const { t } = useText();
-  const names = useLibraryQuery(namesIn).data;
-  return (playerId) => names?.get(playerId) ?? t('players.unknown');
 }
 
 export function useRecord(matchId: string): UseQueryResult<MatchRecord> {

@@ -29,8 +29,13 @@ const refreshRecord: Refresh<MatchRecord> = (client, record) => {
   const { match } = record;
   client.setQueryData(recordKey(match.id), record);
   client.removeQueries({ type: 'inactive', queryKey: HISTORY_KEY });
-  const listed = client.getQueryData<Library>(LIBRARY_KEY)?.matches.find(({ id }) => id === match.id);
-  return listed?.status === match.status ? undefined : client.invalidateQueries({ queryKey: LIBRARY_KEY });
+  const library = client.getQueryData<Library>(LIBRARY_KEY);
+  const listed = library?.matches.find(({ id }) => id === match.id);
+  if (!library || !listed) return client.invalidateQueries({ queryKey: LIBRARY_KEY });
+  if (listed.status !== match.status) {
+    const matches = library.matches.map((each) => (each === listed ? match : each));
+    client.setQueryData(LIBRARY_KEY, { ...library, matches });
+  }
 };
 
 function createSave<Request, Result>(

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { LandingMarker } from '@/components/court/Markers';
 import { CallPanel } from '@/components/match/CallPanel';
@@ -61,8 +61,11 @@ function EntryShots({ entry }: Props): ReactElement {
   );
 }
 
-export function EntrySheet({ entry, nameOf }: Props & { nameOf: NameOf }): ReactElement {
+export function EntrySheet({ entry, nameOf }: Props & { nameOf: NameOf }): ReactElement | null {
   const isOpen = useSignal(entry.sheet, (sheet) => sheet.rallyId !== null);
+  // The court is drawn first, and the closed sheet is made ready after it.
+  const isReady = useDeferredValue(true, false);
+  if (!isReady && !isOpen) return null;
   return (
     <RallySheet
       open={isOpen}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { GameEndDialog } from '@/components/match/GameEndDialog';
-import { useNameOf } from '@/hooks/reads';
+import { useNameOf } from '@/hooks/names';
 import { useMatchWrite } from '@/hooks/writes';
 import { startNextGame } from '@/services/games';
 import type { GameRecord, MatchRecord, Side } from '@/services/rules/model';

@@ -10,7 +10,8 @@ import { Scoreboard } from '@/components/match/Scoreboard';
 import { ScoringBar } from '@/components/match/ScoringBar';
 import { IconButton } from '@/components/ui/Button';
 import { View } from '@/components/ui/View';
-import { useNameOf, useRecord } from '@/hooks/reads';
+import { useNameOf } from '@/hooks/names';
+import { useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import type { MatchRecord } from '@/services/rules/model';
 import {

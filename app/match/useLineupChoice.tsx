@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { LineupSlots } from '@/components/match/LineupSlots';
-import { useNameOf } from '@/hooks/reads';
+import { useNameOf } from '@/hooks/names';
 import type { Format, Lineup } from '@/services/rules/model';
 import { lineupOf, type Seats, type SlotName } from '@/services/rules/seats';
 import { SeatPicker } from './SeatPicker';

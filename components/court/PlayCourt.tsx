@@ -1,5 +1,5 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { View as MeasuredView } from 'react-native';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { Measured, type Size } from '@/components/layout/Measured';
 import type { NameOf } from '@/components/shared/wording';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
@@ -56,34 +56,29 @@ function Play({
   );
 }
 
-/** The court as the scorer sees it, filling the space that it is given. */
-export function PlayCourt({ match, played, nameOf, marker, onTap }: Props): ReactElement {
-  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
+function FittedCourt({ size, match, played, nameOf, marker, onTap }: Props & { size: Size }): ReactElement {
   const near = nearSide(match, presentState(played));
   const projection = useMemo(
-    () => size && projectCourt({ ...size, nearSide: near, sideways: size.width > size.height }),
+    () => projectCourt({ ...size, nearSide: near, sideways: size.width > size.height }),
     [size, near],
   );
   // The score and the ends are drawn first; the players and the last landing follow a frame later.
   const drawn = useDeferredValue(played);
   return (
-    <MeasuredView
-      testID="court-area"
-      style={{ flex: 1, overflow: 'hidden' }}
-      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
-    >
-      {projection && (
-        <View className="absolute">
-          <Play
-            projection={projection}
-            match={match}
-            played={drawn}
-            nameOf={nameOf}
-            marker={marker}
-            onTap={onTap}
-          />
-        </View>
-      )}
-    </MeasuredView>
+    <View className="absolute">
+      <Play
+        projection={projection}
+        match={match}
+        played={drawn}
+        nameOf={nameOf}
+        marker={marker}
+        onTap={onTap}
+      />
+    </View>
   );
+}
+
+/** The court as the scorer sees it, filling the space that it is given. */
+export function PlayCourt(props: Props): ReactElement {
+  return <Measured testID="court-area">{(size) => <FittedCourt {...props} size={size} />}</Measured>;
 }

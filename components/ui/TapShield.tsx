@@ -8,8 +8,8 @@ import {
   useRef,
   useState,
 } from 'react';
-import { View } from 'react-native';
 import type { Point } from '@/services/rules/projection';
+import { View } from './View';
 
 const SHIELD_SIZE = 40;
 const DOUBLE_TAP_MS = 300;
@@ -35,14 +35,15 @@ function Shield({ ref }: { ref: Ref<Raise> }): ReactElement | null {
     return () => clearTimeout(timer);
   }, [corner]);
 
+  const prolong = (): void => setCorner(corner && { ...corner });
   return (
     corner && (
       <View
         testID="tap-shield"
         collapsable={false}
         style={{ position: 'absolute', zIndex: 20_000, width: SHIELD_SIZE, height: SHIELD_SIZE, ...corner }}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={() => setCorner({ ...corner })}
+        onTouchStart={prolong}
+        onPointerDown={prolong}
       />
     )
   );

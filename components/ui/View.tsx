@@ -5,6 +5,8 @@ type SharedProp =
   | Extract<keyof NativeProps, `aria-${string}`>
   | 'children'
   | 'className'
+  | 'onPointerDown'
+  | 'onTouchStart'
   | 'pointerEvents'
   | 'role'
   | 'tabIndex'
