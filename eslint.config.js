@@ -35,6 +35,13 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       'no-restricted-imports': ['error', ASYNC_STORAGE],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `JSXOpeningElement[name.name=/^(ScrollView|TextInput|KeyboardAvoidingView|NativeView)$/] > JSXAttribute[name.name=/lassName$/]`,
+          message: "In a browser React Native's own components ignore class names: use a style.",
+        },
+      ],
       // Imports run one way: app → hooks → services → storage → rules, and analysis → rules.
       'import/no-restricted-paths': [
         'error',

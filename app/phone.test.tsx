@@ -137,6 +137,15 @@ test('the back button closes a dialog, then a sheet, and only then the screen', 
   expect(screen.queryByTestId('score-A', EVEN_HIDDEN)).toBeNull();
 });
 
+test("the rally sheet hides the scoring controls from a screen reader, on Android's terms too", async () => {
+  const isCovered = (view) => Boolean(view) && (view.props['aria-hidden'] === true || isCovered(view.parent));
+  await start(scripted(matchOf(), 'A'));
+  await press('match-match', 'net');
+  expect(isCovered(screen.getByTestId('undo', EVEN_HIDDEN))).toBe(true);
+  await press('sheet-cancel');
+  expect(isCovered(screen.getByTestId('undo', EVEN_HIDDEN))).toBe(false);
+});
+
 test('both analyses draw', async () => {
   await start(scripted(matchOf('singles', { bestOf: 1 }), Array(21).fill(shotAt('A1', 0.1, 0.9))));
   await press('match-match', 'graph');

@@ -33,8 +33,15 @@ test.each([
   expect(players).toMatchObject(written.players);
   expect(records.map(({ match }) => match)).toMatchObject(written.matches);
   expect(games.map(({ game }) => game)).toMatchObject(written.games);
-  expect(games.flatMap(({ rallies }) => rallies)).toMatchObject(written.rallies);
+  expect(games.flatMap(({ rallies }) => rallies)).toMatchObject(
+    written.rallies.map((rally) => ({ ...rally, createdAt: Date.parse(rally.createdAt) })),
+  );
   expect(await loadSettings(repository)).toMatchObject(written.settings);
+});
+
+test('version 1 stored data is backed up as version 1 wrote it', async () => {
+  const written = JSON.parse(await backupText(launch(new Map(Object.entries(FROZEN_STORAGE)))));
+  expect(written).toEqual(JSON.parse(FROZEN_BACKUP));
 });
 
 test('backup, delete all and restore give back equal data, and restoring again adds nothing', async () => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { LandingMarker } from '@/components/court/Markers';
 import { CallPanel } from '@/components/match/CallPanel';
@@ -7,6 +7,7 @@ import { RallySheet } from '@/components/match/RallySheet';
 import { ShotPicker } from '@/components/match/ShotPicker';
 import type { NameOf } from '@/components/shared/wording';
 import { Button } from '@/components/ui/Button';
+import { Coverable } from '@/components/ui/Coverable';
 import { useSignal } from '@/hooks/signal';
 import { useText } from '@/hooks/useText';
 import type { Projection } from '@/services/rules/projection';
@@ -17,6 +18,8 @@ import type { RallyEntry } from './useRallyEntry';
 interface Props {
   entry: RallyEntry;
 }
+
+const useIsOpen = (entry: RallyEntry): boolean => useSignal(entry.sheet, ({ rallyId }) => rallyId !== null);
 
 export function EntryMarker({ entry, projection }: Props & { projection: Projection }): ReactElement | null {
   const spot = useSignal(entry.sheet, ({ rallyId, shown: { draft } }) =>
@@ -61,8 +64,13 @@ function EntryShots({ entry }: Props): ReactElement {
   );
 }
 
+/** What lies beneath the sheet. */
+export function EntryCover({ entry, children }: Props & { children: ReactNode }): ReactElement {
+  return <Coverable covered={useIsOpen(entry)}>{children}</Coverable>;
+}
+
 export function EntrySheet({ entry, nameOf }: Props & { nameOf: NameOf }): ReactElement | null {
-  const isOpen = useSignal(entry.sheet, (sheet) => sheet.rallyId !== null);
+  const isOpen = useIsOpen(entry);
   // The court is drawn first, and the closed sheet is made ready after it.
   const isReady = useDeferredValue(true, false);
   if (!isReady && !isOpen) return null;

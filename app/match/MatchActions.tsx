@@ -4,7 +4,7 @@ import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { Button } from '@/components/ui/Button';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
-import { useMatchWrite } from '@/hooks/writes';
+import { useMatchSave } from '@/hooks/writes';
 import { resumeMatch } from '@/services/matches';
 import type { GameRecord, MatchRecord } from '@/services/rules/model';
 import { acceptsRallies, gameToScore, lastCountedGame, undoableRally } from '@/services/rules/progress';
@@ -22,7 +22,7 @@ interface Props {
 export function MatchActions({ record, shown, justFinished }: Props): ReactElement {
   const { t } = useText();
   const navigation = useNavigation<Navigation>();
-  const resume = useMatchWrite(resumeMatch);
+  const resume = useMatchSave(resumeMatch);
   const undo = useUndo();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id: matchId, status } = record.match;
@@ -40,7 +40,7 @@ export function MatchActions({ record, shown, justFinished }: Props): ReactEleme
           testID="resume"
           className="grow"
           label={t('match.resume')}
-          onPress={() => void resume.save(matchId, onResumed)}
+          onPress={() => void resume(matchId, onResumed)}
         />
       )}
       {(status === 'in_progress' || acceptsRallies(record, toScore)) && (

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { useText } from '@/hooks/useText';
 import { showToast } from '@/hooks/useToast';
-import { useMatchWrite } from '@/hooks/writes';
+import { useMatchSave, useMatchWrite } from '@/hooks/writes';
 import { abandonMatch, setEndsSwapped } from '@/services/matches';
 import type { Match } from '@/services/rules/model';
 import type { Navigation } from '../routes';
@@ -20,7 +20,7 @@ interface Props {
 export function ScoringMenu({ match, gameId, onDismiss }: Props): ReactElement {
   const { t } = useText();
   const navigation = useNavigation<Navigation>();
-  const swap = useMatchWrite(setEndsSwapped);
+  const swap = useMatchSave(setEndsSwapped);
   const abandon = useMatchWrite(abandonMatch);
   const [isAbandoning, setIsAbandoning] = useState(false);
 
@@ -29,7 +29,7 @@ export function ScoringMenu({ match, gameId, onDismiss }: Props): ReactElement {
     navigation.navigate(screen, { matchId: match.id, gameId });
   };
   const swapEnds = (): void =>
-    void swap.save({ id: match.id, endsSwapped: !match.endsSwapped }, () => {
+    void swap({ id: match.id, endsSwapped: !match.endsSwapped }, () => {
       onDismiss();
       showToast(t('scoring.swapped'));
     });

@@ -24,7 +24,7 @@ import {
 import type { Projection } from '@/services/rules/projection';
 import { Loaded } from '../Loaded';
 import type { ScreenProps } from '../routes';
-import { EntryMarker, EntrySheet } from './EntryViews';
+import { EntryCover, EntryMarker, EntrySheet } from './EntryViews';
 import { GameEnd } from './GameEnd';
 import { ScoringMenu } from './ScoringMenu';
 import { useRallyEntry } from './useRallyEntry';
@@ -64,52 +64,54 @@ function Scoring({
   const scoreboard = <Scoreboard record={record} state={state} nameOf={nameOf} />;
   return (
     <>
-      <Screen
-        header={
-          <>
-            <View className="flex-row items-center px-1">
-              <BackButton onPress={navigation.goBack} />
-              <GameStatus
-                record={record}
-                played={played}
-                onGraph={() => navigation.navigate('MatchGraph', { matchId: match.id, gameId })}
-                onGoToGame={goToGame}
-              />
-              {sideways && <View className="flex-[2]">{scoreboard}</View>}
-              <IconButton
-                testID="menu"
-                icon="more-vert"
-                label={t('scoring.menu')}
-                onPress={() => setIsMenuOpen(true)}
-              />
-            </View>
-            {!sideways && scoreboard}
-          </>
-        }
-        sheet={
-          isMenuOpen && <ScoringMenu match={match} gameId={gameId} onDismiss={() => setIsMenuOpen(false)} />
-        }
-      >
-        <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
-          <PlayCourt
-            match={match}
-            played={played}
-            nameOf={nameOf}
-            marker={renderMarker}
-            onTap={entry.begin}
-          />
-          <ScoringBar
-            beside={sideways}
-            canUndo={undoableRally(played) !== undefined}
-            onUndo={() => undo(played)}
-            onNet={entry.beginNet}
-            onPoint={entry.savePoint}
-          />
-        </View>
-        {state.winner && !isOver && isFocused && (
-          <GameEnd record={record} played={played} winner={state.winner} onGoToGame={goToGame} />
-        )}
-      </Screen>
+      <EntryCover entry={entry}>
+        <Screen
+          header={
+            <>
+              <View className="flex-row items-center px-1">
+                <BackButton onPress={navigation.goBack} />
+                <GameStatus
+                  record={record}
+                  played={played}
+                  onGraph={() => navigation.navigate('MatchGraph', { matchId: match.id, gameId })}
+                  onGoToGame={goToGame}
+                />
+                {sideways && <View className="flex-[2]">{scoreboard}</View>}
+                <IconButton
+                  testID="menu"
+                  icon="more-vert"
+                  label={t('scoring.menu')}
+                  onPress={() => setIsMenuOpen(true)}
+                />
+              </View>
+              {!sideways && scoreboard}
+            </>
+          }
+          sheet={
+            isMenuOpen && <ScoringMenu match={match} gameId={gameId} onDismiss={() => setIsMenuOpen(false)} />
+          }
+        >
+          <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
+            <PlayCourt
+              match={match}
+              played={played}
+              nameOf={nameOf}
+              marker={renderMarker}
+              onTap={entry.begin}
+            />
+            <ScoringBar
+              beside={sideways}
+              canUndo={undoableRally(played) !== undefined}
+              onUndo={() => undo(played)}
+              onNet={entry.beginNet}
+              onPoint={entry.savePoint}
+            />
+          </View>
+          {state.winner && !isOver && isFocused && (
+            <GameEnd record={record} played={played} winner={state.winner} onGoToGame={goToGame} />
+          )}
+        </Screen>
+      </EntryCover>
       <EntrySheet entry={entry} nameOf={nameOf} />
     </>
   );

@@ -1,5 +1,5 @@
 import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
-import { View as MeasuredView, type ScrollViewInstance } from 'react-native';
+import { View as NativeView, type ScrollViewInstance } from 'react-native';
 import { Page, Section } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -130,7 +130,7 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
         )}
         {analysis.hasEnoughData && below?.hasEnoughData && (
           <>
-            <MeasuredView onLayout={({ nativeEvent }) => (zonesTop.current = nativeEvent.layout.y)}>
+            <NativeView onLayout={({ nativeEvent }) => (zonesTop.current = nativeEvent.layout.y)}>
               <ZoneSection
                 records={below.records}
                 playerId={playerId}
@@ -138,7 +138,7 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
                 onOpen={open}
                 onCompare={(shot) => navigation.navigate('CompareZones', { playerId, filter, shot })}
               />
-            </MeasuredView>
+            </NativeView>
             <Section title={t('points.detail')}>
               <PointsDetail points={below.points} onOpen={open} />
               <TrendCard trend={below.trend} nameOf={nameOf} />

@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactElement, useLayoutEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { View as NativeView } from 'react-native';
 
 export interface Size {
   width: number;
@@ -20,7 +20,7 @@ const resized =
 
 /** Fills the space that it is given, and draws its content to that size. */
 export function Measured({ testID, children }: Props): ReactElement {
-  const view = useRef<ComponentRef<typeof View>>(null);
+  const view = useRef<ComponentRef<typeof NativeView>>(null);
   const [size, setSize] = useState<Size | null>(null);
   // The first layout event comes a frame or two late.
   useLayoutEffect(() => {
@@ -28,13 +28,13 @@ export function Measured({ testID, children }: Props): ReactElement {
     setSize(resized({ width: offsetWidth, height: offsetHeight }));
   }, []);
   return (
-    <View
+    <NativeView
       ref={view}
       testID={testID}
       style={FILL}
       onLayout={({ nativeEvent }) => setSize(resized(nativeEvent.layout))}
     >
       {size && children(size)}
-    </View>
+    </NativeView>
   );
 }

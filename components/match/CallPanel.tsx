@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { Court } from '@/components/court/Court';
 import { LandingMarker, TargetServiceBox } from '@/components/court/Markers';
 import { Choice } from '@/components/ui/Choice';
@@ -44,6 +44,8 @@ export function CallPanel({ match, before, draft, outlook, sideways, onChange }:
   });
   const serveDiffers = asServe && asServe.call.pointTo !== inPlay?.call.pointTo;
   const isClose = inPlay?.isClose || asServe?.isClose;
+  const isNetNext = !draft.isNet || !draft.tap;
+  const toggleNet = useCallback(() => onChange({ isNet: isNetNext }), [onChange, isNetNext]);
   return (
     <View className="flex-row gap-2">
       <View testID="lens" className="self-start overflow-hidden rounded-xl border border-field bg-page">
@@ -76,7 +78,7 @@ export function CallPanel({ match, before, draft, outlook, sideways, onChange }:
             label={t('rally.net')}
             selected={draft.isNet}
             className="flex-1"
-            onPress={() => onChange({ isNet: !draft.isNet || !draft.tap })}
+            onPress={toggleNet}
           />
           <View className="flex-1">
             {isClose && (
