@@ -1,6 +1,8 @@
 import { line } from 'd3-shape';
 import type { ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
+import { COLORS } from '@/constants/tokens';
+import type { Point } from '@/services/rules/projection';
 import { ChartLabel } from './ChartLabel';
 import { DASHES, type LegendItem } from './Legend';
 import { Marks } from './Marks';
@@ -23,48 +25,65 @@ export interface Plot {
   bottom: number;
 }
 
-interface Props {
-  own: Series;
-  other: Series;
-  /** Prints above the other line where the two are equal. */
-  first: boolean;
-  plot: Plot;
-}
+// The width of a printed digit, and the height of a printed value.
+const DIGIT = 7.5;
+const VALUE_HEIGHT = 10;
 
-/** One line of a graph, with its dots and printed values. */
-export function Curve({ own, other, first, plot }: Props): ReactElement {
-  const points = own.values.flatMap((value, position) =>
+const pointsOf = ({ values }: Series, plot: Plot): (Point & { position: number; value: number })[] =>
+  values.flatMap((value, position) =>
     value === null ? [] : [{ position, value, x: plot.x(position), y: plot.y(value) }],
   );
+
+/** One line of a graph, with its dots. */
+export function Curve({ series, plot }: { series: Series; plot: Plot }): ReactElement {
+  const { shape, color } = series;
   const path = line<number | null>()
     .defined((value) => value !== null)
     .x((_, position) => plot.x(position))
-    .y((value) => plot.y(value ?? 0))(own.values);
-  const dots = (kind: 'solid' | 'hollow'): typeof points =>
-    points.filter(({ position }) => own.dotAt(position) === kind);
+    .y((value) => plot.y(value ?? 0))(series.values);
+  const dots = (kind: 'solid' | 'hollow'): Point[] =>
+    pointsOf(series, plot).filter(({ position }) => series.dotAt(position) === kind);
   return (
-    <G>
+    <>
       <Path
         d={path ?? ''}
         fill="none"
-        stroke={own.color}
+        stroke={color}
         strokeWidth={2}
         strokeLinejoin="round"
-        strokeDasharray={own.line === 'dashed' ? DASHES : undefined}
+        strokeDasharray={series.line === 'dashed' ? DASHES : undefined}
       />
-      <Marks shape={own.shape} color={own.color} points={dots('solid')} radius={4} />
-      <Marks shape={own.shape} color={own.color} points={dots('hollow')} radius={4} hollow />
-      {points.map(({ position, value, x, y }) => {
-        const text = own.textAt(position);
-        // The higher line prints above its dot and the lower one below, so they never collide.
-        const rival = other.values[position] ?? -1;
-        const isAbove = value > rival || (value === rival && first);
-        return text === null ? null : (
-          <ChartLabel key={position} x={x} y={isAbove ? y - 8 : y + 15} color={own.color} bold>
-            {text}
-          </ChartLabel>
-        );
-      })}
-    </G>
+      <Marks shape={shape} color={color} points={dots('solid')} radius={4} />
+      <Marks shape={shape} color={color} points={dots('hollow')} radius={4} hollow />
+    </>
+  );
+}
+
+/** The printed values of two lines, each on a white patch so that no line runs through it. */
+export function CurveValues({ pair, plot }: { pair: readonly [Series, Series]; plot: Plot }): ReactElement {
+  const labels = pair.flatMap((own, at) =>
+    pointsOf(own, plot).flatMap(({ position, value, x, y }) => {
+      const text = own.textAt(position);
+      // The higher line prints above its dot and the lower one below, so they never collide.
+      const rival = pair[1 - at].values[position] ?? -1;
+      const isAbove = value > rival || (value === rival && at === 0);
+      return text === null
+        ? []
+        : [{ key: `${at}-${position}`, text, color: own.color, x, y: isAbove ? y - 8 : y + 15 }];
+    }),
+  );
+  const patches = labels.map(({ text, x, y }) => {
+    const width = text.length * DIGIT;
+    return `M${x - width / 2} ${y + 1}h${width}v${-VALUE_HEIGHT}h${-width}z`;
+  });
+  return (
+    <>
+      <Path d={patches.join('')} fill={COLORS.white} />
+      {labels.map(({ key, text, ...label }) => (
+        <ChartLabel key={key} {...label} bold>
+          {text}
+        </ChartLabel>
+      ))}
+    </>
   );
 }

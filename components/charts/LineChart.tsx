@@ -6,7 +6,7 @@ import { TouchSurface } from '@/components/ui/TouchSurface';
 import { View } from '@/components/ui/View';
 import { COLORS } from '@/constants/tokens';
 import { ChartLabel } from './ChartLabel';
-import { Curve, type Plot, type Series } from './Curve';
+import { Curve, CurveValues, type Plot, type Series } from './Curve';
 import { Legend } from './Legend';
 
 interface Props {
@@ -74,8 +74,9 @@ export function LineChart(props: Props): ReactElement {
       {typeof selected === 'number' && (
         <Path d={`M${x(selected)} ${edges.top}V${edges.bottom}`} stroke={COLORS.ink} />
       )}
-      <Curve own={series[1]} other={series[0]} first={false} plot={plot} />
-      <Curve own={series[0]} other={series[1]} first plot={plot} />
+      <Curve series={series[1]} plot={plot} />
+      <Curve series={series[0]} plot={plot} />
+      <CurveValues pair={series} plot={plot} />
     </Svg>
   );
   return (

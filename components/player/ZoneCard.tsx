@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { OpenRallies } from '@/components/charts/BarTable';
 import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/Page';
@@ -22,6 +23,9 @@ interface Props {
 }
 
 const MAX_COURT_WIDTH = 420;
+// On a phone held sideways the controls stand beside the court, which is as small as its figures allow.
+const LOW_WINDOW = 500;
+const LOW_COURT_WIDTH = 262;
 
 const spotsOf = ({ attack, defence }: Zones): SpotGroups => ({
   winners: attack.flatMap(({ won }) => won),
@@ -33,41 +37,49 @@ const spotsOf = ({ attack, defence }: Zones): SpotGroups => ({
 export function ZoneCard({ zones, name, shot, onShot, onZone, onOpen }: Props): ReactElement {
   const { t } = useText();
   const [showsSpots, setShowsSpots] = useState(false);
-  const width = Math.min(useCardWidth(), MAX_COURT_WIDTH);
+  const cardWidth = useCardWidth();
+  const beside = useWindowDimensions().height < LOW_WINDOW && cardWidth > 2 * LOW_COURT_WIDTH;
+  const width = beside ? LOW_COURT_WIDTH : Math.min(cardWidth, MAX_COURT_WIDTH);
   const spots = showsSpots ? spotsOf(zones) : undefined;
+  const defenceLegend = !spots && (
+    <HeatLegend
+      zones={zones}
+      half="defence"
+      label={t(zones.format === 'doubles' ? 'zones.defenceLegendPair' : 'zones.defenceLegend')}
+    />
+  );
   return (
     <Card note={t('zones.viewpoint', { name })}>
-      <ShotFilter value={shot} onChange={onShot} />
-      <Choices
-        label={t('zones.display')}
-        value={showsSpots}
-        onChange={setShowsSpots}
-        options={[
-          { value: false, label: t('zones.heatmap'), testID: 'show-heatmap' },
-          { value: true, label: t('zones.spots'), testID: 'show-spots' },
-        ]}
-      />
-      {spots ? (
-        <SpotLegend groups={spots} />
-      ) : (
-        <HeatLegend zones={zones} half="attack" label={t('zones.attackLegend')} />
-      )}
-      <View testID="zone-court" className="self-center">
-        <ZoneCourt
-          zones={zones}
-          width={width}
-          spots={spots}
-          onZone={onZone}
-          onNet={() => onOpen(t('errorKind.net'), zones.netErrors)}
-        />
+      <View className={beside ? 'flex-row gap-2' : 'gap-2'}>
+        <View className={beside ? 'flex-1 gap-2' : 'gap-2'}>
+          <ShotFilter wraps={beside} value={shot} onChange={onShot} />
+          <Choices
+            label={t('zones.display')}
+            value={showsSpots}
+            onChange={setShowsSpots}
+            options={[
+              { value: false, label: t('zones.heatmap'), testID: 'show-heatmap' },
+              { value: true, label: t('zones.spots'), testID: 'show-spots' },
+            ]}
+          />
+          {spots ? (
+            <SpotLegend groups={spots} />
+          ) : (
+            <HeatLegend zones={zones} half="attack" label={t('zones.attackLegend')} />
+          )}
+          {beside && defenceLegend}
+        </View>
+        <View testID="zone-court" className="self-center">
+          <ZoneCourt
+            zones={zones}
+            width={width}
+            spots={spots}
+            onZone={onZone}
+            onNet={() => onOpen(t('errorKind.net'), zones.netErrors)}
+          />
+        </View>
       </View>
-      {!spots && (
-        <HeatLegend
-          zones={zones}
-          half="defence"
-          label={t(zones.format === 'doubles' ? 'zones.defenceLegendPair' : 'zones.defenceLegend')}
-        />
-      )}
+      {!beside && defenceLegend}
     </Card>
   );
 }
