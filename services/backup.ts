@@ -16,6 +16,7 @@ interface MatchText {
 }
 
 const MATCHES_PER_STEP = 25;
+const SEPARATOR = ',\n';
 
 const elements = (items: readonly unknown[]): string => JSON.stringify(items).slice(1, -1);
 const byteLength = (text: string): number => new TextEncoder().encode(text).length;
@@ -33,18 +34,24 @@ function fileText(header: object, matches: readonly MatchText[]): string {
     matches
       .map((texts) => texts[part])
       .filter(Boolean)
-      .join(',\n');
+      .join(SEPARATOR);
   return `${JSON.stringify(header).slice(0, -1)},\n"matches":[${list('match')}],\n"games":[${list('games')}],\n"rallies":[${list('rallies')}]}\n`;
 }
 
 function filesWithin(maxBytes: number, header: object, matches: readonly MatchText[]): string[] {
-  const text = fileText(header, matches);
-  // No UTF-16 unit takes more than three bytes, so most files need no counting.
-  if (matches.length < 2 || text.length * 3 <= maxBytes || byteLength(text) <= maxBytes) return [text];
-  const middle = matches.length >> 1;
-  return [matches.slice(0, middle), matches.slice(middle)].flatMap((half) =>
-    filesWithin(maxBytes, header, half),
-  );
+  const room = maxBytes - byteLength(fileText(header, []));
+  const files: MatchText[][] = [[]];
+  let used = 0;
+  for (const texts of matches) {
+    const size = byteLength([texts.match, texts.games, texts.rallies, ''].join(SEPARATOR));
+    if (used > 0 && used + size > room) {
+      files.push([]);
+      used = 0;
+    }
+    files.at(-1)!.push(texts);
+    used += size;
+  }
+  return files.map((file) => fileText(header, file));
 }
 
 /** Keeps a match restorable when the entry of one of its players is unreadable. */

@@ -2,22 +2,17 @@ import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { HEAT_STEPS } from '@/constants/tokens';
+import { useText } from '@/hooks/useText';
 import { type Half, heatCounts, type Zones } from '@/services/analysis/zones';
 
 /** Says what a half's colours count. */
-export function HeatLegend({
-  zones,
-  half,
-  label,
-}: {
-  zones: Zones;
-  half: Half;
-  label: string;
-}): ReactElement {
+export function HeatLegend({ zones, half }: { zones: Zones; half: Half }): ReactElement {
+  const { t } = useText();
+  const isPair = half === 'defence' && zones.format === 'doubles';
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
       <Text kind="caption" tone="soft" className="min-w-[140px] flex-1">
-        {label}
+        {t(isPair ? 'zones.defenceLegendPair' : `zones.${half}Legend`)}
       </Text>
       <View aria-hidden className="flex-row items-center">
         <Text kind="caption" tone="soft" className="pr-1">

@@ -27,10 +27,9 @@ const MAX_COURT_WIDTH = 420;
 const LOW_WINDOW = 500;
 const LOW_COURT_WIDTH = 262;
 
-const spotsOf = ({ attack, defence }: Zones): SpotGroups => ({
-  winners: attack.flatMap(({ won }) => won),
-  outs: attack.flatMap(({ lost }) => lost),
-  conceded: defence.flat(),
+const spotsOf = ({ attack, defence }: Zones): Record<Half, SpotGroups> => ({
+  attack: { winners: attack.flatMap(({ won }) => won), outs: attack.flatMap(({ lost }) => lost) },
+  defence: { conceded: defence.flat() },
 });
 
 /** The court with its shot filter, its heatmap-or-spots switch and its legends. */
@@ -41,12 +40,11 @@ export function ZoneCard({ zones, name, shot, onShot, onZone, onOpen }: Props): 
   const beside = useWindowDimensions().height < LOW_WINDOW && cardWidth > 2 * LOW_COURT_WIDTH;
   const width = beside ? LOW_COURT_WIDTH : Math.min(cardWidth, MAX_COURT_WIDTH);
   const spots = showsSpots ? spotsOf(zones) : undefined;
-  const defenceLegend = !spots && (
-    <HeatLegend
-      zones={zones}
-      half="defence"
-      label={t(zones.format === 'doubles' ? 'zones.defenceLegendPair' : 'zones.defenceLegend')}
-    />
+  // Both kinds of legend take the same room, so that the switch moves nothing.
+  const legendOf = (half: Half): ReactElement => (
+    <View className="min-h-8 justify-center">
+      {spots ? <SpotLegend groups={spots[half]} /> : <HeatLegend zones={zones} half={half} />}
+    </View>
   );
   return (
     <Card note={t('zones.viewpoint', { name })}>
@@ -62,24 +60,20 @@ export function ZoneCard({ zones, name, shot, onShot, onZone, onOpen }: Props): 
               { value: true, label: t('zones.spots'), testID: 'show-spots' },
             ]}
           />
-          {spots ? (
-            <SpotLegend groups={spots} />
-          ) : (
-            <HeatLegend zones={zones} half="attack" label={t('zones.attackLegend')} />
-          )}
-          {beside && defenceLegend}
+          {legendOf('attack')}
+          {beside && legendOf('defence')}
         </View>
         <View testID="zone-court" className="self-center">
           <ZoneCourt
             zones={zones}
             width={width}
-            spots={spots}
+            spots={spots && { ...spots.attack, ...spots.defence }}
             onZone={onZone}
             onNet={() => onOpen(t('errorKind.net'), zones.netErrors)}
           />
         </View>
       </View>
-      {!beside && defenceLegend}
+      {!beside && legendOf('defence')}
     </Card>
   );
 }
