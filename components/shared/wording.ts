@@ -1,6 +1,6 @@
 import type { Translate, Wording } from '@/hooks/useText';
 import type { Period } from '@/services/analysis/filter';
-import { endingOf, rateOf, sizeOf, type Tally } from '@/services/analysis/views';
+import { errorOf, rateOf, sizeOf, type Tally } from '@/services/analysis/views';
 import { columnOf, rowOf, type Zone } from '@/services/analysis/zones';
 import type { Format, Lineup, Match, Rally, Score, Side } from '@/services/rules/model';
 import { playersOn } from '@/services/rules/sides';
@@ -42,8 +42,5 @@ export const zoneName = (t: Translate, zone: Zone): string => t(`zone.${rowOf(zo
 /** Such as "Smash · Winner". */
 export function rallyEnding(t: Translate, format: Format, rally: Rally): string {
   if (rally.hitterId === null) return t('rally.pointOnly');
-  return joined(
-    t(`shot.${rally.shotType ?? 'skipped'}`),
-    t(`ending.${endingOf(format, rally).error ?? 'winner'}`),
-  );
+  return joined(t(`shot.${rally.shotType ?? 'skipped'}`), t(`ending.${errorOf(format, rally) ?? 'winner'}`));
 }

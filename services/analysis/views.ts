@@ -1,5 +1,5 @@
 import { COURT, crossedNet, seenFrom, sidelineOf, spotOf } from '../rules/court';
-import type { Format, GameRecord, Match, MatchRecord, PlayState, Rally, Side, Spot } from '../rules/model';
+import type { Format, GameRecord, Match, MatchRecord, PlayState, Rally } from '../rules/model';
 import { newestFirst } from '../rules/progress';
 
 /** Nothing is said on fewer rallies than this. */
@@ -14,9 +14,6 @@ export interface RallyView {
   gameIndex: number;
   rally: Rally;
   before: PlayState;
-  /** The landing as the hitter's side saw it. */
-  aim: Spot | null;
-  /** Null for a winner and for a point-only rally. */
   error: ErrorKind | null;
 }
 
@@ -41,27 +38,24 @@ export function keyed<Key extends string, Value>(
   return Object.fromEntries(keys.map((key) => [key, make()])) as Record<Key, Value>;
 }
 
-function errorKind(format: Format, rally: Rally, aim: Spot | null): ErrorKind {
-  if (!aim || !crossedNet('A', aim)) return 'net';
+/** How a rally's last shot failed, whether or not the rally is counted. Null for a winner or a point only. */
+export function errorOf(format: Format, rally: Rally): ErrorKind | null {
+  if (rally.hitterSide === null || rally.landing === 'in') return null;
+  const spot = spotOf(rally);
+  if (!spot || !crossedNet(rally.hitterSide, spot)) return 'net';
   if (rally.shotType === 'serve') return 'serve';
+  const aim = seenFrom(rally.hitterSide, spot);
   const pastBack = (aim.y - 1) * COURT.length;
   const pastSide = (Math.abs(aim.x - 0.5) - (0.5 - sidelineOf(format))) * COURT.width;
   return pastBack > pastSide ? 'long' : 'wide';
-}
-
-/** How a rally's last shot ended, whether or not the rally is counted. */
-export function endingOf(format: Format, rally: Rally): Pick<RallyView, 'aim' | 'error'> {
-  const spot = spotOf(rally);
-  const aim = spot && seenFrom(rally.hitterSide as Side, spot);
-  return { aim, error: rally.hitterSide && rally.landing !== 'in' ? errorKind(format, rally, aim) : null };
 }
 
 export function viewsOfGame(match: Match, played: GameRecord): RallyView[] {
   const views: RallyView[] = [];
   for (let at = 0; at < played.countedRallies; at++) {
     const rally = played.rallies[at];
-    const { aim, error } = endingOf(match.format, rally);
-    views.push({ match, gameIndex: played.game.index, rally, before: played.states[at], aim, error });
+    const error = errorOf(match.format, rally);
+    views.push({ match, gameIndex: played.game.index, rally, before: played.states[at], error });
   }
   return views;
 }

@@ -1,6 +1,13 @@
-import { type Box, LINES, seenFrom, sidelineOf } from '../rules/court';
-import { type Format, type MatchRecord, SHOT_TYPES, type ShotType, type Spot } from '../rules/model';
-import { sideOf } from '../rules/sides';
+import { type Box, LINES, seenFrom, sidelineOf, spotOf } from '../rules/court';
+import {
+  type Format,
+  type MatchRecord,
+  type Rally,
+  SHOT_TYPES,
+  type ShotType,
+  type Spot,
+} from '../rules/model';
+import { otherSide, sideOf } from '../rules/sides';
 import { emptyTally, MIN_RALLIES, type RallyView, rateOf, sizeOf, type Tally, viewsOf } from './views';
 
 /** `row * 3 + column`: row 0 is at the net, column 0 at the player's left hand, in both halves. */
@@ -52,9 +59,13 @@ export function zoneBox(format: Format, half: Half, zone: Zone): Box {
   return { minX, maxX: minX + width, minY, maxY: minY + 1 / 6 };
 }
 
+/** A shot's landing as its hitter saw it (`attack`), or as the other side did (`defence`). */
+const landingIn = (half: Half, rally: Rally): Spot =>
+  seenFrom(half === 'attack' ? rally.hitterSide! : otherSide(rally.hitterSide!), spotOf(rally)!);
+
 /** Where to draw a landing for the analysed player. On a doubles court, singles spots are spread to keep their zone. */
 export function drawnSpot(format: Format, half: Half, view: RallyView): Spot {
-  const { x, y } = seenFrom(half === 'attack' ? 'A' : 'B', view.aim!);
+  const { x, y } = landingIn(half, view.rally);
   const spread = (1 - 2 * sidelineOf(format)) / (1 - 2 * sidelineOf(view.match.format));
   return { x: 0.5 + (x - 0.5) * spread, y };
 }
@@ -89,16 +100,16 @@ export function analyseZones(
     const { format } = record.match;
     const side = sideOf(record.match, playerId);
     for (const view of viewsOf(record)) {
-      const { rally, aim, error } = view;
+      const { rally, error } = view;
       if (rally.hitterSide === null || (shot && rally.shotType !== shot)) continue;
       const isOwn = rally.hitterId === playerId;
-      if (!aim || error === 'net') {
+      if (error === 'net') {
         if (isOwn) netErrors.push(view);
       } else if (isOwn) {
-        attack[zoneOf(format, aim)][error ? 'lost' : 'won'].push(view);
+        attack[zoneOf(format, landingIn('attack', rally))][error ? 'lost' : 'won'].push(view);
       } else if (rally.hitterSide !== side) {
-        opponents[zoneOf(format, aim)][error ? 'lost' : 'won'].push(view);
-        if (!error) defence[zoneOf(format, seenFrom('B', aim))].push(view);
+        opponents[zoneOf(format, landingIn('attack', rally))][error ? 'lost' : 'won'].push(view);
+        if (!error) defence[zoneOf(format, landingIn('defence', rally))].push(view);
       }
     }
   }
