@@ -155,3 +155,18 @@ test('filters narrow the analysis, and two periods or players compare', async ({
   await app.tap('compare-players', 'compare-with', `pick-${club.players[9].id}`);
   await expect(app.id(/^compared-/)).toContainText(['Player 112 matches', 'Player 10']);
 });
+
+test('the spots show only when switched on, and follow the filters', async ({ app, page }) => {
+  const rallies = [shotAt('A1', 0.1, 0.9), shotAt('A1', 0.8, 0.7), shotAt('A1', 0.5, 0.6)];
+  await app.open(clubOf(scripted(matchOf(), [...rallies, ...rallies])));
+  await app.analyse('Player A1');
+  await app.tap('to-zones');
+  await expect(page.getByTestId('spots')).toBeHidden();
+  await app.tap('show-spots');
+  await expect(app.id('spots').locator('path')).toHaveAttribute('d', /^(M[^M]+){3}$/);
+  await app.tap('zone-shot-clear');
+  await expect(page.getByTestId('spots').locator('path')).toHaveCount(0);
+  await app.tap('zone-shot-all', 'show-heatmap');
+  await expect(app.id('attack-zone-6')).toHaveText(/2\/2/);
+  await expect(page.getByTestId('spots')).toBeHidden();
+});

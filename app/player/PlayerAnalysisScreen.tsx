@@ -1,6 +1,6 @@
 import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { View as NativeView, type ScrollViewInstance } from 'react-native';
-import { Page, Section } from '@/components/layout/Page';
+import { FarDown, Page, Section } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { RallyListSheet } from '@/components/match/RallyListSheet';
@@ -31,6 +31,22 @@ interface Props extends ScreenProps<'PlayerAnalysis'> {
   history: History;
 }
 
+const FORMAT_CHOICES = [null, ...FORMATS];
+
+/** Draws nothing. It puts an analysis that is one tap away into the cache. */
+function AnalysedAhead({
+  records,
+  playerId,
+  filter,
+}: {
+  records: History['records'];
+  playerId: string;
+  filter: MatchFilter;
+}): null {
+  usePlayerAnalysis(records, playerId, filter);
+  return null;
+}
+
 function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement {
   const { t } = useText();
   const { players } = useLibrary();
@@ -47,6 +63,7 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
   const analysis = usePlayerAnalysis(history.records, playerId, filter);
   // What lies below the first screenful follows a frame later.
   const below = useDeferredValue<typeof analysis | null>(analysis, null);
+  const settledFilter = useDeferredValue(filter);
   const matches = history.records.map(({ match }) => match);
 
   const changeFilter = (change: Partial<MatchFilter>): void => setFilter((now) => ({ ...now, ...change }));
@@ -94,7 +111,7 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
           label={t('setup.format')}
           value={filter.format}
           onChange={(format) => changeFilter({ format })}
-          options={[null, ...FORMATS].map((value) => ({
+          options={FORMAT_CHOICES.map((value) => ({
             value,
             label: t(`format.${value ?? 'both'}`),
             testID: `filter-${value ?? 'both'}`,
@@ -139,10 +156,20 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
                 onCompare={(shot) => navigation.navigate('CompareZones', { playerId, filter, shot })}
               />
             </NativeView>
-            <Section title={t('points.detail')}>
-              <PointsDetail points={below.points} onOpen={open} />
-              <TrendCard trend={below.trend} nameOf={nameOf} />
-            </Section>
+            <FarDown>
+              <Section title={t('points.detail')}>
+                <PointsDetail points={below.points} onOpen={open} />
+                <TrendCard trend={below.trend} nameOf={nameOf} />
+              </Section>
+            </FarDown>
+            {FORMAT_CHOICES.map((format) => (
+              <AnalysedAhead
+                key={format}
+                records={history.records}
+                playerId={playerId}
+                filter={{ ...settledFilter, format }}
+              />
+            ))}
           </>
         )}
       </Page>

@@ -1,5 +1,5 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import { Section } from '@/components/layout/Page';
+import { FarDown, Section } from '@/components/layout/Page';
 import { ZoneCard } from '@/components/player/ZoneCard';
 import { ralliesIn, ZoneDetail } from '@/components/player/ZoneDetail';
 import { ZoneLists } from '@/components/player/ZoneLists';
@@ -43,19 +43,29 @@ export function ZoneSection({ records, playerId, name, onOpen, onCompare }: Prop
   return (
     <View className="gap-2">
       <Section title={t('zones.title')}>
-        <ZoneCard zones={zones} name={name} shot={shot} onShot={setShot} onZone={openZone} onOpen={onOpen} />
-      </Section>
-      <ZoneLists zones={below} onZone={openZoneBelow} />
-      <View className="mt-4 gap-2">
-        <ZoneRateCard zones={below} name={name} />
-        <Button
-          testID="compare"
-          look="outline"
-          icon="compare"
-          label={t('compare.title')}
-          onPress={() => onCompare(shot)}
+        <ZoneCard
+          zones={zones}
+          settled={below}
+          name={name}
+          shot={shot}
+          onShot={setShot}
+          onZone={openZone}
+          onOpen={onOpen}
         />
-      </View>
+      </Section>
+      <FarDown>
+        <ZoneLists zones={below} onZone={openZoneBelow} />
+        <View className="mt-4 gap-2">
+          <ZoneRateCard zones={below} name={name} />
+          <Button
+            testID="compare"
+            look="outline"
+            icon="compare"
+            label={t('compare.title')}
+            onPress={() => onCompare(shot)}
+          />
+        </View>
+      </FarDown>
     </View>
   );
 }

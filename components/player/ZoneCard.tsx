@@ -11,10 +11,12 @@ import type { ShotType } from '@/services/rules/model';
 import { HeatLegend } from './HeatLegend';
 import { ShotFilter } from './ShotFilter';
 import { ZoneCourt } from './ZoneCourt';
-import { SpotLegend, type SpotGroups } from './ZoneSpots';
+import { SpotLegend, spotsOf } from './ZoneSpots';
 
 interface Props {
   zones: Zones;
+  /** `zones`, once the first frame is drawn. */
+  settled: Zones;
   name: string;
   shot: ShotType | null;
   onShot: (shot: ShotType | null) => void;
@@ -27,13 +29,8 @@ const MAX_COURT_WIDTH = 420;
 const LOW_WINDOW = 500;
 const LOW_COURT_WIDTH = 262;
 
-const spotsOf = ({ attack, defence }: Zones): Record<Half, SpotGroups> => ({
-  attack: { winners: attack.flatMap(({ won }) => won), outs: attack.flatMap(({ lost }) => lost) },
-  defence: { conceded: defence.flat() },
-});
-
 /** The court with its shot filter, its heatmap-or-spots switch and its legends. */
-export function ZoneCard({ zones, name, shot, onShot, onZone, onOpen }: Props): ReactElement {
+export function ZoneCard({ zones, settled, name, shot, onShot, onZone, onOpen }: Props): ReactElement {
   const { t } = useText();
   const [showsSpots, setShowsSpots] = useState(false);
   const cardWidth = useCardWidth();
@@ -67,7 +64,7 @@ export function ZoneCard({ zones, name, shot, onShot, onZone, onOpen }: Props): 
           <ZoneCourt
             zones={zones}
             width={width}
-            spots={spots && { ...spots.attack, ...spots.defence }}
+            spots={{ of: showsSpots ? zones : settled, isShown: showsSpots }}
             onZone={onZone}
             onNet={() => onOpen(t('errorKind.net'), zones.netErrors)}
           />

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { type ReactElement, useMemo } from 'react';
+import { G, Path } from 'react-native-svg';
 import { boxPath, Court } from '@/components/court/Court';
 import { CourtTag } from '@/components/court/CourtTag';
 import { percent, rateWithCount, wonOf, zoneName } from '@/components/shared/wording';
@@ -20,13 +20,13 @@ import {
 import { COURT } from '@/services/rules/court';
 import { courtAspect, projectCourt } from '@/services/rules/projection';
 import { ZoneCell } from './ZoneCell';
-import { type SpotGroups, ZoneSpots } from './ZoneSpots';
+import { AllSpots } from './ZoneSpots';
 
 interface Props {
   zones: Zones;
   width: number;
-  /** Drawn in place of the heatmaps. */
-  spots?: SpotGroups;
+  /** Shown in place of the heatmaps. Hidden, they are kept ready, since thousands take frames to place. */
+  spots?: { of: Zones; isShown: boolean };
   /** Without it the court is a small, still picture for comparing. */
   onZone?: (half: Half, zone: Zone) => void;
   onNet?: () => void;
@@ -52,13 +52,11 @@ function figuresOf(zones: Zones, half: Half, zone: Zone): { said: string; count:
 export function ZoneCourt({ zones, width, spots, onZone, onNet }: Props): ReactElement {
   const { t } = useText();
   const margin = onZone ? COURT.margin : COMPACT_MARGIN;
-  const projection = projectCourt({
-    width,
-    height: width * courtAspect(margin),
-    nearSide: 'A',
-    sideways: false,
-    margin,
-  });
+  const projection = useMemo(
+    () =>
+      projectCourt({ width, height: width * courtAspect(margin), nearSide: 'A', sideways: false, margin }),
+    [width, margin],
+  );
   const cells = HALVES.flatMap((half) => {
     const counts = heatCounts(zones, half);
     const steps = HEAT_STEPS[half];
@@ -67,7 +65,7 @@ export function ZoneCourt({ zones, width, spots, onZone, onNet }: Props): ReactE
       half,
       zone,
       box: zoneBox(zones.format, half, zone),
-      step: steps[spots ? 0 : Math.ceil((counts[zone] / most) * (steps.length - 1))],
+      step: steps[spots?.isShown ? 0 : Math.ceil((counts[zone] / most) * (steps.length - 1))],
     }));
   });
   // One path for each colour, not for each zone.
@@ -82,7 +80,13 @@ export function ZoneCourt({ zones, width, spots, onZone, onNet }: Props): ReactE
       ground={[...paths].map(([fill, path]) => (
         <Path key={fill} d={path} fill={fill} stroke={COLORS.field} strokeWidth={0.5} />
       ))}
-      marks={spots && <ZoneSpots projection={projection} format={zones.format} groups={spots} />}
+      marks={
+        spots && (
+          <G testID="spots" display={spots.isShown ? undefined : 'none'}>
+            <AllSpots projection={projection} zones={spots.of} />
+          </G>
+        )
+      }
     >
       {cells.map(({ half, zone, box, step }) => {
         const { said, ...figures } = figuresOf(zones, half, zone);
@@ -95,7 +99,7 @@ export function ZoneCourt({ zones, width, spots, onZone, onNet }: Props): ReactE
             ink={step.text}
             onZone={onZone}
             {...projection.frameOf(box)}
-            {...(!spots && figures)}
+            {...(!spots?.isShown && figures)}
           />
         );
       })}

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Legend } from '@/components/charts/Legend';
 import type { MarkStyle } from '@/components/charts/Marks';
 import { Spots } from '@/components/court/Markers';
 import { COLORS, OUTCOME_COLORS } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
 import type { RallyView } from '@/services/analysis/views';
-import { drawnSpot } from '@/services/analysis/zones';
+import { drawnSpot, type Half, type Zones } from '@/services/analysis/zones';
 import type { Format } from '@/services/rules/model';
 import type { Projection } from '@/services/rules/projection';
 
@@ -18,6 +18,11 @@ const MARKS: Record<keyof SpotGroups, MarkStyle> = {
   outs: { shape: 'cross', color: COLORS.ink },
   conceded: { shape: 'triangle', color: OUTCOME_COLORS.lost },
 };
+
+export const spotsOf = ({ attack, defence }: Zones): Record<Half, SpotGroups> => ({
+  attack: { winners: attack.flatMap(({ won }) => won), outs: attack.flatMap(({ lost }) => lost) },
+  defence: { conceded: defence.flat() },
+});
 
 const CROWDED = 400;
 
@@ -47,6 +52,17 @@ export function ZoneSpots({
     </>
   );
 }
+
+export const AllSpots = memo(function AllSpots({
+  projection,
+  zones,
+}: {
+  projection: Projection;
+  zones: Zones;
+}): ReactElement {
+  const { attack, defence } = spotsOf(zones);
+  return <ZoneSpots projection={projection} format={zones.format} groups={{ ...attack, ...defence }} />;
+});
 
 export function SpotLegend({ groups }: { groups: SpotGroups }): ReactElement {
   const { t } = useText();
