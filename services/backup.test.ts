@@ -115,6 +115,8 @@ test.each([
   ['notBackup', undefined, 'name,team\n'],
   ['notBackup', undefined, '{"app":"another","version":1}'],
   ['newerBackup', undefined, '{"app":"badminton-score-analysis","version":2}'],
+  ['badValue', 'version', edited((file) => (file.version = '1'))],
+  ['missingValue', 'version', edited((file) => delete file.version)],
   ['missingValue', 'games', edited((file) => delete file.games)],
   ['badValue', 'rallies[3].shotType', edited(({ rallies }) => (rallies[3].shotType = 'tweener'))],
   ['badValue', 'matches[1].date', edited(({ matches }) => (matches[1].date = '2026-02-30'))],
@@ -138,6 +140,15 @@ test.each([
   const { repository, values } = await deviceWith();
   const refusal = await restoreFile(repository, content).catch((error) => error);
   expect([refusal.code, refusal.detail.place, values.size]).toEqual([code, place, 0]);
+});
+
+test.each([
+  ['{"players":[{"id":"a"', 'fileCutShort', { count: 21 }],
+  ['{"players":[{"id":"a"}\r\n', 'fileCutShort', { count: 24 }],
+  ['{"players":[] "games":[]}', 'fileDamaged', { count: 15 }],
+])("%j is refused as %s with its place, and none of the parser's English", async (content, code, detail) => {
+  const refusal = await restoreFile((await deviceWith()).repository, content).catch((error) => error);
+  expect([refusal.code, refusal.detail]).toEqual([code, detail]);
 });
 
 test('a file over 100 MB is refused without being read', async () => {

@@ -451,8 +451,8 @@ export const ja: Dictionary = {
       '直すには、バックアップを保存し、すべてのデータを削除してから、そのバックアップか以前のものを復元してください。',
     fileTooLarge: 'ファイルが100 MBを超えています。',
     fileNotText: 'バックアップではありません（UTF-8のテキストではありません）。',
-    fileCutShort:
-      'ファイルが途中で切れているか、破損しています。{{count}}文字で終わっています。（{{value}}）',
+    fileCutShort: 'ファイルが途中で切れているか、破損しています。{{count}}文字で終わっています。',
+    fileDamaged: 'ファイルの{{count}}文字目が破損しています。',
     notBackup: 'このアプリのバックアップではありません。',
     newerBackup: '形式バージョン{{value}}のバックアップです。アプリを更新してください。',
     badValue: '値 {{value}} は使えません',

@@ -1,14 +1,15 @@
 import * as v from 'valibot';
 import {
+  appSchema,
   BACKUP_VERSION,
   type FiledGame,
   type FiledRally,
   gameSchema,
-  headerSchema,
   listsSchema,
   matchSchema,
   playerSchema,
   rallySchema,
+  versionSchema,
 } from './backup-schema';
 import { metresBetween, nearestIn, roundSpot, spotOf, targetHalf } from './court';
 import type { Match, MatchFacts, Player, Settings } from './model';
@@ -40,7 +41,10 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch (error) {
     if (!/^\s*(\{|$)/.test(text)) throw new Refusal('notBackup');
-    throw new Refusal('fileCutShort', { count: text.length, value: (error as Error).message });
+    // The engine's message is in English only, so just its position is shown, where it gives one.
+    const position = Number(/position (\d+)/.exec((error as Error).message)?.[1]);
+    if (position < text.trimEnd().length) throw new Refusal('fileDamaged', { count: position + 1 });
+    throw new Refusal('fileCutShort', { count: text.length });
   }
 }
 
@@ -128,8 +132,9 @@ function assemble(match: Match, games: GameInMatch[], place: string): MatchFacts
 /** Checks a whole backup file, yielding the share done as it goes. Throws a `Refusal` at the first fault. */
 export function* readBackup(bytes: Uint8Array): Generator<number, Backup> {
   const json = parseJson(decodeText(bytes));
-  if (!v.is(headerSchema, json)) throw new Refusal('notBackup');
-  if (json.version > BACKUP_VERSION) throw new Refusal('newerBackup', { value: String(json.version) });
+  if (!v.is(appSchema, json)) throw new Refusal('notBackup');
+  const { version } = parsed(versionSchema, json);
+  if (version > BACKUP_VERSION) throw new Refusal('newerBackup', { value: String(version) });
   const lists = parsed(listsSchema, json);
 
   const players = byId('players', lists.players, playerSchema, (player, place) => {

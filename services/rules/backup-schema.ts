@@ -36,7 +36,8 @@ const coordinate = v.nullish(
   null,
 );
 
-export const headerSchema = v.object({ app: v.literal(BACKUP_APP), version: ordinal });
+export const appSchema = v.object({ app: v.literal(BACKUP_APP) });
+export const versionSchema = v.object({ version: ordinal });
 
 export const settingsSchema = v.object({
   pointsPerGame: v.picklist(GAME_LENGTHS),

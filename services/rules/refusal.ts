@@ -20,6 +20,7 @@ export type RefusalCode =
   | 'fileTooLarge'
   | 'fileNotText'
   | 'fileCutShort'
+  | 'fileDamaged'
   | 'notBackup'
   | 'newerBackup'
   | 'badValue'
