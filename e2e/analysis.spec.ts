@@ -170,3 +170,12 @@ test('the spots show only when switched on, and follow the filters', async ({ ap
   await expect(app.id('attack-zone-6')).toHaveText(/2\/2/);
   await expect(page.getByTestId('spots')).toBeHidden();
 });
+
+test('the chosen shot outlasts a filter that leaves too little data', async ({ app }) => {
+  await app.open(clubOf(scripted(matchOf(), SIX_WINNERS)));
+  await app.analyse('Player A1');
+  await app.tap('zone-shot-smash', 'filter-doubles');
+  await expect(app.text('Not enough data')).toBeVisible();
+  await app.tap('filter-both');
+  await expect(app.id('zone-shot-smash')).toBeChecked();
+});

@@ -21,7 +21,7 @@ import { useText } from '@/hooks/useText';
 import { type MatchFilter, NO_FILTER } from '@/services/analysis/filter';
 import type { History } from '@/services/matches';
 import { localDay } from '@/services/rules/days';
-import { FORMATS } from '@/services/rules/model';
+import { FORMATS, type ShotType } from '@/services/rules/model';
 import { Loaded } from '../Loaded';
 import { rallyRoute, type ScreenProps } from '../routes';
 import { useRallyList } from '../useRallyList';
@@ -55,6 +55,7 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
   const name = nameOf(playerId);
   const [today] = useState(() => localDay(new Date()));
   const [filter, setFilter] = useState<MatchFilter>({ ...NO_FILTER, matchId: route.params.matchId ?? null });
+  const [shot, setShot] = useState<ShotType | null>(null);
   const [isFiltering, setIsFiltering] = useState(false);
   const { list, open, close } = useRallyList(history);
   const page = useRef<ScrollViewInstance>(null);
@@ -152,8 +153,10 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
                 records={below.records}
                 playerId={playerId}
                 name={name}
+                shot={shot}
+                onShot={setShot}
                 onOpen={open}
-                onCompare={(shot) => navigation.navigate('CompareZones', { playerId, filter, shot })}
+                onCompare={() => navigation.navigate('CompareZones', { playerId, filter, shot })}
               />
             </NativeView>
             <FarDown>

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { FarDown, Section } from '@/components/layout/Page';
 import { ZoneCard } from '@/components/player/ZoneCard';
 import { ralliesIn, ZoneDetail } from '@/components/player/ZoneDetail';
@@ -17,8 +17,10 @@ interface Props {
   records: readonly MatchRecord[];
   playerId: string;
   name: string;
+  shot: ShotType | null;
+  onShot: (shot: ShotType | null) => void;
   onOpen: RallyList['open'];
-  onCompare: (shot: ShotType | null) => void;
+  onCompare: () => void;
 }
 
 function useZoneOpener(zones: Zones, open: RallyList['open']): (half: Half, zone: Zone) => void {
@@ -32,9 +34,16 @@ function useZoneOpener(zones: Zones, open: RallyList['open']): (half: Half, zone
 }
 
 /** The court, the lists and the line of Player Analysis, under their own shot filter. */
-export function ZoneSection({ records, playerId, name, onOpen, onCompare }: Props): ReactElement {
+export function ZoneSection({
+  records,
+  playerId,
+  name,
+  shot,
+  onShot,
+  onOpen,
+  onCompare,
+}: Props): ReactElement {
   const { t } = useText();
-  const [shot, setShot] = useState<ShotType | null>(null);
   const zones = useZones(records, playerId, shot);
   // The court fills the screen, so what lies below it follows a frame later.
   const below = useDeferredValue(zones);
@@ -48,7 +57,7 @@ export function ZoneSection({ records, playerId, name, onOpen, onCompare }: Prop
           settled={below}
           name={name}
           shot={shot}
-          onShot={setShot}
+          onShot={onShot}
           onZone={openZone}
           onOpen={onOpen}
         />
@@ -62,7 +71,7 @@ export function ZoneSection({ records, playerId, name, onOpen, onCompare }: Prop
             look="outline"
             icon="compare"
             label={t('compare.title')}
-            onPress={() => onCompare(shot)}
+            onPress={onCompare}
           />
         </View>
       </FarDown>
