@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { hideToast } from '@/hooks/useToast';
 import * as matchAnalysis from '@/services/analysis/match';
 import { clubOf, matchOf, scripted, shotAt, storedValues } from '@/testing/samples';
 import { Root } from './Root';
@@ -48,6 +50,15 @@ const expectScore = (a, b) =>
 
 let backHandlers;
 const pressBack = () => act(async () => void [...backHandlers].reverse().some((handler) => handler()));
+
+// The cache's and the toast's timers would keep Jest waiting after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+afterEach(() => act(hideToast));
 
 beforeEach(async () => {
   await AsyncStorage.clear();
