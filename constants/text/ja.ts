@@ -408,7 +408,7 @@ export const ja: Dictionary = {
     leftOut_other: '{{count}}試合は読み込めません。元のデータはファイルに含めましたが、復元はされません。',
     failed: {
       saving: 'バックアップを保存できませんでした',
-      checking: 'このファイルは復元できません',
+      checking: '復元できないファイルです',
       restoring: '復元できませんでした',
     },
     cause: {
