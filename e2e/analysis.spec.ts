@@ -147,9 +147,10 @@ test('filters narrow the analysis, and two periods or players compare', async ({
   await expect(app.id('basis')).toContainText('3 matches');
   await app.tap('filter-match', `pick-${club.matches[10].match.id}`);
   await expect(app.id('basis')).toContainText(/^1 match .*round 50$/);
-  await app.tap('filter-reset', 'filter-opponent', `pick-${club.matches[0].match.sideB[0]}`);
+  await expect(app.id('filter-done')).toBeHidden();
+  await app.tap('filters', 'filter-reset', 'filter-opponent', `pick-${club.matches[0].match.sideB[0]}`);
   await expect(app.id('basis')).toContainText('against Player');
-  await app.tap('filter-opponent-clear', 'filter-done', 'compare');
+  await app.tap('filters', 'filter-opponent-clear', 'filter-done', 'compare');
   await expect(app.id(/^compared-/)).toContainText(['6 matches', '6 matches']);
   await expect(app.id('change-zone-6')).toContainText(/\(\d+\/\d+\) → \d+%/);
   await app.tap('compare-players', 'compare-with', `pick-${club.players[9].id}`);

@@ -80,9 +80,10 @@ export function FilterSheet({
   const { t, day } = useText();
   const [choosing, setChoosing] = useState<'opponent' | 'match' | null>(null);
   const back = (): void => setChoosing(null);
+  // A pick shows its figures at once, which the sheet would cover.
   const choose = (change: Partial<MatchFilter>): void => {
     onChange(change);
-    back();
+    onDismiss();
   };
 
   if (choosing === 'opponent') {
