@@ -13,6 +13,7 @@ const UNCOMPILED = [
   'nativewind',
   'd3-',
   'internmap',
+  'uuid',
 ];
 
 const phone = (platform) => ({

@@ -1,3 +1,4 @@
+const { LIGHT } = require('./constants/palette');
 const { COLORS, FONTS } = require('./constants/tokens');
 
 module.exports = {
@@ -7,7 +8,12 @@ module.exports = {
   corePlugins: { preflight: false },
   experimental: { optimizeUniversalDefaults: true },
   theme: {
-    colors: COLORS,
+    colors: {
+      ...COLORS,
+      ...Object.fromEntries(
+        Object.entries(LIGHT).map(([role, hex]) => [role.replace(/[A-Z]/g, '-$&').toLowerCase(), hex]),
+      ),
+    },
     fontFamily: { regular: [FONTS.regular], strong: [FONTS.bold] },
   },
 };

@@ -28,7 +28,7 @@ export function Loaded<Data>({ query, title, children }: Props<Data>): ReactElem
             icon="error-outline"
             title={t('crash.cannotOpen')}
             hint={error instanceof Refusal ? explain(t, error) : error.message}
-            action={{ label: t('crash.retry'), look: 'outline', onPress: () => void refetch() }}
+            action={{ label: t('crash.retry'), look: 'tinted', onPress: () => void refetch() }}
           />
         </Page>
       )}

@@ -1,21 +1,19 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
+import { ScoringScreen } from '@/app/match/scoring/ScoringScreen';
 import { CrashBoundary } from '@/components/shared/CrashBoundary';
 import { COLORS } from '@/constants/tokens';
-import { MatchDetailScreen } from './match/MatchDetailScreen';
-import { MatchEditScreen } from './match/MatchEditScreen';
-import { MatchGraphScreen } from './match/MatchGraphScreen';
-import { NewMatchScreen } from './match/NewMatchScreen';
-import { RallyEditScreen } from './match/RallyEditScreen';
-import { ScoringScreen } from './match/ScoringScreen';
-import { CompareZonesScreen } from './player/CompareZonesScreen';
-import { PlayerAnalysisScreen } from './player/PlayerAnalysisScreen';
-import { PlayerMatchesScreen } from './player/PlayerMatchesScreen';
+import { GRAPH_SCREENS } from './match/graph/screens';
+import { MATCH_SCREENS } from './match/screens';
+import { ANALYSIS_SCREENS } from './player/analysis/screens';
+import { PLAYER_SCREENS } from './player/screens';
 import type { Routes } from './routes';
 import { Tabs } from './tabs/Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+const SCREENS = { ...MATCH_SCREENS, ...GRAPH_SCREENS, ...PLAYER_SCREENS, ...ANALYSIS_SCREENS };
 
 const THEME: Theme = {
   ...DefaultTheme,
@@ -38,16 +36,11 @@ export function Navigator(): ReactElement {
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="NewMatch" component={NewMatchScreen} />
         {/* A thumb that slips on the court must not swipe the screen away. */}
         <Stack.Screen name="Scoring" component={ScoringScreen} options={{ gestureEnabled: false }} />
-        <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
-        <Stack.Screen name="MatchEdit" component={MatchEditScreen} />
-        <Stack.Screen name="MatchGraph" component={MatchGraphScreen} />
-        <Stack.Screen name="RallyEdit" component={RallyEditScreen} />
-        <Stack.Screen name="PlayerAnalysis" component={PlayerAnalysisScreen} />
-        <Stack.Screen name="PlayerMatches" component={PlayerMatchesScreen} />
-        <Stack.Screen name="CompareZones" component={CompareZonesScreen} />
+        {Object.entries(SCREENS).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name as keyof Routes} component={screen as ComponentType} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -13,12 +13,12 @@ import { TapShield } from '@/components/ui/TapShield';
 import { Toast } from '@/components/ui/Toast';
 import { COLORS, FONTS } from '@/constants/tokens';
 import { DataProvider } from '@/hooks/DataProvider';
-import { NamesProvider } from '@/hooks/names';
 import { type Library, useLibraryQuery } from '@/hooks/reads';
 import { applyLanguage } from '@/hooks/useText';
 import { useToast } from '@/hooks/useToast';
 import type { Language } from '@/services/rules/model';
 import { deviceStore } from '@/services/storage/device-store';
+import { NamesProvider } from './NamesProvider';
 import { Navigator } from './Navigator';
 
 const FONT_FILES = {

@@ -1,5 +1,4 @@
-import { en } from './text/en';
-import { ja } from './text/ja';
+import { en, ja } from './text';
 import { HEAT_STEPS } from './tokens';
 
 const flatten = (node, path = '') =>

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { writeBackup } from '@/services/backup';
+import { planRestore, restoreBackup, type RestorePlan } from '@/services/backup/restore';
+import { writeBackup } from '@/services/backup/writer';
 import { handOverFile, pickFile } from '@/services/device/files';
-import { planRestore, restoreBackup, type RestorePlan } from '@/services/restore';
 import { localDay } from '@/services/rules/days';
 import { Refusal } from '@/services/rules/refusal';
 import type { Progress } from '@/services/storage/repository-types';

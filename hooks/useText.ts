@@ -2,11 +2,10 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getLocales } from 'expo-localization';
 import { createInstance, type TFunction } from 'i18next';
-import { en } from '@/constants/text/en';
-import { ja } from '@/constants/text/ja';
+import { createStore, useStore } from 'zustand';
+import { en, ja } from '@/constants/text';
 import { type Language, LANGUAGES } from '@/services/rules/model';
 import { Refusal } from '@/services/rules/refusal';
-import { createSignal, useSignal } from './signal';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -50,12 +49,12 @@ function wordingFor(language: Language): Wording {
   return { t: t as Translate, language, day: (isoDay) => format(parseISO(isoDay), DAY_PATTERNS[language]) };
 }
 
-const current = createSignal(wordingFor(deviceLanguage()));
+const current = createStore(() => wordingFor(deviceLanguage()));
 
 /** Null follows the device. */
 export function applyLanguage(chosen: Language | null): void {
   const language = chosen ?? deviceLanguage();
-  if (language !== current.get().language) current.set(wordingFor(language));
+  if (language !== current.getState().language) current.setState(wordingFor(language));
   globalThis.document?.documentElement.setAttribute('lang', language);
 }
 
@@ -68,5 +67,5 @@ export function explain(t: Translate, error: unknown): string {
 }
 
 export function useText(): Wording {
-  return useSignal(current, (wording) => wording);
+  return useStore(current);
 }

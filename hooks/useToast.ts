@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import { createSignal, useSignal } from './signal';
+import { createStore, useStore } from 'zustand';
 
 export interface ToastMessage {
   text: string;
@@ -9,21 +9,21 @@ export interface ToastMessage {
 const NEWS_MS = 1800;
 const ERROR_MS = 5000;
 
-const current = createSignal<ToastMessage | null>(null);
+const current = createStore<ToastMessage | null>(() => null);
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function hideToast(): void {
   clearTimeout(timer);
-  current.set(null);
+  current.setState(null);
 }
 
 export function showToast(text: string, isError = false): void {
   clearTimeout(timer);
-  current.set({ text, isError });
+  current.setState({ text, isError });
   timer = setTimeout(hideToast, isError ? ERROR_MS : NEWS_MS);
   AccessibilityInfo.announceForAccessibility(text);
 }
 
 export function useToast(): ToastMessage | null {
-  return useSignal(current, (message) => message);
+  return useStore(current);
 }

@@ -56,6 +56,10 @@ export const startMatch = (repository: Repository, request: NewMatch): Promise<M
       status: 'in_progress',
       winnerSide: null,
       endsSwapped: false,
+      ending: null,
+      note: '',
+      takenBackAt: null,
+      isGuessed: false,
       createdAt: now,
       updatedAt: now,
     };

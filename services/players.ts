@@ -13,10 +13,13 @@ export const savePlayer = (repository: Repository, details: PlayerDetails): Prom
     refuseIf(playerProblem(details, await players.list()));
     const now = new Date().toISOString();
     const player: Player = {
+      hand: null,
+      formerIds: [],
+      createdAt: now,
+      ...(await players.get(details.id)),
       id: details.id,
       name: details.name.trim(),
       team: details.team.trim(),
-      createdAt: (await players.get(details.id))?.createdAt ?? now,
       updatedAt: now,
     };
     await players.put(player);

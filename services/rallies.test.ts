@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { entryOfInput, inputOf } from '@/components/match/scoring/draft';
 import { deviceWith, launch } from '@/testing/device';
 import { faultyStore } from '@/testing/faulty-store';
 import { seeded } from '@/testing/random';
@@ -16,7 +17,6 @@ import { startNextGame } from './games';
 import { abandonMatch, editMatch, listMatches, openMatch, resumeMatch } from './matches';
 import { deletePlayer } from './players';
 import { addRally, deleteRally, editRally, undoRally } from './rallies';
-import { entryOfInput, inputOf } from './rules/draft';
 import { judge } from './rules/judge';
 import { acceptsRallies, stateBefore, undoableRally } from './rules/progress';
 import { replayMatch } from './rules/replay';

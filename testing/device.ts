@@ -1,5 +1,5 @@
-import { writeBackup } from '@/services/backup';
-import { planRestore, restoreBackup } from '@/services/restore';
+import { planRestore, restoreBackup } from '@/services/backup/restore';
+import { writeBackup } from '@/services/backup/writer';
 import { memoryStore } from '@/services/storage/memory-store';
 import { createRepository } from '@/services/storage/repository';
 import type { Repository } from '@/services/storage/repository-types';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { useNameOf } from '@/components/shared/names';
 import { joined, versus } from '@/components/shared/wording';
-import { useNameOf } from '@/hooks/names';
 import { useText } from '@/hooks/useText';
 import { useWrite } from '@/hooks/writes';
 import { deleteMatch } from '@/services/matches';

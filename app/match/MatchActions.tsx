@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useUndo } from '@/app/match/scoring/useUndo';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { Button } from '@/components/ui/Button';
 import { View } from '@/components/ui/View';
@@ -9,7 +10,6 @@ import { resumeMatch } from '@/services/matches';
 import type { GameRecord, MatchRecord } from '@/services/rules/model';
 import { acceptsRallies, gameToScore, lastCountedGame, undoableRally } from '@/services/rules/progress';
 import type { Navigation } from '../routes';
-import { useUndo } from './useUndo';
 
 interface Props {
   record: MatchRecord;
@@ -54,7 +54,7 @@ export function MatchActions({ record, shown, justFinished }: Props): ReactEleme
       {status === 'completed' && undoableRally(last) && (
         <Button
           testID="undo-last"
-          look="outline"
+          look="tinted"
           className="grow"
           label={t('scoring.undoLast')}
           onPress={justFinished ? undoLast : () => setIsConfirming(true)}
@@ -62,7 +62,7 @@ export function MatchActions({ record, shown, justFinished }: Props): ReactEleme
       )}
       <Button
         testID="edit-match"
-        look="outline"
+        look="tinted"
         className="grow"
         label={t('matches.edit')}
         onPress={() => navigation.navigate('MatchEdit', { matchId })}

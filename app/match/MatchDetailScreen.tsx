@@ -8,7 +8,6 @@ import { PointPanel } from '@/components/match/PointPanel';
 import { RallyRow } from '@/components/match/RallyRow';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
-import { useNameOf } from '@/hooks/names';
 import { useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import type { MatchRecord } from '@/services/rules/model';
@@ -23,7 +22,6 @@ function MatchDetail({
   route,
 }: ScreenProps<'MatchDetail'> & { record: MatchRecord }): ReactElement {
   const { t, day } = useText();
-  const nameOf = useNameOf();
   const { width, height } = useWindowDimensions();
   const [gameId, setGameId] = useState(route.params.gameId);
   const [rallyId, setRallyId] = useState(route.params.rallyId);
@@ -57,7 +55,7 @@ function MatchDetail({
             initialScrollIndex={firstShown}
             ListHeaderComponent={
               <View className="gap-2 pb-2">
-                <MatchSummary record={record} nameOf={nameOf} gameId={played.game.id} onGame={setGameId} />
+                <MatchSummary record={record} gameId={played.game.id} onGame={setGameId} />
                 <MatchActions
                   record={record}
                   shown={played}
@@ -74,7 +72,6 @@ function MatchDetail({
                 testID={`rally-${item.seq}`}
                 match={match}
                 rally={item}
-                nameOf={nameOf}
                 isCounted={item.seq <= played.countedRallies}
                 selected={item.id === rallyId}
                 onPress={() => setRallyId(item.id)}

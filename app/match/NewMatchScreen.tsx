@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { Card } from '@/components/layout/Card';
 import { Page } from '@/components/layout/Page';
@@ -6,13 +5,13 @@ import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { DetailsFields } from '@/components/match/DetailsFields';
 import { FormFooter } from '@/components/match/FormFooter';
-import { OpeningPicker } from '@/components/match/OpeningPicker';
+import { OpeningPicker } from '@/components/match/scoring/OpeningPicker';
 import { SystemFields } from '@/components/match/SystemFields';
 import { Choices } from '@/components/ui/Choice';
-import { useNameOf } from '@/hooks/names';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { useMatchWrite } from '@/hooks/writes';
+import { newId } from '@/services/device/ids';
 import { startMatch } from '@/services/matches';
 import { localDay } from '@/services/rules/days';
 import { type Format, FORMATS, type Opening, type ScoringSystem } from '@/services/rules/model';
@@ -26,9 +25,8 @@ import { useLineupChoice } from './useLineupChoice';
 export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactElement {
   const { t } = useText();
   const { settings } = useLibrary();
-  const nameOf = useNameOf();
   const start = useMatchWrite(startMatch);
-  const [ids] = useState(() => ({ id: randomUUID(), firstGameId: randomUUID() }));
+  const [ids] = useState(() => ({ id: newId(), firstGameId: newId() }));
   const [details, setDetails] = useState(() => ({ title: '', date: localDay(new Date()) }));
   const [format, setFormat] = useState<Format>('singles');
   const { lineup, slots, picker } = useLineupChoice(format, {});
@@ -66,7 +64,6 @@ export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactEl
               lineup={lineup}
               servers={everyoneIn(lineup)}
               opening={opening}
-              nameOf={nameOf}
               onChange={(change) => setWish({ ...wish, ...change })}
             />
           )}

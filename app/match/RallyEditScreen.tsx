@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -6,15 +5,15 @@ import { TitleBar } from '@/components/layout/TitleBar';
 import { ConsequencesDialog } from '@/components/match/ConsequencesDialog';
 import { FormFooter } from '@/components/match/FormFooter';
 import { RallyForm } from '@/components/match/RallyForm';
+import { entryOfInput, inputOf } from '@/components/match/scoring/draft';
 import { joined, scoreLine } from '@/components/shared/wording';
 import { Button } from '@/components/ui/Button';
-import { useNameOf } from '@/hooks/names';
 import { useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { useMatchWrite } from '@/hooks/writes';
+import { newId } from '@/services/device/ids';
 import { addRally, deleteRally, editRally } from '@/services/rallies';
 import { consequencesOf, withoutRally, withRally } from '@/services/rules/corrections';
-import { entryOfInput, inputOf } from '@/services/rules/draft';
 import { judgeEdit, mayServe } from '@/services/rules/judge';
 import type { MatchRecord } from '@/services/rules/model';
 import { findGame, stateBefore } from '@/services/rules/progress';
@@ -28,14 +27,13 @@ function RallyEdit({
   route,
 }: ScreenProps<'RallyEdit'> & { record: MatchRecord }): ReactElement {
   const { t } = useText();
-  const nameOf = useNameOf();
   const { inserting, ...ref } = route.params;
   const { match } = record;
   const played = findGame(record, ref.gameId)!;
   // Held from the start, so that the form stands still while the screen closes after a delete.
   const [anchor] = useState(() => played.rallies.find(({ id }) => id === ref.rallyId)!);
   const stored = inserting ? undefined : anchor;
-  const [rallyId] = useState(() => stored?.id ?? randomUUID());
+  const [rallyId] = useState(() => stored?.id ?? newId());
   const [initial] = useState(() => inputOf(stored));
   const [input, setInput] = useState(initial);
   const [asking, setAsking] = useState<'save' | 'delete' | null>(null);
@@ -82,7 +80,6 @@ function RallyEdit({
           match={match}
           before={before}
           stored={stored}
-          nameOf={nameOf}
           value={input}
           judgement={judgement}
           onChange={setInput}
@@ -91,7 +88,7 @@ function RallyEdit({
           <>
             <Button
               testID="insert-rally"
-              look="outline"
+              look="tinted"
               icon="add"
               label={t('edit.insertBefore')}
               onPress={() => navigation.replace('RallyEdit', { ...ref, inserting: true })}
@@ -120,7 +117,6 @@ function RallyEdit({
               ? ifSaved
               : consequencesOf(record, played.game, withoutRally(played.rallies, anchor.id))
           }
-          nameOf={nameOf}
           locked={write.isSaving || remove.isSaving}
           onConfirm={asking === 'save' ? save : () => void remove.save(ref, done)}
           onDismiss={() => setAsking(null)}

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { lineupOf, type Seats, type SlotName, withSeat } from '@/components/match/seats';
 import { PlayerPicker } from '@/components/player/PlayerPicker';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import type { Format } from '@/services/rules/model';
-import { lineupOf, type Seats, type SlotName, withSeat } from '@/services/rules/seats';
 import { everyoneIn } from '@/services/rules/sides';
 import { NewPlayerDialog } from '../player/NewPlayerDialog';
 

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { LineupSlots } from '@/components/match/LineupSlots';
-import { useNameOf } from '@/hooks/names';
+import { lineupOf, type Seats, type SlotName } from '@/components/match/seats';
 import type { Format, Lineup } from '@/services/rules/model';
-import { lineupOf, type Seats, type SlotName } from '@/services/rules/seats';
 import { SeatPicker } from './SeatPicker';
 
 interface LineupChoice {
@@ -14,12 +13,11 @@ interface LineupChoice {
 }
 
 export function useLineupChoice(format: Format, initial: Seats): LineupChoice {
-  const nameOf = useNameOf();
   const [seats, setSeats] = useState(initial);
   const [picking, setPicking] = useState<SlotName | null>(null);
   return {
     lineup: { format, ...lineupOf(format, seats) },
-    slots: <LineupSlots format={format} seats={seats} nameOf={nameOf} onPick={setPicking} />,
+    slots: <LineupSlots format={format} seats={seats} onPick={setPicking} />,
     picker: picking && (
       <SeatPicker
         slot={picking}

@@ -1,10 +1,10 @@
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { PlayerFields } from '@/components/player/PlayerFields';
 import { Dialog } from '@/components/ui/Dialog';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { useWrite } from '@/hooks/writes';
+import { newId } from '@/services/device/ids';
 import { savePlayer } from '@/services/players';
 import type { Player } from '@/services/rules/model';
 import { playerProblem } from '@/services/rules/validation';
@@ -19,7 +19,7 @@ export function NewPlayerDialog({ name = '', onSaved, onDismiss }: Props): React
   const { t } = useText();
   const { players } = useLibrary();
   const { save, isSaving } = useWrite(savePlayer);
-  const [details, setDetails] = useState(() => ({ id: randomUUID(), name, team: '' }));
+  const [details, setDetails] = useState(() => ({ id: newId(), name, team: '' }));
   const [hasTried, setHasTried] = useState(false);
   const problem = playerProblem(details, players);
   const submit = (): void => (problem ? setHasTried(true) : void save(details, onSaved));

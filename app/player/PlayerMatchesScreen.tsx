@@ -4,7 +4,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { MatchRow } from '@/components/match/MatchRow';
 import { EmptyState } from '@/components/shared/EmptyState';
-import { useNameOf } from '@/hooks/names';
+import { useNameOf } from '@/components/shared/names';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { playsIn } from '@/services/rules/sides';
@@ -35,7 +35,6 @@ export function PlayerMatchesScreen({ navigation, route }: ScreenProps<'PlayerMa
             testID={`used-in-${item.id}`}
             match={item}
             status={item.status}
-            nameOf={nameOf}
             onPress={() => navigation.navigate('MatchEdit', { matchId: item.id })}
           />
         )}

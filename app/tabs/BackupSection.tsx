@@ -18,7 +18,7 @@ export function BackupSection(): ReactElement {
         <Button
           testID="restore-backup"
           icon="restore"
-          look="outline"
+          look="tinted"
           label={t('backup.restore')}
           onPress={pick}
         />

@@ -6,7 +6,6 @@ import { TitleBar } from '@/components/layout/TitleBar';
 import { MatchRow } from '@/components/match/MatchRow';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { SwipeToDelete } from '@/components/shared/SwipeToDelete';
-import { useNameOf } from '@/hooks/names';
 import { useLibrary, useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import type { Match } from '@/services/rules/model';
@@ -24,7 +23,6 @@ const ListedMatch = memo(function ListedMatch({
 }): ReactElement {
   const { t } = useText();
   const navigation = useNavigation<Navigation>();
-  const nameOf = useNameOf();
   const { data: record, error } = useRecord(match.id);
   const fault =
     error instanceof Refusal && (error.code === 'damaged' || error.code === 'newerData') ? error.code : null;
@@ -35,7 +33,6 @@ const ListedMatch = memo(function ListedMatch({
         match={match}
         record={fault ? undefined : record}
         status={status}
-        nameOf={nameOf}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={() => onDelete(match)}
         onPress={() =>

@@ -1,8 +1,8 @@
 import { line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
+import type { Point } from '@/components/court/projection';
 import { COLORS } from '@/constants/tokens';
-import type { Point } from '@/services/rules/projection';
 import { ChartLabel } from './ChartLabel';
 import { DASHES, type LegendItem } from './Legend';
 import { Marks } from './Marks';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
+import type { Point } from '@/components/court/projection';
 import { COLORS } from '@/constants/tokens';
-import type { Point } from '@/services/rules/projection';
 import { marksPath, outline, type Shape } from './shapes';
 
 export interface MarkStyle {

@@ -1,4 +1,4 @@
-import type { Point } from '@/services/rules/projection';
+import type { Point } from '@/components/court/projection';
 
 export type Shape = 'circle' | 'square' | 'cross' | 'triangle';
 

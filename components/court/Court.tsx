@@ -6,7 +6,7 @@ import { COLORS } from '@/constants/tokens';
 import { type Box, LINES, playingArea } from '@/services/rules/court';
 import type { Tap } from '@/services/rules/judge';
 import type { Format } from '@/services/rules/model';
-import type { Projection } from '@/services/rules/projection';
+import type { Projection } from './projection';
 
 interface Props {
   projection: Projection;

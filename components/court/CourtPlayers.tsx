@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
+import { useNameOf } from '@/components/shared/names';
 import { SideBadge } from '@/components/shared/SideBadge';
-import { type NameOf, sideNames } from '@/components/shared/wording';
+import { sideNames } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
@@ -13,14 +14,13 @@ import {
   SIDES,
   type Spot,
 } from '@/services/rules/model';
-import type { Projection } from '@/services/rules/projection';
 import { everyoneIn, sideOf } from '@/services/rules/sides';
 import { CourtTag } from './CourtTag';
+import type { Projection } from './projection';
 
 interface Props {
   projection: Projection;
   lineup: Lineup;
-  nameOf: NameOf;
 }
 
 // Where labels stand, as the labelled side sees the court.
@@ -35,7 +35,8 @@ function breadthOf(projection: Projection): number {
 }
 
 /** Each side's names, behind its back line. */
-export function EndLabels({ projection, lineup, nameOf }: Props): ReactElement {
+export function EndLabels({ projection, lineup }: Props): ReactElement {
+  const nameOf = useNameOf();
   return (
     <>
       {SIDES.map((side) => (
@@ -76,14 +77,14 @@ const Stander = memo(function Stander({ projection, side, name, court, role }: S
       width={breadthOf(projection) * (projection.sideways ? 0.55 : 0.41)}
     >
       <View
-        className={`max-w-full items-center rounded-lg px-1.5 py-0.5 ${isServer ? SERVER_LOOKS[side] : 'bg-white'}`}
+        className={`max-w-full items-center rounded-lg px-1.5 py-0.5 ${isServer ? SERVER_LOOKS[side] : 'bg-surface'}`}
       >
         {role && (
-          <Text kind="fine" tone={isServer ? 'white' : 'soft'} tight numberOfLines={1}>
+          <Text kind="fine" tone={isServer ? 'onSolid' : 'soft'} tight numberOfLines={1}>
             {t(`scoring.${role}`)}
           </Text>
         )}
-        <Text kind="tag" tone={isServer ? 'white' : side} tight numberOfLines={1}>
+        <Text kind="tag" tone={isServer ? 'onSolid' : side} tight numberOfLines={1}>
           {name}
         </Text>
       </View>
@@ -92,7 +93,8 @@ const Stander = memo(function Stander({ projection, side, name, court, role }: S
 });
 
 /** Every player in the service court where they stand for the next serve. */
-export function Standers({ projection, lineup, nameOf, state }: Props & { state: PlayState }): ReactElement {
+export function Standers({ projection, lineup, state }: Props & { state: PlayState }): ReactElement {
+  const nameOf = useNameOf();
   return (
     <>
       {everyoneIn(lineup).map((id) => {

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { SideBadge } from '@/components/shared/SideBadge';
 import { View } from '@/components/ui/View';
 import { SIDES, type Spot } from '@/services/rules/model';
-import type { Projection } from '@/services/rules/projection';
+import type { Projection } from './projection';
 
 interface Props {
   projection: Projection;

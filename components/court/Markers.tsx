@@ -5,8 +5,8 @@ import { outline, SIDE_SHAPES } from '@/components/charts/shapes';
 import { COLORS, SIDE_COLORS } from '@/constants/tokens';
 import { serviceBox } from '@/services/rules/court';
 import type { Format, PlayState, Side, Spot } from '@/services/rules/model';
-import type { Point, Projection } from '@/services/rules/projection';
 import { boxPath } from './Court';
+import type { Point, Projection } from './projection';
 
 const EDGE = 4;
 

@@ -1,21 +1,19 @@
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { Measured, type Size } from '@/components/layout/Measured';
-import type { NameOf } from '@/components/shared/wording';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { spotOf } from '@/services/rules/court';
 import type { Tap } from '@/services/rules/judge';
 import type { GameRecord, Match } from '@/services/rules/model';
 import { nearSide, presentState } from '@/services/rules/progress';
-import { projectCourt, type Projection } from '@/services/rules/projection';
 import { Court } from './Court';
 import { EndLabels, Standers } from './CourtPlayers';
 import { sideMark, Spots, TargetServiceBox } from './Markers';
+import { projectCourt, type Projection } from './projection';
 
 interface Props {
   match: Match;
   played: GameRecord;
-  nameOf: NameOf;
   /** Draws the spot being entered. */
   marker: (projection: Projection) => ReactElement;
   onTap: (tap: Tap) => void;
@@ -25,7 +23,6 @@ function Play({
   projection,
   match,
   played,
-  nameOf,
   marker,
   onTap,
 }: Props & { projection: Projection }): ReactElement {
@@ -50,13 +47,13 @@ function Play({
         </>
       }
     >
-      <EndLabels projection={projection} lineup={match} nameOf={nameOf} />
-      <Standers projection={projection} lineup={match} nameOf={nameOf} state={state} />
+      <EndLabels projection={projection} lineup={match} />
+      <Standers projection={projection} lineup={match} state={state} />
     </Court>
   );
 }
 
-function FittedCourt({ size, match, played, nameOf, marker, onTap }: Props & { size: Size }): ReactElement {
+function FittedCourt({ size, match, played, marker, onTap }: Props & { size: Size }): ReactElement {
   const near = nearSide(match, presentState(played));
   const projection = useMemo(
     () => projectCourt({ ...size, nearSide: near, sideways: size.width > size.height }),
@@ -66,14 +63,7 @@ function FittedCourt({ size, match, played, nameOf, marker, onTap }: Props & { s
   const drawn = useDeferredValue(played);
   return (
     <View className="absolute">
-      <Play
-        projection={projection}
-        match={match}
-        played={drawn}
-        nameOf={nameOf}
-        marker={marker}
-        onTap={onTap}
-      />
+      <Play projection={projection} match={match} played={drawn} marker={marker} onTap={onTap} />
     </View>
   );
 }

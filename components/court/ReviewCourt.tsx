@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from '@/components/ui/View';
 import { spotOf } from '@/services/rules/court';
 import { type Format, type Rally, SIDES } from '@/services/rules/model';
-import { courtAspect, projectCourt } from '@/services/rules/projection';
 import { Court } from './Court';
 import { EndBadges } from './CourtTag';
 import { LandingMarker, sideMark, Spots } from './Markers';
+import { courtAspect, projectCourt } from './projection';
 
 interface Props {
   width: number;

@@ -17,7 +17,7 @@ export function Card({ title, note, testID, children }: CardProps): ReactElement
   return (
     <View
       testID={testID}
-      className="gap-2 rounded-xl border border-line bg-white web:[contain:content]"
+      className="gap-2 rounded-xl border border-line bg-surface web:[contain:content]"
       style={CARD_STYLE}
     >
       {title ? (
@@ -70,7 +70,7 @@ export function CardRow({
     <Tappable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      className={`flex-row items-center gap-3 rounded-xl border px-4 py-3.5 ${selected ? 'border-teal-500 bg-teal-50' : 'border-line bg-white'}`}
+      className={`flex-row items-center gap-3 rounded-xl border px-4 py-3.5 ${selected ? 'border-teal-500 bg-teal-50' : 'border-line bg-surface'}`}
       style={SOFT_SHADOW}
       {...props}
     >

@@ -22,7 +22,7 @@ export function Screen({ header, sheet, inTab, children }: Props): ReactElement 
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View className="relative flex-1 bg-page">
         <Coverable covered={Boolean(sheet)}>
-          <View className="border-b border-line bg-white" style={{ ...sides, paddingTop: insets.top }}>
+          <View className="border-b border-line bg-surface" style={{ ...sides, paddingTop: insets.top }}>
             {header}
           </View>
           <View className="flex-1" style={{ ...sides, paddingBottom: inTab ? 0 : insets.bottom }}>

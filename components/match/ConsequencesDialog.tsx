@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { useNameOf } from '@/components/shared/names';
 import { type NameOf, scoreLine, sideNames } from '@/components/shared/wording';
 import { type Translate, useText } from '@/hooks/useText';
 import type { Consequences } from '@/services/rules/corrections';
@@ -7,7 +8,6 @@ import type { Consequences } from '@/services/rules/corrections';
 interface Props {
   isDeleting: boolean;
   consequences: Consequences | null;
-  nameOf: NameOf;
   locked: boolean;
   onConfirm: () => void;
   onDismiss: () => void;
@@ -35,8 +35,9 @@ function sentences(t: Translate, { game, match, uncounted }: Consequences, nameO
 }
 
 /** Says what a correction does to the results before it is saved. */
-export function ConsequencesDialog({ isDeleting, consequences, nameOf, ...dialog }: Props): ReactElement {
+export function ConsequencesDialog({ isDeleting, consequences, ...dialog }: Props): ReactElement {
   const { t } = useText();
+  const nameOf = useNameOf();
   return (
     <ConfirmDialog
       {...dialog}

@@ -8,7 +8,7 @@ import { View } from '@/components/ui/View';
 export function FormFooter({ problem, ...button }: ButtonProps & { problem: string | null }): ReactElement {
   const padding = usePagePadding();
   return (
-    <View className="flex-row items-center gap-3 border-t border-line bg-white" style={padding}>
+    <View className="flex-row items-center gap-3 border-t border-line bg-surface" style={padding}>
       {problem !== null && (
         <Text
           testID="form-problem"

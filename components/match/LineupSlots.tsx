@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
+import { useNameOf } from '@/components/shared/names';
 import { SideBadge } from '@/components/shared/SideBadge';
-import type { NameOf } from '@/components/shared/wording';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import type { Format, Side } from '@/services/rules/model';
-import { type Seats, seatsOn, type SlotName } from '@/services/rules/seats';
+import { type Seats, seatsOn, type SlotName } from './seats';
 
 interface Props {
   format: Format;
   seats: Seats;
-  nameOf: NameOf;
   onPick: (slot: SlotName) => void;
 }
 
 /** The match's players on either side of a net line. */
-export function LineupSlots({ format, seats, nameOf, onPick }: Props): ReactElement {
+export function LineupSlots({ format, seats, onPick }: Props): ReactElement {
   const { t } = useText();
+  const nameOf = useNameOf();
   const half = (side: Side): ReactElement => (
     <View className="flex-row items-center gap-2">
       <SideBadge side={side} />
@@ -28,7 +28,7 @@ export function LineupSlots({ format, seats, nameOf, onPick }: Props): ReactElem
           <Button
             key={slot}
             testID={`slot-${slot}`}
-            look="outline"
+            look="tinted"
             label={label}
             aria-label={`${t('setup.slot', { side, number: slot[1] })}: ${label}`}
             className={`flex-1 self-stretch ${id ? '' : 'border-dashed'}`}

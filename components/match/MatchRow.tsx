@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { CardRow } from '@/components/layout/Card';
-import { joined, type NameOf, scoreLine, versus } from '@/components/shared/wording';
+import { useNameOf } from '@/components/shared/names';
+import { joined, scoreLine, versus } from '@/components/shared/wording';
 import { Pill, type PillLook } from '@/components/ui/Pill';
 import type { TappableProps } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +11,7 @@ import type { Match, MatchRecord } from '@/services/rules/model';
 import { countedGames } from '@/services/rules/progress';
 
 const STATUS_LOOKS = {
-  in_progress: 'teal',
+  in_progress: 'accent',
   completed: 'won',
   abandoned: 'grey',
   damaged: 'lost',
@@ -29,11 +30,11 @@ interface Props extends TappableProps {
   /** Gives the game scores, once it is read. */
   record?: MatchRecord;
   status: ShownStatus;
-  nameOf: NameOf;
 }
 
-export function MatchRow({ match, record, status, nameOf, ...props }: Props): ReactElement {
+export function MatchRow({ match, record, status, ...props }: Props): ReactElement {
   const { t, day } = useText();
+  const nameOf = useNameOf();
   return (
     <CardRow
       testID={`match-${match.id}`}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/layout/Card';
+import { useNameOf } from '@/components/shared/names';
 import { SideBadge } from '@/components/shared/SideBadge';
-import { joined, type NameOf, scoreLine, sideNames } from '@/components/shared/wording';
+import { joined, scoreLine, sideNames } from '@/components/shared/wording';
 import { Choices } from '@/components/ui/Choice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -12,14 +13,14 @@ import { StatusBadge } from './MatchRow';
 
 interface Props {
   record: MatchRecord;
-  nameOf: NameOf;
   gameId: string;
   onGame: (gameId: string) => void;
 }
 
 /** The sides and the result, over the game switcher. */
-export function MatchSummary({ record, nameOf, gameId, onGame }: Props): ReactElement {
+export function MatchSummary({ record, gameId, onGame }: Props): ReactElement {
   const { t } = useText();
+  const nameOf = useNameOf();
   const { match } = record;
   return (
     <Card>

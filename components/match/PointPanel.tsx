@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Legend } from '@/components/charts/Legend';
 import { sideMark } from '@/components/court/Markers';
+import { courtAspect } from '@/components/court/projection';
 import { ReviewCourt } from '@/components/court/ReviewCourt';
 import { joined, rallyEnding } from '@/components/shared/wording';
 import { Button } from '@/components/ui/Button';
@@ -10,7 +11,6 @@ import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { type Format, type GameRecord, type Rally, SIDES } from '@/services/rules/model';
-import { courtAspect } from '@/services/rules/projection';
 
 interface Props {
   format: Format;
@@ -34,7 +34,7 @@ export function PointPanel({ format, played, selected, showsAll, onShowAll, onEd
   const withoutSpot = counted.filter((rally) => rally.landingX === null).length;
   return (
     <View
-      className={`justify-center gap-1 border-line bg-white px-3 pb-2 ${beside ? 'border-l' : 'border-t'}`}
+      className={`justify-center gap-1 border-line bg-surface px-3 pb-2 ${beside ? 'border-l' : 'border-t'}`}
       style={beside ? { width: courtWidth + 25 } : undefined}
     >
       <ReviewCourt
@@ -68,7 +68,7 @@ export function PointPanel({ format, played, selected, showsAll, onShowAll, onEd
         <Button
           tight
           testID="edit-rally"
-          look="outline"
+          look="tinted"
           label={t('common.edit')}
           aria-label={t('edit.title')}
           disabled={!selected}

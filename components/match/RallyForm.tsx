@@ -3,41 +3,37 @@ import { useWindowDimensions } from 'react-native';
 import { Court } from '@/components/court/Court';
 import { EndBadges } from '@/components/court/CourtTag';
 import { LandingMarker, TargetServiceBox } from '@/components/court/Markers';
+import { projectCourt } from '@/components/court/projection';
 import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/Page';
-import type { NameOf } from '@/components/shared/wording';
+import { CallPanel } from '@/components/match/scoring/CallPanel';
+import {
+  BLANK_DRAFT,
+  type Draft,
+  draftFrom,
+  outlookOf,
+  type RallyInput,
+} from '@/components/match/scoring/draft';
+import { HitterPicker } from '@/components/match/scoring/HitterPicker';
+import { ShotPicker } from '@/components/match/scoring/ShotPicker';
 import { Choices } from '@/components/ui/Choice';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
-import { BLANK_DRAFT, type Draft, draftFrom, outlookOf, type RallyInput } from '@/services/rules/draft';
 import type { Judgement } from '@/services/rules/judge';
 import { type Call, type Match, type PlayState, SIDES } from '@/services/rules/model';
 import { nearSide } from '@/services/rules/progress';
-import { projectCourt } from '@/services/rules/projection';
-import { CallPanel } from './CallPanel';
-import { HitterPicker } from './HitterPicker';
-import { ShotPicker } from './ShotPicker';
 
 interface Props {
   match: Match;
   before: PlayState;
   stored?: Call;
-  nameOf: NameOf;
   value: RallyInput;
   judgement: Judgement | null;
   onChange: (value: RallyInput) => void;
 }
 
 /** Every part of a rally, with the court as it was drawn at the time. */
-export function RallyForm({
-  match,
-  before,
-  stored,
-  nameOf,
-  value,
-  judgement,
-  onChange,
-}: Props): ReactElement {
+export function RallyForm({ match, before, stored, value, judgement, onChange }: Props): ReactElement {
   const { t } = useText();
   const window = useWindowDimensions();
   const sideways = window.width > window.height;
@@ -85,7 +81,6 @@ export function RallyForm({
       <Card title={t('rally.whoHit')}>
         <HitterPicker
           lineup={match}
-          nameOf={nameOf}
           value={pointOnly ? null : outlook.hitterId}
           onChange={(chosenHitter) => changeDraft({ chosenHitter })}
         />

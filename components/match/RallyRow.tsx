@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { CardRow } from '@/components/layout/Card';
-import { type NameOf, rallyEnding, scoreAfter } from '@/components/shared/wording';
+import { useNameOf } from '@/components/shared/names';
+import { rallyEnding, scoreAfter } from '@/components/shared/wording';
 import { Pill } from '@/components/ui/Pill';
 import type { TappableProps } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -11,23 +12,15 @@ import type { Match, Rally, Side } from '@/services/rules/model';
 interface Props extends TappableProps {
   match: Match;
   rally: Rally;
-  nameOf: NameOf;
   /** Whom "Won" and "Lost" speak of. By default, the hitter. */
   side?: Side | null;
   isCounted?: boolean;
   selected?: boolean;
 }
 
-export function RallyRow({
-  match,
-  rally,
-  nameOf,
-  side,
-  isCounted = true,
-  children,
-  ...props
-}: Props): ReactElement {
+export function RallyRow({ match, rally, side, isCounted = true, children, ...props }: Props): ReactElement {
   const { t } = useText();
+  const nameOf = useNameOf();
   const viewer = side ?? rally.hitterSide;
   const outcome = rally.pointTo === viewer ? 'won' : 'lost';
   const ending = rallyEnding(t, match.format, rally);

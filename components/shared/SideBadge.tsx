@@ -9,7 +9,7 @@ export const SideBadge = memo(function SideBadge({ side }: { side: Side }): Reac
     <View
       className={`h-[22px] w-[22px] items-center justify-center ${side === 'A' ? 'rounded-full bg-teal-600' : 'rounded bg-orange-600'}`}
     >
-      <Text kind="tag" tone="white" tight>
+      <Text kind="tag" tone="onSolid" tight>
         {side}
       </Text>
     </View>

@@ -14,7 +14,7 @@ export function Backdrop({ faint, onPress }: { faint?: boolean; onPress: () => v
       role="none"
       tabIndex={-1}
       testID="backdrop"
-      className={`absolute inset-0 ${faint ? 'bg-black/20' : 'bg-black/50'}`}
+      className={`absolute inset-0 ${faint ? 'bg-scrim/20' : 'bg-scrim/50'}`}
       onPress={onPress}
     />
   );

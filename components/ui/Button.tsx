@@ -5,10 +5,10 @@ import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
 const LOOKS = {
-  solid: { box: 'border-teal-600 bg-teal-600', tone: 'white', icon: COLORS.white },
-  outline: { box: 'border-field bg-white', tone: 'ink', icon: COLORS.ink },
-  link: { box: 'border-transparent', tone: 'teal', icon: COLORS.teal[700] },
-  danger: { box: 'border-danger bg-danger', tone: 'white', icon: COLORS.white },
+  solid: { box: 'border-teal-600 bg-teal-600', tone: 'onSolid', icon: COLORS.white },
+  tinted: { box: 'border-field bg-surface', tone: 'ink', icon: COLORS.ink },
+  link: { box: 'border-transparent', tone: 'accent', icon: COLORS.teal[700] },
+  danger: { box: 'border-danger bg-danger', tone: 'onSolid', icon: COLORS.white },
   dangerLink: { box: 'border-transparent', tone: 'danger', icon: COLORS.red[700] },
   disabled: { box: 'border-line bg-line', tone: 'muted', icon: COLORS.muted },
 } as const;

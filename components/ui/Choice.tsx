@@ -22,7 +22,7 @@ export function Choice({
   ...props
 }: ChoiceProps): ReactElement {
   const border = selected ? 'border-2 border-teal-500 bg-teal-50 px-[5px] py-[3px]' : 'border px-1.5 py-1';
-  const rest = props.disabled ? 'border-line bg-page' : 'border-field bg-white';
+  const rest = props.disabled ? 'border-line bg-page' : 'border-field bg-surface';
   return (
     <Tappable
       role={selected === undefined ? 'button' : 'radio'}
@@ -34,7 +34,7 @@ export function Choice({
       <View className="shrink">
         <Text
           kind="label"
-          tone={selected ? 'teal' : props.disabled ? 'muted' : 'ink'}
+          tone={selected ? 'accent' : props.disabled ? 'muted' : 'ink'}
           tight
           numberOfLines={lines}
           className="text-center"

@@ -24,7 +24,7 @@ export function DateInput({ label, value, onChange, testID }: DateInputProps): R
   return Platform.OS === 'android' ? (
     <Button
       testID={testID}
-      look="outline"
+      look="tinted"
       icon="calendar-month"
       label={day(value)}
       aria-label={`${label}: ${day(value)}`}

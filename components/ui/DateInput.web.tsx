@@ -18,7 +18,7 @@ export function DateInput({ label, value, onChange, testID }: DateInputProps): R
         if (isWhole) onChange(target.value);
       }}
       onBlur={() => setPartial(null)}
-      className="box-border min-h-11 w-full min-w-0 rounded-lg border border-solid border-field bg-white px-2 font-regular text-[14px] text-ink"
+      className="box-border min-h-11 w-full min-w-0 rounded-lg border border-solid border-field bg-surface px-2 font-regular text-[14px] text-ink"
     />
   );
 }

@@ -78,7 +78,7 @@ export function Dialog({
             {...TAKES_FOCUS}
             aria-label={title}
             onAccessibilityEscape={dismiss}
-            className="my-4 w-4/5 min-w-[288px] max-w-[510px] shrink rounded-xl bg-white web:outline-none"
+            className="my-4 w-4/5 min-w-[288px] max-w-[510px] shrink rounded-xl bg-surface web:outline-none"
           >
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={STYLES.content}>
               <Text role="heading" kind="dialog">
@@ -87,7 +87,7 @@ export function Dialog({
               {children}
             </ScrollView>
             <View className="flex-row flex-wrap justify-end gap-2 px-6 pb-6 pt-3">
-              {other && <Button look="outline" {...other} disabled={locked || other.disabled} />}
+              {other && <Button look="tinted" {...other} disabled={locked || other.disabled} />}
               {action && <Button testID="dialog-confirm" {...action} disabled={locked || action.disabled} />}
             </View>
           </View>

@@ -7,7 +7,7 @@ const pill = tv({
   slots: { box: 'rounded-full px-3 py-1', text: 'text-center' },
   variants: {
     look: {
-      teal: { box: 'bg-teal-100', text: 'text-teal-700' },
+      accent: { box: 'bg-teal-100', text: 'text-teal-700' },
       won: { box: 'bg-green-100', text: 'text-green-700' },
       lost: { box: 'bg-red-100', text: 'text-red-700' },
       grey: { box: 'bg-grey', text: 'text-soft' },

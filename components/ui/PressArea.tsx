@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { Pressable } from 'react-native';
-import type { Point } from '@/services/rules/projection';
+import type { Point } from '@/components/court/projection';
 import type { ViewProps } from './View';
 
 /** Where a press was: in the window, and within the pressed view. */

@@ -6,7 +6,7 @@ import {
   type TouchEvent,
   useRef,
 } from 'react';
-import type { Point } from '@/services/rules/projection';
+import type { Point } from '@/components/court/projection';
 import type { PressAreaProps } from './PressArea';
 import { View } from './View';
 

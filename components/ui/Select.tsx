@@ -29,7 +29,7 @@ export function Select<Value extends string | number>({
 }: Props<Value>): ReactElement {
   return (
     <Field label={label}>
-      <View className="overflow-hidden rounded-lg border border-field bg-white">
+      <View className="overflow-hidden rounded-lg border border-field bg-surface">
         <Picker
           testID={testID}
           accessibilityLabel={label}

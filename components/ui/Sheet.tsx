@@ -59,7 +59,7 @@ export function Sheet({ title, onDismiss, open = true, kind = 'form', children }
           {...TAKES_FOCUS}
           aria-label={title}
           onAccessibilityEscape={onDismiss}
-          className={`relative w-full max-w-[760px] shrink rounded-t-3xl bg-white web:outline-none ${kind === 'list' ? 'h-[680px]' : ''}`}
+          className={`relative w-full max-w-[760px] shrink rounded-t-3xl bg-surface web:outline-none ${kind === 'list' ? 'h-[680px]' : ''}`}
           style={{ paddingBottom: insets.bottom }}
         >
           <View className="my-2 h-1 w-10 self-center rounded-full bg-grey" />

@@ -8,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import type { Point } from '@/services/rules/projection';
+import type { Point } from '@/components/court/projection';
 import { View } from './View';
 
 const SHIELD_SIZE = 40;

@@ -16,7 +16,7 @@ export function Toast({ text, isError }: { text: string | null; isError: boolean
     >
       {text !== null && (
         <View testID="toast" className={`rounded-3xl px-5 py-2 ${isError ? 'bg-red-700' : 'bg-ink'}`}>
-          <Text kind="row" tone="white" className="text-center">
+          <Text kind="row" tone="onSolid" className="text-center">
             {text}
           </Text>
         </View>

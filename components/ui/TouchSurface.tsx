@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { Point } from '@/services/rules/projection';
+import type { Point } from '@/components/court/projection';
 import { Tappable, type TappableProps } from './Tappable';
 import { View } from './View';
 

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { BackupSource } from '../restore';
+import type { BackupSource } from '../backup/restore';
 
 export async function handOverFile(name: string, text: string): Promise<void> {
   // Left in the cache afterwards: on Android the receiving app may read it after the sheet has closed.

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { BackupSource } from '../restore';
+import type { BackupSource } from '../backup/restore';
 
 const DOWNLOAD_GRACE_MS = 60_000;
 

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
+import { projectCourt } from '@/components/court/projection';
+import { draftFrom, entryOfInput, inputOf, outlookOf } from '@/components/match/scoring/draft';
 import { matchOf, OPENING, shotAt } from '@/testing/samples';
 import { seenFrom } from './court';
-import { draftFrom, entryOfInput, inputOf, outlookOf } from './draft';
 import { judge, judgeEdit } from './judge';
 import { openingState } from './play';
-import { projectCourt } from './projection';
 
 const singles = matchOf('singles');
 const doubles = matchOf('doubles');

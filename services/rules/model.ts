@@ -4,6 +4,9 @@ export const GAME_LENGTHS = [21, 15, 11] as const;
 export const MATCH_LENGTHS = [3, 1] as const;
 export const MATCH_STATUSES = ['in_progress', 'completed', 'abandoned'] as const;
 export const LANDINGS = ['in', 'out', 'net'] as const;
+export const ENDING_KINDS = ['retired', 'disqualified', 'walkover'] as const;
+export const HANDS = ['right', 'left'] as const;
+export const THEMES = ['system', 'light', 'dark'] as const;
 export const LANGUAGES = ['en', 'ja'] as const;
 // Stored rallies name a shot by its place in this list: append, never reorder.
 export const SHOT_TYPES = [
@@ -24,6 +27,9 @@ export type GameLength = (typeof GAME_LENGTHS)[number];
 export type MatchLength = (typeof MATCH_LENGTHS)[number];
 export type MatchStatus = (typeof MATCH_STATUSES)[number];
 export type Landing = (typeof LANDINGS)[number];
+export type EndingKind = (typeof ENDING_KINDS)[number];
+export type Hand = (typeof HANDS)[number];
+export type ThemeChoice = (typeof THEMES)[number];
 export type Language = (typeof LANGUAGES)[number];
 export type ShotType = (typeof SHOT_TYPES)[number];
 export type ServiceCourt = 'right' | 'left';
@@ -38,6 +44,9 @@ export interface Player {
   id: string;
   name: string;
   team: string;
+  hand: Hand | null;
+  /** The ids of the players who were merged into this one. */
+  formerIds: string[];
   createdAt: string;
   updatedAt: string;
 }
@@ -53,6 +62,12 @@ export interface ScoringSystem {
   bestOf: MatchLength;
 }
 
+/** `side` retired, was disqualified or gave a walkover, so the other side wins. */
+export interface Ending {
+  kind: EndingKind;
+  side: Side;
+}
+
 export interface Match extends Lineup, ScoringSystem {
   id: string;
   title: string;
@@ -62,6 +77,12 @@ export interface Match extends Lineup, ScoringSystem {
   status: MatchStatus;
   winnerSide: Side | null;
   endsSwapped: boolean;
+  ending: Ending | null;
+  note: string;
+  /** The time of the last Undo, deletion or Resume. A restore brings back nothing older unasked. */
+  takenBackAt: string | null;
+  /** A repair guessed the players, date and rules, and the user has not confirmed them. */
+  isGuessed: boolean;
   createdAt: string;
   updatedAt: string;
 }
@@ -91,11 +112,20 @@ export interface Call {
   pointTo: Side;
 }
 
+export interface Service {
+  serverId: string;
+  receiverId: string;
+}
+
 /** What is stored of a rally; replay derives the rest. */
 export interface RallyFacts extends Call {
   id: string;
   /** Milliseconds since 1970, and ISO text only in a backup: an analysis reads thousands and shows none. */
   createdAt: number;
+  /** A point-only rally added by Set score. Its place in the order of play is unknown. */
+  filled?: boolean;
+  /** Only on the last rally of one Set score: who serves and receives next. */
+  serviceAfter?: Service;
 }
 
 export interface Rally extends RallyFacts {
@@ -160,6 +190,20 @@ export interface Settings {
   language: Language | null;
   /** The cap last chosen for each game length. */
   caps: Partial<Record<`${GameLength}`, number>>;
+  theme: ThemeChoice;
+  /** Scoring lays the court on its side in portrait too. */
+  sideView: boolean;
+  /** The team that Players shows, or null for all. */
+  teamFilter: string | null;
+  lastBackupAt: string | null;
 }
 
-export const DEFAULT_SETTINGS: Settings = { pointsPerGame: 21, language: null, caps: {} };
+export const DEFAULT_SETTINGS: Settings = {
+  pointsPerGame: 21,
+  language: null,
+  caps: {},
+  theme: 'system',
+  sideView: false,
+  teamFilter: null,
+  lastBackupAt: null,
+};

@@ -39,6 +39,8 @@ function replayGame(
       scoreBAfter: state.scoreB,
       serverIdAfter: state.serverId,
       createdAt: rally.createdAt,
+      filled: rally.filled,
+      serviceAfter: rally.serviceAfter,
     };
   });
   return {

@@ -1,6 +1,6 @@
+import { lineupOf, withSeat } from '@/components/match/seats';
 import { matchOf, OPENING, player } from '@/testing/samples';
 import { playerSearch } from './names';
-import { lineupOf, withSeat } from './seats';
 import { confirmsErase, playerProblem, setupProblem } from './validation';
 
 const existing = [player('1', '山田　太郎', 'North'), player('2', 'ヤマモト'), player('3', 'Player Three')];

@@ -1,4 +1,4 @@
-import type { Additions } from '../rules/backup-merge';
+import type { Additions } from '../backup/merge';
 import { Refusal, refuseIf } from '../rules/refusal';
 import { replayMatch } from '../rules/replay';
 import type { Lists } from './lists';

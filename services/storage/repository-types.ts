@@ -1,4 +1,4 @@
-import type { Additions } from '../rules/backup-merge';
+import type { Additions } from '../backup/merge';
 import type { Game, Match, MatchRecord, Player, Rally, RallyFacts, Settings } from '../rules/model';
 import type { Fault } from './envelope';
 import type { UnreadableMatch } from './match-values';
@@ -42,6 +42,8 @@ export interface Tables {
     /** Replaces the rally with the same id, or else inserts it at `position`. */
     put(ref: GameRef, rally: RallyFacts, position: number): Promise<MatchRecord>;
     remove(ref: GameRef, id: string): Promise<MatchRecord>;
+    /** Replaces a game's whole list, for a change to several rallies at once. */
+    replaceAll(ref: GameRef, rallies: readonly RallyFacts[]): Promise<MatchRecord>;
   };
   /** Whole matches, replayed. */
   records: {

@@ -112,6 +112,7 @@ function createTables(parts: Parts): Tables {
       get: async (ref, id) => (await listRallies(ref)).find((rally) => rally.id === id),
       put: (ref, rally, position) => changeRallies(ref, (rallies) => withRally(rallies, rally, position)),
       remove: (ref, id) => changeRallies(ref, (rallies) => withoutRally(rallies, id)),
+      replaceAll: (ref, rallies) => changeRallies(ref, () => [...rallies]),
     },
     records: {
       get: getRecord,

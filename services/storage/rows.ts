@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import { settingsSchema } from '../rules/backup-schema';
+import { settingsSchema } from '../backup/schema';
 import { isCalendarDay } from '../rules/days';
 import {
+  DEFAULT_SETTINGS,
   GAME_LENGTHS,
   type GameFacts,
   type Lineup,
@@ -56,7 +57,15 @@ export const playerCodec: RowCodec<Player> = {
   decode(row) {
     if (!v.is(playerRow, row)) return null;
     const [id, name, team, createdAt, updatedAt] = row;
-    return { id, name, team, createdAt: toIso(createdAt), updatedAt: toIso(updatedAt) };
+    return {
+      id,
+      name,
+      team,
+      hand: null,
+      formerIds: [],
+      createdAt: toIso(createdAt),
+      updatedAt: toIso(updatedAt),
+    };
   },
 };
 
@@ -127,6 +136,10 @@ export const matchCodec: RowCodec<Match> = {
       status: OUTCOMES[outcome].status,
       winnerSide: OUTCOMES[outcome].winnerSide,
       endsSwapped: swapped === 1,
+      ending: null,
+      note: '',
+      takenBackAt: null,
+      isGuessed: false,
       createdAt: toIso(created),
       updatedAt: toIso(updated),
     };
@@ -154,6 +167,6 @@ export const settingsCodec: RowCodec<Settings> = {
   encode: (settings) => settings,
   decode(row) {
     const result = v.safeParse(settingsSchema, row);
-    return result.success ? result.output : null;
+    return result.success ? { ...DEFAULT_SETTINGS, ...result.output } : null;
   },
 };

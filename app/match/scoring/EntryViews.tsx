@@ -1,0 +1,84 @@
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { LandingMarker } from '@/components/court/Markers';
+import type { Projection } from '@/components/court/projection';
+import { CallPanel } from '@/components/match/scoring/CallPanel';
+import { HitterPicker } from '@/components/match/scoring/HitterPicker';
+import { RallySheet } from '@/components/match/scoring/RallySheet';
+import { ShotPicker } from '@/components/match/scoring/ShotPicker';
+import { Button } from '@/components/ui/Button';
+import { Coverable } from '@/components/ui/Coverable';
+import { useText } from '@/hooks/useText';
+import type { RallyEntry } from './useRallyEntry';
+
+// Each view reads only its own part of the entry, so a tap redraws only what it changes.
+
+interface Props {
+  entry: RallyEntry;
+}
+
+const useIsOpen = (entry: RallyEntry): boolean => useStore(entry.sheet, ({ rallyId }) => rallyId !== null);
+
+export function EntryMarker({ entry, projection }: Props & { projection: Projection }): ReactElement | null {
+  const spot = useStore(entry.sheet, ({ rallyId, shown: { draft } }) =>
+    rallyId && !draft.isNet ? draft.tap?.spot : undefined,
+  );
+  return spot ? <LandingMarker testID="marker" projection={projection} spot={spot} /> : null;
+}
+
+function EntryCall({ entry }: Props): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const shown = useStore(entry.sheet, (sheet) => sheet.shown);
+  return <CallPanel {...shown} match={entry.match} sideways={width > height} onChange={entry.change} />;
+}
+
+function EntryHitters({ entry }: Props): ReactElement {
+  const hitterId = useStore(entry.sheet, ({ shown }) => shown.outlook.hitterId);
+  return (
+    <HitterPicker
+      lineup={entry.match}
+      value={hitterId}
+      onChange={(chosenHitter) => entry.change({ chosenHitter })}
+    />
+  );
+}
+
+function EntryShots({ entry }: Props): ReactElement {
+  const { t } = useText();
+  const hasHitter = useStore(entry.sheet, ({ shown }) => shown.outlook.hitterId !== null);
+  const canServe = useStore(entry.sheet, ({ shown }) => shown.outlook.canServe);
+  return (
+    <ShotPicker hasHitter={hasHitter} canServe={canServe} onPick={entry.saveShot}>
+      <Button
+        tight
+        testID="sheet-cancel"
+        look="link"
+        label={t('common.cancel')}
+        className="flex-1"
+        onPress={entry.dismiss}
+      />
+    </ShotPicker>
+  );
+}
+
+/** What lies beneath the sheet. */
+export function EntryCover({ entry, children }: Props & { children: ReactNode }): ReactElement {
+  return <Coverable covered={useIsOpen(entry)}>{children}</Coverable>;
+}
+
+export function EntrySheet({ entry }: Props): ReactElement | null {
+  const isOpen = useIsOpen(entry);
+  // The court is drawn first, and the closed sheet is made ready after it.
+  const isReady = useDeferredValue(true, false);
+  if (!isReady && !isOpen) return null;
+  return (
+    <RallySheet
+      open={isOpen}
+      call={<EntryCall entry={entry} />}
+      hitters={<EntryHitters entry={entry} />}
+      shots={<EntryShots entry={entry} />}
+      onDismiss={entry.dismiss}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import { useLayoutEffect, useMemo, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+import {
+  BLANK_DRAFT,
+  type Draft,
+  draftFrom,
+  entryFrom,
+  type Outlook,
+  outlookOf,
+} from '@/components/match/scoring/draft';
+import { type Translate, useText } from '@/hooks/useText';
+import { hideToast, showToast } from '@/hooks/useToast';
+import { type Save, useMatchSave } from '@/hooks/writes';
+import { lightTap } from '@/services/device/haptics';
+import { newId } from '@/services/device/ids';
+import { addRally, type RallyRequest } from '@/services/rallies';
+import type { Entry, Tap } from '@/services/rules/judge';
+import type { Match, MatchRecord, PlayState, ShotType, Side } from '@/services/rules/model';
+import { findGame, presentState } from '@/services/rules/progress';
+import { otherSide, scoreOf } from '@/services/rules/sides';
+
+interface Shown {
+  draft: Draft;
+  before: PlayState;
+  outlook: Outlook;
+}
+
+interface SheetState {
+  /** The rally being entered, or null while the sheet is closed. */
+  rallyId: string | null;
+  present: PlayState;
+  /** A closed sheet keeps what it last showed, so that a new score does not redraw it. */
+  shown: Shown;
+}
+
+/** Its functions never change, and only the sheet and the marker read `sheet`, so a tap redraws little. */
+export interface RallyEntry {
+  match: Match;
+  sheet: StoreApi<SheetState>;
+  begin: (tap: Tap) => void;
+  beginNet: () => void;
+  change: (change: Partial<Draft>) => void;
+  dismiss: () => void;
+  saveShot: (shot: ShotType | null) => void;
+  savePoint: (side: Side) => void;
+}
+
+const shownFor = (match: Match, before: PlayState, draft: Draft): Shown => ({
+  draft,
+  before,
+  outlook: outlookOf(match, before, draft),
+});
+
+function createEntry(
+  sheet: StoreApi<SheetState>,
+  match: Match,
+  gameId: string,
+  save: Save<RallyRequest, MatchRecord>,
+  t: Translate,
+): RallyEntry {
+  const pointIds: Partial<Record<Side, string>> = {};
+  const dismiss = (): void => sheet.setState({ ...sheet.getState(), rallyId: null });
+
+  function show(rallyId: string | null, draft: Draft): void {
+    const { present } = sheet.getState();
+    sheet.setState({ rallyId, present, shown: shownFor(match, present, draft) });
+  }
+
+  const record = (rallyId: string, entry: Entry): Promise<void> =>
+    save({ matchId: match.id, gameId, rallyId, entry }, (saved) => {
+      if (sheet.getState().rallyId === rallyId) dismiss();
+      const state = presentState(findGame(saved, gameId)!);
+      const side = state.servingSide;
+      // Between games the dialog gives the score.
+      if (state.winner && !saved.match.winnerSide) hideToast();
+      else
+        showToast(
+          t('scoring.toast', { side, own: scoreOf(state, side), other: scoreOf(state, otherSide(side)) }),
+        );
+    });
+
+  function begin(tap: Tap | null): void {
+    lightTap();
+    hideToast();
+    show(newId(), draftFrom(tap));
+  }
+
+  return {
+    match,
+    sheet,
+    begin,
+    dismiss,
+    beginNet: () => begin(null),
+    change(change) {
+      const { rallyId, shown } = sheet.getState();
+      show(rallyId, { ...shown.draft, ...change });
+    },
+    saveShot(shot) {
+      const { rallyId, shown } = sheet.getState();
+      const entry = entryFrom(match, shown.draft, shot);
+      if (rallyId && entry) void record(rallyId, entry);
+    },
+    savePoint(side) {
+      // A second tap while the first is being saved reuses its id.
+      const rallyId = (pointIds[side] ??= newId());
+      void record(rallyId, { pointTo: side }).then(() => {
+        if (pointIds[side] === rallyId) delete pointIds[side];
+      });
+    },
+  };
+}
+
+/** A rally's way from the first tap to the saved point. After a failed save the entry stays, with its id. */
+export function useRallyEntry(match: Match, gameId: string, present: PlayState): RallyEntry {
+  const { t } = useText();
+  const save = useMatchSave(addRally);
+  const [sheet] = useState(() =>
+    createStore<SheetState>(() => ({ rallyId: null, present, shown: shownFor(match, present, BLANK_DRAFT) })),
+  );
+  useLayoutEffect(() => {
+    const { rallyId, shown } = sheet.getState();
+    sheet.setState({ rallyId, present, shown: rallyId ? shownFor(match, present, shown.draft) : shown });
+  }, [sheet, match, present]);
+  return useMemo(() => createEntry(sheet, match, gameId, save, t), [sheet, match, gameId, save, t]);
+}

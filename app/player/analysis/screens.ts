@@ -1,0 +1,14 @@
+import type { MatchFilter } from '@/services/analysis/filter';
+import type { ShotType } from '@/services/rules/model';
+import { CompareZonesScreen } from './CompareZonesScreen';
+import { PlayerAnalysisScreen } from './PlayerAnalysisScreen';
+
+export type AnalysisRoutes = {
+  PlayerAnalysis: { playerId: string; matchId?: string };
+  CompareZones: { playerId: string; filter: MatchFilter; shot: ShotType | null };
+};
+
+export const ANALYSIS_SCREENS = {
+  PlayerAnalysis: PlayerAnalysisScreen,
+  CompareZones: CompareZonesScreen,
+};

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { BarTable } from '@/components/charts/BarTable';
+import { useNameOf } from '@/components/shared/names';
+import { Tappable } from '@/components/ui/Tappable';
+import { useText } from '@/hooks/useText';
+import { type Side, SIDES } from '@/services/rules/model';
+import { playersOn, slotName } from '@/services/rules/sides';
+import { type FigureProps, sideColumns, SideHeading, sideRow } from './side-table';
+
+/** Where each side's points came from: the answer at the interval. */
+export function PointSources({
+  onPlayer,
+  ...props
+}: FigureProps & { onPlayer: (playerId: string) => void }): ReactElement {
+  const { t } = useText();
+  const nameOf = useNameOf();
+  const { analysis, match } = props;
+  const linkedNames = (side: Side): ReactElement[] =>
+    playersOn(match, side).map((id) => (
+      <Tappable
+        key={id}
+        testID={`analyse-${slotName(match, id)}`}
+        aria-label={t('graph.analysePlayer', { name: nameOf(id) })}
+        className="min-h-11 justify-center"
+        onPress={() => onPlayer(id)}
+      >
+        <SideHeading isLink side={side} text={nameOf(id)} />
+      </Tappable>
+    ));
+  const [a, b] = SIDES.map((side) => analysis.sides[side].points.total.won.length);
+  return (
+    <BarTable
+      testID="sources"
+      title={t('graph.sources', { score: `${a}–${b}` })}
+      columns={sideColumns(match, nameOf).map((column, at) => ({
+        ...column,
+        heading: linkedNames(SIDES[at]),
+      }))}
+      whyEmpty={t('match.noRallies')}
+      onOpen={props.onOpen}
+      rows={(['own', 'opponent', 'unrecorded'] as const).map((source) =>
+        sideRow(analysis, source, t(`source.won.${source}`), ({ sources }) => ({
+          rallies: sources[source].won,
+        })),
+      )}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import type { Bar, BarColumn, BarRow, OpenRallies } from '@/components/charts/BarTable';
+import { SideBadge } from '@/components/shared/SideBadge';
+import { type NameOf, sideNames } from '@/components/shared/wording';
+import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
+import { SIDE_COLORS } from '@/constants/tokens';
+import type { MatchAnalysis } from '@/services/analysis/match';
+import type { Points } from '@/services/analysis/points';
+import { type Match, type Side, SIDES } from '@/services/rules/model';
+
+// The parts of a bar table that has a column for each side.
+
+export interface FigureProps {
+  match: Match;
+  analysis: MatchAnalysis;
+  onOpen: OpenRallies;
+}
+
+export function SideHeading({
+  side,
+  text,
+  isLink,
+}: {
+  side: Side;
+  text: string;
+  isLink?: boolean;
+}): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1">
+      <SideBadge side={side} />
+      <Text kind="tag" tone={side} tight numberOfLines={2} className={isLink ? 'shrink underline' : 'shrink'}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export const sideColumns = (match: Match, nameOf: NameOf): BarColumn[] =>
+  SIDES.map((side) => {
+    const label = sideNames(match, side, nameOf);
+    return { label, color: SIDE_COLORS[side], heading: <SideHeading side={side} text={label} /> };
+  });
+
+export const sideRow = (
+  { sides }: MatchAnalysis,
+  key: string,
+  label: string,
+  barOf: (points: Points) => Bar,
+): BarRow => ({
+  key,
+  label,
+  bars: SIDES.map((side) => barOf(sides[side].points)),
+});

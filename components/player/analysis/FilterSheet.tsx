@@ -1,0 +1,165 @@
+import { type ReactElement, useState } from 'react';
+import { CardRow } from '@/components/layout/Card';
+import { CardList } from '@/components/layout/CardList';
+import { PlayerPicker } from '@/components/player/PlayerPicker';
+import { useNameOf } from '@/components/shared/names';
+import { joined, matchTitle, versus } from '@/components/shared/wording';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Choices } from '@/components/ui/Choice';
+import { Field } from '@/components/ui/Field';
+import { Sheet } from '@/components/ui/Sheet';
+import { View } from '@/components/ui/View';
+import { useText } from '@/hooks/useText';
+import {
+  type MatchFilter,
+  NO_FILTER,
+  opponentsOf,
+  presetPeriod,
+  PRESETS,
+  spanOf,
+} from '@/services/analysis/filter';
+import type { Match, Player } from '@/services/rules/model';
+import { PeriodFields } from './PeriodFields';
+
+interface Props {
+  playerId: string;
+  /** The player's matches, newest first. */
+  matches: readonly Match[];
+  players: readonly Player[];
+  today: string;
+  filter: MatchFilter;
+  onChange: (change: Partial<MatchFilter>) => void;
+  onDismiss: () => void;
+}
+
+interface OneOfProps {
+  label: string;
+  chosen: string | null | undefined;
+  testID: string;
+  onChoose: () => void;
+  onClear: () => void;
+}
+
+function OneOf({ label, chosen, testID, onChoose, onClear }: OneOfProps): ReactElement {
+  const { t } = useText();
+  const shown = chosen || t('filter.any');
+  return (
+    <Field label={label}>
+      <View className="flex-row items-center">
+        <Button
+          testID={testID}
+          look="tinted"
+          label={shown}
+          aria-label={`${label}: ${shown}`}
+          className="flex-1"
+          onPress={onChoose}
+        />
+        {chosen ? (
+          <IconButton
+            testID={`${testID}-clear`}
+            icon="close"
+            label={t('filter.clearOne', { label })}
+            onPress={onClear}
+          />
+        ) : null}
+      </View>
+    </Field>
+  );
+}
+
+export function FilterSheet({
+  playerId,
+  matches,
+  players,
+  today,
+  filter,
+  onChange,
+  onDismiss,
+}: Props): ReactElement {
+  const { t, day } = useText();
+  const nameOf = useNameOf();
+  const [choosing, setChoosing] = useState<'opponent' | 'match' | null>(null);
+  const back = (): void => setChoosing(null);
+  // A pick shows its figures at once, which the sheet would cover.
+  const choose = (change: Partial<MatchFilter>): void => {
+    onChange(change);
+    onDismiss();
+  };
+
+  if (choosing === 'opponent') {
+    const met = new Set(matches.flatMap((match) => opponentsOf(match, playerId)));
+    return (
+      <PlayerPicker
+        title={t('filter.opponent')}
+        players={players.filter(({ id }) => met.has(id))}
+        onPick={(opponentId) => choose({ opponentId, matchId: null })}
+        onDismiss={back}
+      />
+    );
+  }
+  if (choosing === 'match') {
+    return (
+      <Sheet kind="list" title={t('filter.match')} onDismiss={back}>
+        <CardList
+          inset
+          data={matches}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <CardRow
+              testID={`pick-${item.id}`}
+              title={versus(t, item, nameOf)}
+              subtitle={joined(day(item.date), item.title)}
+              onPress={() => choose({ ...NO_FILTER, matchId: item.id })}
+            />
+          )}
+        />
+      </Sheet>
+    );
+  }
+
+  const match = matches.find(({ id }) => id === filter.matchId);
+  const preset = PRESETS.find((each) => {
+    const { from, to } = presetPeriod(each, today);
+    return from === filter.from && to === filter.to;
+  });
+  return (
+    <Sheet title={t('filter.title')} onDismiss={onDismiss}>
+      <Choices
+        wraps
+        label={t('filter.period')}
+        options={PRESETS.map((value) => ({
+          value,
+          label: t(`filter.preset.${value}`),
+          testID: `period-${value}`,
+        }))}
+        value={preset}
+        onChange={(value) => onChange(presetPeriod(value, today))}
+      />
+      <PeriodFields testID="period" period={filter} span={spanOf(matches, today)} onChange={onChange} />
+      <OneOf
+        testID="filter-opponent"
+        label={t('filter.opponent')}
+        chosen={filter.opponentId && nameOf(filter.opponentId)}
+        onChoose={() => setChoosing('opponent')}
+        onClear={() => onChange({ opponentId: null })}
+      />
+      <OneOf
+        testID="filter-match"
+        label={t('filter.match')}
+        chosen={match && matchTitle(t, match, nameOf)}
+        onChoose={() => setChoosing('match')}
+        onClear={() => onChange({ matchId: null })}
+      />
+      <View className="flex-row gap-2 pt-1">
+        <Button
+          testID="filter-reset"
+          look="tinted"
+          label={t('filter.reset')}
+          className="flex-1"
+          onPress={() => onChange(NO_FILTER)}
+        />
+        <Button testID="filter-done" label={t('common.done')} className="flex-1" onPress={onDismiss} />
+      </View>
+    </Sheet>
+  );
+}

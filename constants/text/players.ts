@@ -1,0 +1,41 @@
+export const en = {
+  players: {
+    add: 'Add player',
+    new: 'New player',
+    empty: 'Add your first player',
+    search: 'Search players',
+    noneFound: 'No player matches this search',
+    name: 'Name',
+    team: 'Team (optional)',
+    teamSaved: 'The team is saved as you type.',
+    edit: 'Edit player',
+    editNamed: 'Edit {{name}}',
+    unknown: 'Unknown player',
+    delete: 'Delete player',
+    deleteMessage: 'Delete {{name}}? This cannot be undone.',
+    cannotDelete: '{{name}} cannot be deleted',
+    editMatches: 'Edit the matches',
+    noMatchesLeft: 'This player is in no match, and can now be deleted',
+  },
+};
+
+export const ja: typeof en = {
+  players: {
+    add: '選手を追加',
+    new: '新しい選手',
+    empty: '最初の選手を追加しましょう',
+    search: '選手を検索',
+    noneFound: '該当する選手がいません',
+    name: '名前',
+    team: '所属（任意）',
+    teamSaved: '所属は入力と同時に保存されます。',
+    edit: '選手を編集',
+    editNamed: '{{name}}を編集',
+    unknown: '不明な選手',
+    delete: '選手を削除',
+    deleteMessage: '{{name}}を削除しますか？元に戻せません。',
+    cannotDelete: '{{name}}は削除できません',
+    editMatches: '試合を編集する',
+    noMatchesLeft: '出場している試合がなくなったので、削除できます',
+  },
+};

@@ -1,0 +1,7 @@
+export const en = {
+  scoreSheet: { title: 'Score sheet' },
+};
+
+export const ja: typeof en = {
+  scoreSheet: { title: 'スコアシート' },
+};
