@@ -1,98 +1,97 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { seeded } from '@/testing/random';
-import { matchOf, player, playOut, scripted } from '@/testing/samples';
-import { expect, test } from './app';
+import type { Page } from '@playwright/test';
+import { LANGUAGES, type Size, SIZES, TOURS, USUAL_SIZE } from '@/testing/screens';
+import { type Step, storedFor } from '@/testing/screens/tour';
+import { type App, expect, test } from './app';
 import { layoutFaults } from './layout-faults';
 
-const NAMES = {
-  A1: 'Long Sample Name Of Forty Characters One',
-  A2: '長い名前の見本'.repeat(6).slice(0, 40),
-  B1: 'W'.repeat(40),
-  B2: 'Short',
-};
-const doubles = (id: string) =>
-  matchOf('doubles', { id, title: 'A sample title that runs to the limit of sixty characters 大会' });
-const CLUB = {
-  players: Object.entries(NAMES).map(([id, name]) => player(id, name, name)),
-  matches: [
-    scripted(doubles('a-live'), 'B*21', 'AB*10'),
-    ...[1, 2, 3].map((seed) => playOut(seeded(seed), doubles(`done-${seed}`))),
-  ],
-};
+/** A folder for pictures of every stop, light and dark. */
+const { SHOTS } = process.env;
 
-// The browser has no system text size, so every text style is enlarged as a phone would at 130%.
-const LARGE_TEXT = [
-  [34, 42],
-  [24, 30],
-  [20, 26],
-  [18, 24],
-  [16, 23],
-  [14, 20],
-  [12, 16],
-  [10, 13],
-]
-  .map(
-    ([size, height]) =>
-      `[class*="text-[${size}px]"]:not([data-testid=notice]) { font-size: ${size * 1.3}px !important; line-height: ${height * 1.3}px !important }`,
-  )
-  .join('\n');
-
-const SCREENS: [string, string[]][] = [
-  ['matches', []],
-  ['scoring', ['match-a-live']],
-  ['interval', ['point-A']],
-  ['sheet', ['net', 'hitter-A1']],
-  ['menu', ['sheet-cancel', 'menu']],
-  ['abandon', ['menu-abandon']],
-  ['game-end', ['dialog-cancel', 'sheet-close', ...Array(10).fill('point-A')]],
-  ['detail', ['leave', 'match-done-1', 'all-points']],
-  ['match-edit', ['edit-match']],
-  ['rally-edit', ['back', 'rally-1', 'edit-rally']],
-  ['graph', ['back', 'graph', 'progression-1']],
-  ['new-match', ['back', 'back', 'new-match', 'slot-A1', 'pick-A1', 'slot-B1', 'pick-B1']],
-  ['picker', ['slot-A1']],
-  ['players', ['sheet-close', 'back', 'tab-players']],
-  ['player-edit', ['edit-player-A1']],
-  ['analysis', ['dialog-cancel', 'player-A1']],
-  ['filters', ['filters']],
-  ['zone', ['sheet-close', 'attack-zone-6']],
-  ['compare', ['sheet-close', 'compare']],
-  ['settings', ['back', 'back', 'tab-settings']],
-  ['erase', ['erase']],
-];
-
-for (const [width, height, isLarge] of [
-  [320, 568, false],
-  [390, 844, false],
-  [390, 844, true],
-  [844, 390, false],
-  [1024, 1366, false],
-] as const) {
-  for (const locale of ['en-GB', 'ja-JP']) {
-    test.describe(`${width}×${height} ${locale}${isLarge ? ' large text' : ''}`, () => {
-      test.use({ viewport: { width, height }, locale });
-
-      test('every screen fits, with 40-character names', async ({ app, page }, info) => {
-        await app.open(CLUB);
-        if (isLarge) await page.addStyleTag({ content: LARGE_TEXT });
-        for (const [screen, taps] of SCREENS) {
-          for (const testId of taps) {
-            await app.tap(testId);
-            await app.pause();
-          }
-          await page.screenshot({ path: info.outputPath(`${screen}.png`) });
-          expect.soft([...new Set(await page.evaluate(layoutFaults))], screen).toEqual([]);
-          if (width !== 390 || isLarge) continue;
-          const { violations } = await new AxeBuilder({ page }).analyze();
-          const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-          expect
-            .soft(
-              serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-              screen,
-            )
-            .toEqual([]);
-        }
-      });
-    });
+async function take(app: App, step: Step) {
+  await app.pause();
+  if (typeof step === 'string') return app.tap(step);
+  if ('type' in step) return app.id(step.into).fill(step.type);
+  if ('court' in step) {
+    const { x, y, width, height } = (await app.id('court').boundingBox())!;
+    return app.page.touchscreen.tap(x + step.court[0] * width, y + step.court[1] * height);
   }
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(step.via)]);
+  await chooser.setFiles({
+    name: 'picked.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(step.file),
+  });
+}
+
+/** Runs in the page. A browser has no system text size, so the type classes are enlarged as a phone would. */
+function scaleText(scale: number) {
+  const rules = [...document.querySelectorAll('[class*="text-["]')].flatMap(({ classList }) =>
+    [...classList].flatMap((name) => {
+      const [, kind, size] = /^(text|leading)-\[(\d+)px\]$/.exec(name) ?? [];
+      const property = kind === 'text' ? 'font-size' : 'line-height';
+      return kind ? `.${CSS.escape(name)} { ${property}: ${Number(size) * scale}px !important }` : [];
+    }),
+  );
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync([...new Set(rules)].join('\n'));
+  document.adoptedStyleSheets = scale === 1 ? [] : [sheet];
+}
+
+/** Runs in the page. Waits for the fonts, and for three frames in which nothing changes. */
+async function settle() {
+  let quietFrames = 0;
+  const observer = new MutationObserver(() => (quietFrames = 0));
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  while (quietFrames++ < 3) {
+    await new Promise(requestAnimationFrame);
+    await document.fonts.ready;
+  }
+  observer.disconnect();
+}
+
+async function resize(page: Page, { width, height, fontScale }: Size) {
+  await page.setViewportSize({ width, height });
+  await page.evaluate(scaleText, fontScale);
+  await page.evaluate(settle);
+}
+
+async function accessFaults(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+}
+
+async function photograph(page: Page, name: string) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(settle);
+    await page.screenshot({ path: `${SHOTS}/${name}-${colorScheme}.png` });
+  }
+}
+
+for (const language of LANGUAGES) {
+  test.describe(`every screen fits in ${language}`, () => {
+    test.use({ locale: { en: 'en-GB', ja: 'ja-JP' }[language] });
+
+    for (const tour of TOURS) {
+      test(tour.title, async ({ app, page }) => {
+        const faults = new Set<string>();
+        await app.open(await storedFor(tour));
+        for (const [stop, steps] of Object.entries(tour.stops)) {
+          for (const step of steps) await take(app, step);
+          for (const size of SIZES) {
+            await resize(page, size);
+            const found = await page.evaluate(layoutFaults);
+            if (SHOTS) await photograph(page, `${tour.area}-${stop}-${size.name}-${language}`);
+            else if (size === USUAL_SIZE && language === 'en') found.push(...(await accessFaults(page)));
+            for (const fault of found) faults.add(`${stop}, ${size.name}: ${fault}`);
+          }
+          await resize(page, USUAL_SIZE);
+        }
+        expect([...faults]).toEqual([]);
+      });
+    }
+  });
 }

@@ -1,0 +1,40 @@
+import { analysis } from './analysis';
+import { backup } from './backup';
+import { graph } from './graph';
+import { launch } from './launch';
+import { matches } from './matches';
+import { players } from './players';
+import { scoring } from './scoring';
+import { settings } from './settings';
+import { sharing } from './sharing';
+
+const AREAS = { launch, scoring, matches, graph, players, analysis, sharing, backup, settings };
+
+/** The environment narrows a run, as in `AREA=scoring,graph SIZE=small LOCALE=ja`. */
+const isWanted = (variable: string, name: string) => process.env[variable]?.split(',').includes(name) ?? true;
+
+/** Every screen, sheet and dialog. The phone's and the browser's layout tests both walk this list. */
+export const TOURS = Object.entries(AREAS)
+  .filter(([area]) => isWanted('AREA', area))
+  .flatMap(([area, tours]) =>
+    tours.map((tour) => ({ ...tour, area, title: `${area}, from ${Object.keys(tour.stops)[0]}` })),
+  );
+
+export const LANGUAGES = (['en', 'ja'] as const).filter((language) => isWanted('LOCALE', language));
+
+export interface Size {
+  name: string;
+  width: number;
+  height: number;
+  fontScale: number;
+}
+
+/** The steps are taken at this size. */
+export const USUAL_SIZE: Size = { name: 'usual', width: 390, height: 844, fontScale: 1 };
+
+export const SIZES: Size[] = [
+  USUAL_SIZE,
+  { ...USUAL_SIZE, name: 'large-text', fontScale: 1.3 },
+  { name: 'small', width: 320, height: 568, fontScale: 1 },
+  { name: 'landscape', width: 844, height: 390, fontScale: 1 },
+].filter(({ name }) => isWanted('SIZE', name));

@@ -1,0 +1,5 @@
+import type { Tour } from './tour';
+
+export const launch: Tour[] = [
+  { stored: async () => new Map(), stops: { 'no-matches': [], 'no-players': ['tab-players'] } },
+];
