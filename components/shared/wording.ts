@@ -2,6 +2,7 @@ import type { Translate, Wording } from '@/hooks/useText';
 import type { Period } from '@/services/analysis/filter';
 import { errorOf, rateOf, sizeOf, type Tally } from '@/services/analysis/views';
 import { columnOf, rowOf, type Zone } from '@/services/analysis/zones';
+import { isolated } from '@/services/export/isolate';
 import type { Format, Lineup, Match, Rally, Score, Side } from '@/services/rules/model';
 import { playersOn } from '@/services/rules/sides';
 
@@ -22,7 +23,7 @@ export const matchTitle = (t: Translate, match: Match, nameOf: NameOf): string =
   match.title || versus(t, match, nameOf);
 
 export const joined = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
+  parts.flatMap((part) => (part ? isolated(part) : [])).join(' · ');
 
 export const percent = (rate: number | null): string => (rate === null ? '–' : `${Math.round(rate * 100)}%`);
 
