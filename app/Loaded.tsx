@@ -5,6 +5,7 @@ import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { useCurrent } from '@/hooks/reads';
 import { explain, useText } from '@/hooks/useText';
 import { Refusal } from '@/services/rules/refusal';
 
@@ -18,7 +19,8 @@ interface Props<Data> {
 export function Loaded<Data>({ query, title, children }: Props<Data>): ReactElement {
   const { t } = useText();
   const navigation = useNavigation();
-  const { data, error, refetch } = query;
+  const { error, refetch } = query;
+  const data = useCurrent(query);
   if (data !== undefined && !error) return children(data);
   return (
     <Screen header={<TitleBar title={title} onBack={navigation.goBack} />}>

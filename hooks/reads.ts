@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { type History, historyOf, listMatches, openMatch } from '@/services/matches';
 import { listPlayers } from '@/services/players';
 import {
@@ -12,6 +13,7 @@ import {
 import { listFaults, loadSettings } from '@/services/settings';
 import type { ListFault } from '@/services/storage/repository-types';
 import { useRepository } from './DataProvider';
+import { HISTORY_KEY, LIBRARY_KEY, recordKey } from './keys';
 
 export interface Library {
   players: Player[];
@@ -20,10 +22,6 @@ export interface Library {
   settings: Settings;
   faults: ListFault[];
 }
-
-export const LIBRARY_KEY = ['library'];
-export const HISTORY_KEY = ['history'];
-export const recordKey = (matchId: string): string[] => ['record', matchId];
 
 const NOTHING: Library = { players: [], matches: [], settings: DEFAULT_SETTINGS, faults: [] };
 
@@ -71,4 +69,12 @@ export function useHistory(playerId: string): UseQueryResult<History> {
     queryFn: () => historyOf(repository, playerId),
     subscribed,
   });
+}
+
+/** A new screen waits for current data. One that is drawn keeps its last, and so its state, until that comes. */
+export function useCurrent<Data>({ data, isStale }: UseQueryResult<Data>): Data | undefined {
+  const [shown, setShown] = useState(isStale ? undefined : data);
+  if (isStale || data === undefined) return shown;
+  if (data !== shown) setShown(data);
+  return data;
 }

@@ -1,10 +1,11 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { startTransition, useMemo, useState } from 'react';
-import type { MatchRecord } from '@/services/rules/model';
+import type { MatchRecord, Settings } from '@/services/rules/model';
 import { Refusal } from '@/services/rules/refusal';
+import { changeSettings } from '@/services/settings';
 import type { Repository } from '@/services/storage/repository-types';
 import { useRepository } from './DataProvider';
-import { HISTORY_KEY, type Library, LIBRARY_KEY, recordKey } from './reads';
+import { refreshEverything, refreshLibrary, refreshRecord } from './refresh';
 import { explain, type Translate, useText } from './useText';
 import { showToast } from './useToast';
 
@@ -19,24 +20,7 @@ export interface Write<Request, Result> {
   isSaving: boolean;
 }
 
-/** Drops what nothing is showing, so that it is never drawn stale, and reads the rest again. */
-export function refreshEverything(client: QueryClient): Promise<void> {
-  client.removeQueries({ type: 'inactive', queryKey: HISTORY_KEY });
-  return client.invalidateQueries();
-}
-
-const refreshRecord: Refresh<MatchRecord> = (client, record) => {
-  const { match } = record;
-  client.setQueryData(recordKey(match.id), record);
-  client.removeQueries({ type: 'inactive', queryKey: HISTORY_KEY });
-  const library = client.getQueryData<Library>(LIBRARY_KEY);
-  const listed = library?.matches.find(({ id }) => id === match.id);
-  if (!library || !listed) return client.invalidateQueries({ queryKey: LIBRARY_KEY });
-  if (listed.status !== match.status) {
-    const matches = library.matches.map((each) => (each === listed ? match : each));
-    client.setQueryData(LIBRARY_KEY, { ...library, matches });
-  }
-};
+export { refreshEverything };
 
 function createSave<Request, Result>(
   client: QueryClient,
@@ -107,7 +91,12 @@ export function useMatchWrite<Request>(service: Service<Request, MatchRecord>): 
   return useTracked(useMatchSave(service));
 }
 
-/** For a change to players, settings or the list of matches. */
+/** For a change to players or the list of matches. */
 export function useWrite<Request, Result>(service: Service<Request, Result>): Write<Request, Result> {
   return useTracked(useSave(service, refreshEverything));
+}
+
+/** Saves the given settings and leaves the others. No match is read again. */
+export function useSettingsSave(): Save<Partial<Settings>, void> {
+  return useSave(changeSettings, refreshLibrary);
 }

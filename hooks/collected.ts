@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type QueryFunctionContext, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { listMatches } from '@/services/matches';
+import type { Match, MatchRecord } from '@/services/rules/model';
+import { playsIn } from '@/services/rules/sides';
+import type { Repository } from '@/services/storage/repository-types';
+import { useRepository } from './DataProvider';
+import { digestKey, HISTORY_KEY, recordKey } from './keys';
+
+export interface Collected<Item> {
+  /** One for each readable match, newest first. An unchanged match keeps its object. */
+  items: Item[];
+  unreadable: Match[];
+}
+
+interface Collection<Item> {
+  includes: (match: Match) => boolean;
+  keyOf: (matchId: string) => string[];
+  itemOf: (record: MatchRecord) => Item;
+  /** Taps are answered between steps. */
+  matchesPerStep: number;
+}
+
+/** Reads only the matches whose item is missing from the cache or out of date. */
+async function collect<Item>(
+  repository: Repository,
+  { client, signal }: QueryFunctionContext,
+  { includes, keyOf, itemOf, matchesPerStep }: Collection<Item>,
+): Promise<Collected<Item>> {
+  const matches = (await listMatches(repository)).filter(includes);
+  const items = new Map<string, Item>();
+  for (const { id } of matches) {
+    const state = client.getQueryState<Item>(keyOf(id));
+    if (state?.data && !state.isInvalidated) items.set(id, state.data);
+  }
+  const isMissing = ({ id }: Match): boolean => !items.has(id);
+  const missing = matches.filter(isMissing);
+  for (let at = 0; at < missing.length; at += matchesPerStep) {
+    if (at > 0) await new Promise((resume) => setTimeout(resume, 0));
+    const step = missing.slice(at, at + matchesPerStep);
+    const { records } = await repository.read((tables) => tables.records.list(step));
+    if (signal.aborted) throw new Error('The matches have changed, or no screen waits for them');
+    for (const record of records) {
+      const { id } = record.match;
+      items.set(id, itemOf(record));
+      client.setQueryData(keyOf(id), items.get(id));
+    }
+  }
+  return {
+    items: matches.map(({ id }) => items.get(id)).filter((item) => item !== undefined),
+    unreadable: matches.filter(isMissing),
+  };
+}
+
+function useCollected<Item>(
+  key: string[],
+  collection: Collection<Item>,
+  enabled = true,
+): UseQueryResult<Collected<Item>> {
+  const repository = useRepository();
+  return useQuery({
+    queryKey: [...HISTORY_KEY, ...key],
+    queryFn: (context) => collect(repository, context, collection),
+    subscribed: useIsFocused(),
+    enabled,
+  });
+}
+
+export function useRecordsOf(playerId: string): UseQueryResult<Collected<MatchRecord>> {
+  return useCollected(['player', playerId], {
+    includes: (match) => playsIn(match, playerId),
+    keyOf: recordKey,
+    itemOf: (record) => record,
+    matchesPerStep: 100,
+  });
+}
+
+/** A small digest of every stored match. The rallies are let go, since thousands of matches would fill a phone. */
+export function useDigests<Digest>(
+  digestOf: (record: MatchRecord) => Digest,
+  enabled?: boolean,
+): UseQueryResult<Collected<Digest>> {
+  return useCollected(
+    ['digests'],
+    { includes: () => true, keyOf: digestKey, itemOf: digestOf, matchesPerStep: 16 },
+    enabled,
+  );
+}
