@@ -3,6 +3,8 @@ export const LIGHT = {
   page: '#F6F6F6',
   surface: '#FFFFFF',
   sunken: '#ECECEC',
+  /** The chosen segment, on its sunken track. */
+  raised: '#FFFFFF',
   line: '#E6E6E6',
   field: '#8C8D8D',
   scrim: '#000000',

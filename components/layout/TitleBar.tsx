@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button, type ButtonProps, IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
@@ -11,7 +11,11 @@ interface Props {
   title: string;
   subtitle?: string;
   onBack?: () => void;
+  /** Solid, unless it names a quieter `look`. */
   action?: ButtonProps;
+  onMenu?: () => void;
+  /** Icon buttons, before the action. */
+  children?: ReactNode;
 }
 
 export function BackButton({ onPress }: { onPress: () => void }): ReactElement {
@@ -19,9 +23,12 @@ export function BackButton({ onPress }: { onPress: () => void }): ReactElement {
   return <IconButton testID="back" icon="arrow-back" label={t('common.back')} onPress={onPress} />;
 }
 
-export function TitleBar({ title, subtitle, onBack, action }: Props): ReactElement {
+export function TitleBar({ title, subtitle, onBack, action, onMenu, children }: Props): ReactElement {
+  const { t } = useText();
   return (
-    <View className={`min-h-[60px] flex-row items-center gap-1 py-2 pr-4 ${onBack ? 'pl-1' : 'pl-4'}`}>
+    <View
+      className={`min-h-[60px] flex-row items-center gap-1 py-2 ${onMenu || (children && !action) ? 'pr-1' : 'pr-4'} ${onBack ? 'pl-1' : 'pl-4'}`}
+    >
       {onBack && <BackButton onPress={onBack} />}
       <View className="flex-1 pr-1">
         <Text
@@ -38,7 +45,9 @@ export function TitleBar({ title, subtitle, onBack, action }: Props): ReactEleme
           </Text>
         ) : null}
       </View>
+      {children}
       {action && <Button tight {...action} />}
+      {onMenu && <IconButton testID="menu" icon="more-vert" label={t('common.menu')} onPress={onMenu} />}
     </View>
   );
 }

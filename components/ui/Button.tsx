@@ -1,21 +1,39 @@
 import type { ReactElement } from 'react';
-import { COLORS } from '@/constants/tokens';
+import { tv } from 'tailwind-variants/lite';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
-import { Text } from './Text';
+import { Text, type Tone } from './Text';
 
-const LOOKS = {
-  solid: { box: 'border-teal-600 bg-teal-600', tone: 'onSolid', icon: COLORS.white },
-  tinted: { box: 'border-field bg-surface', tone: 'ink', icon: COLORS.ink },
-  link: { box: 'border-transparent', tone: 'accent', icon: COLORS.teal[700] },
-  danger: { box: 'border-danger bg-danger', tone: 'onSolid', icon: COLORS.white },
-  dangerLink: { box: 'border-transparent', tone: 'danger', icon: COLORS.red[700] },
-  disabled: { box: 'border-line bg-line', tone: 'muted', icon: COLORS.muted },
-} as const;
+const button = tv({
+  base: 'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-[10px] py-1.5',
+  variants: {
+    look: {
+      solid: 'bg-accent px-3.5',
+      tinted: 'bg-accent-tint px-3',
+      plain: 'bg-sunken px-3',
+      outline: 'border border-line px-3.5',
+      link: 'px-2',
+      danger: 'bg-danger px-3.5',
+      dangerLink: 'px-2',
+    },
+  },
+});
+
+type Look = keyof typeof button.variants.look;
+
+const LABEL_TONES: Record<Look, Tone> = {
+  solid: 'onSolid',
+  tinted: 'accent',
+  plain: 'ink',
+  outline: 'ink',
+  link: 'accent',
+  danger: 'onSolid',
+  dangerLink: 'danger',
+};
 
 export interface ButtonProps extends TappableProps {
   label: string;
-  look?: Exclude<keyof typeof LOOKS, 'disabled'>;
+  look?: Look;
   icon?: IconName;
   tight?: boolean;
 }
@@ -25,17 +43,15 @@ export function Button({
   look = 'solid',
   icon,
   tight,
-  className = '',
+  className,
   ...props
 }: ButtonProps): ReactElement {
-  const { box, tone, icon: iconColor } = LOOKS[props.disabled ? 'disabled' : look];
+  const isGreyed = props.disabled && look !== 'link' && look !== 'dangerLink';
+  const tone = props.disabled ? 'muted' : LABEL_TONES[look];
   return (
-    <Tappable
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-lg border px-3 py-1.5 ${box} ${className}`}
-      {...props}
-    >
-      {icon && <Icon name={icon} size={18} color={iconColor} />}
-      <Text kind="label" tone={tone} tight={tight} className="shrink text-center">
+    <Tappable className={button({ look: isGreyed ? 'plain' : look, className })} {...props}>
+      {icon && <Icon name={icon} size={18} tone={tone} />}
+      <Text kind="label" tone={tone} tight={tight} whole numberOfLines={2} className="shrink text-center">
         {label}
       </Text>
     </Tappable>
@@ -45,12 +61,17 @@ export function Button({
 interface IconButtonProps extends TappableProps {
   label: string;
   icon: IconName;
+  tone?: Tone;
 }
 
-export function IconButton({ label, icon, ...props }: IconButtonProps): ReactElement {
+export function IconButton({ label, icon, tone = 'ink', ...props }: IconButtonProps): ReactElement {
   return (
-    <Tappable aria-label={label} className="h-11 w-11 items-center justify-center" {...props}>
-      <Icon name={icon} color={props.disabled ? COLORS.grey : COLORS.ink} />
+    <Tappable
+      aria-label={label}
+      className={`h-11 w-11 items-center justify-center ${props.disabled ? 'opacity-30' : ''}`}
+      {...props}
+    >
+      <Icon name={icon} tone={tone} />
     </Tappable>
   );
 }

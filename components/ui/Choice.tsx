@@ -1,7 +1,25 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { tv } from 'tailwind-variants/lite';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 import { View } from './View';
+
+// Only the chosen one has an outline, so colour is not the only sign.
+const tile = tv({
+  base: 'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-[10px] border-2 px-1 py-[3px]',
+  variants: {
+    state: {
+      chosen: 'border-accent bg-accent-tint',
+      open: 'border-sunken bg-sunken',
+      disabled: 'border-page bg-page',
+    },
+  },
+});
+
+const segment = tv({
+  base: 'min-h-11 min-w-11 shrink grow items-center justify-center rounded-[10px] border px-2 py-1',
+  variants: { isChosen: { true: 'border-accent bg-raised', false: 'border-transparent' } },
+});
 
 export interface ChoiceProps extends TappableProps {
   label: string;
@@ -11,23 +29,21 @@ export interface ChoiceProps extends TappableProps {
   leading?: ReactNode;
 }
 
-/** A tile among alternatives. The chosen one has a heavier border, so colour is not the only sign. */
+/** A tile among alternatives. */
 export function Choice({
   label,
   selected,
-  lines,
+  lines = 2,
   leading,
   children,
-  className = '',
+  className,
   ...props
 }: ChoiceProps): ReactElement {
-  const border = selected ? 'border-2 border-teal-500 bg-teal-50 px-[5px] py-[3px]' : 'border px-1.5 py-1';
-  const rest = props.disabled ? 'border-line bg-page' : 'border-field bg-surface';
   return (
     <Tappable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-lg ${border} ${selected ? '' : rest} ${className}`}
+      className={tile({ state: selected ? 'chosen' : props.disabled ? 'disabled' : 'open', className })}
       {...props}
     >
       {leading}
@@ -36,6 +52,7 @@ export function Choice({
           kind="label"
           tone={selected ? 'accent' : props.disabled ? 'muted' : 'ink'}
           tight
+          whole
           numberOfLines={lines}
           className="text-center"
         >
@@ -54,52 +71,47 @@ export interface Option<Value> {
   testID?: string;
 }
 
-type TileProps<Value> = Option<Value> & {
-  selected: boolean;
-  className: string;
-  onChange: (value: Value) => void;
-};
-
-function Tile<Value>({ value, detail, onChange, ...tile }: TileProps<Value>): ReactElement {
-  return (
-    <Choice {...tile} onPress={() => onChange(value)}>
-      {detail}
-    </Choice>
-  );
-}
-
-const OptionTile = memo(Tile) as typeof Tile;
-
-interface ChoicesProps<Value> {
+export interface OneOfProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
-  /** Lets the tiles take their own width and flow onto more lines. */
-  wraps?: boolean;
-  /** Keeps tiles of their own width on one line, for a parent that scrolls sideways. */
-  inLine?: boolean;
 }
 
+/** A choice of one: segments on a track. */
 export function Choices<Value>({
   label,
   options,
   value,
   onChange,
-  wraps,
-  inLine,
-}: ChoicesProps<Value>): ReactElement {
+}: OneOfProps<Value> & { wraps?: boolean; inLine?: boolean }): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className={`flex-row gap-1.5 ${wraps ? 'flex-wrap' : ''}`}>
-      {options.map((option) => (
-        <OptionTile
-          key={String(option.value)}
-          {...option}
-          selected={option.value === value}
-          className={wraps ? 'max-w-full grow' : inLine ? 'min-w-[72px]' : 'flex-1'}
-          onChange={onChange}
-        />
-      ))}
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-[10px] bg-sunken">
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Tappable
+            key={String(option.value)}
+            testID={option.testID}
+            role="radio"
+            aria-checked={isChosen}
+            className={segment({ isChosen })}
+            onPress={() => onChange(option.value)}
+          >
+            <Text
+              kind="label"
+              tone={isChosen ? 'accent' : 'soft'}
+              tight
+              whole
+              numberOfLines={2}
+              className="text-center"
+            >
+              {option.label}
+            </Text>
+            {option.detail}
+          </Tappable>
+        );
+      })}
     </View>
   );
 }

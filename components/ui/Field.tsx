@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ComponentRef, type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { COLORS, FONTS } from '@/constants/tokens';
+import { FONTS } from '@/constants/tokens';
 import { Text } from './Text';
+import { useColors } from './theme';
 import { View } from './View';
 
 interface FieldProps {
@@ -26,31 +27,40 @@ export function Field({ label, error, children }: FieldProps): ReactElement {
   );
 }
 
-const INPUT = {
-  minHeight: 44,
-  paddingHorizontal: 12,
-  paddingVertical: 8,
-  borderWidth: 1,
-  borderRadius: 8,
-  borderColor: COLORS.field,
-  backgroundColor: COLORS.white,
-  color: COLORS.ink,
-  fontFamily: FONTS.regular,
-  fontSize: 16,
-};
+const TYPED = { minHeight: 44, minWidth: 0, fontFamily: FONTS.regular, fontSize: 16 };
+const BOX = { ...TYPED, paddingHorizontal: 12, paddingVertical: 8, borderWidth: 1, borderRadius: 10 };
+
+const KINDS = {
+  text: { style: BOX },
+  number: {
+    inputMode: 'numeric',
+    selectTextOnFocus: true,
+    style: { ...BOX, paddingHorizontal: 4, fontFamily: FONTS.bold, fontSize: 20, textAlign: 'center' },
+  },
+  lines: { multiline: true, style: { ...BOX, height: 120, textAlignVertical: 'top' } },
+  /** For a parent that draws the box. */
+  bare: { style: { ...TYPED, flex: 1 } },
+} satisfies Record<string, TextInputProps>;
 
 // Left uncontrolled: writing the value back mid-composition breaks Japanese input.
-type InputProps = Omit<TextInputProps, 'value' | 'defaultValue'> & { label: string; initialText?: string };
+export interface InputProps extends Omit<TextInputProps, 'value' | 'defaultValue' | 'style'> {
+  label: string;
+  initialText?: string;
+  kind?: keyof typeof KINDS;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
 
-export function Input({ label, initialText, ...props }: InputProps): ReactElement {
+export function Input({ label, initialText, kind = 'text', ...props }: InputProps): ReactElement {
+  const colors = useColors();
   const [defaultValue] = useState(initialText);
   return (
     <TextInput
       aria-label={label}
       defaultValue={defaultValue}
       autoCorrect={false}
-      placeholderTextColor={COLORS.muted}
-      style={INPUT}
+      placeholderTextColor={colors.muted}
+      {...KINDS[kind]}
+      style={{ ...KINDS[kind].style, color: colors.ink, borderColor: colors.field }}
       {...props}
     />
   );

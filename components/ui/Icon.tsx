@@ -1,24 +1,25 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
-import { COLORS } from '@/constants/tokens';
 import { TextBox } from './TextBox';
+import { type Tone, TONES } from './tones';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
 interface Props {
   name: IconName;
   size?: number;
+  tone?: Tone;
   color?: string;
 }
 
 /** The font is loaded at launch, so an icon is one character of text. */
-export function Icon({ name, size = 24, color = COLORS.soft }: Props): ReactElement {
+export function Icon({ name, size = 24, tone = 'soft', color }: Props): ReactElement {
   return (
     <TextBox
       aria-hidden
       allowFontScaling={false}
-      className="shrink-0"
-      style={{ fontFamily: MaterialIcons.getFontFamily(), fontSize: size, color }}
+      className={`shrink-0 ${TONES[tone]}`}
+      style={{ fontFamily: MaterialIcons.getFontFamily(), fontSize: size, ...(color && { color }) }}
     >
       {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
     </TextBox>

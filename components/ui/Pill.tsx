@@ -7,12 +7,13 @@ const pill = tv({
   slots: { box: 'rounded-full px-3 py-1', text: 'text-center' },
   variants: {
     look: {
-      accent: { box: 'bg-teal-100', text: 'text-teal-700' },
-      won: { box: 'bg-green-100', text: 'text-green-700' },
-      lost: { box: 'bg-red-100', text: 'text-red-700' },
-      grey: { box: 'bg-grey', text: 'text-soft' },
-      A: { box: 'bg-teal-600', text: 'text-white' },
-      B: { box: 'bg-orange-600', text: 'text-white' },
+      accent: { box: 'bg-accent-tint', text: 'text-accent-ink' },
+      won: { box: 'bg-won-tint', text: 'text-won-ink' },
+      lost: { box: 'bg-lost-tint', text: 'text-lost-ink' },
+      grey: { box: 'bg-sunken', text: 'text-soft' },
+      notice: { box: 'bg-notice', text: 'text-ink' },
+      A: { box: 'bg-side-a', text: 'text-on-solid' },
+      B: { box: 'bg-side-b', text: 'text-on-solid' },
     },
   },
 });

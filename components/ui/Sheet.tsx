@@ -15,7 +15,7 @@ interface Props {
   /** A sheet that must open within a frame stays mounted, and is shown and hidden with this. */
   open?: boolean;
   /** `list` is tall and leaves scrolling to its content; `bare` has no title row and dims little. */
-  kind?: 'form' | 'list' | 'bare';
+  kind?: 'form' | 'menu' | 'list' | 'bare';
   children: ReactNode;
 }
 
@@ -75,7 +75,11 @@ export function Sheet({ title, onDismiss, open = true, kind = 'form', children }
             <View className="flex-1">{children}</View>
           ) : (
             <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-              <View className={kind === 'bare' ? 'px-3 pb-3' : 'gap-3 px-4 pb-4'}>{children}</View>
+              <View
+                className={kind === 'bare' ? 'px-3 pb-3' : kind === 'menu' ? 'px-4 pb-3' : 'gap-3 px-4 pb-4'}
+              >
+                {children}
+              </View>
             </ScrollView>
           )}
         </View>

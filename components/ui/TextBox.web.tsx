@@ -7,6 +7,7 @@ const LINE_LIMITS = ['whitespace-pre-wrap', 'truncate', 'line-clamp-2 whitespace
 export function TextBox({
   className,
   numberOfLines = 0,
+  adjustsFontSizeToFit,
   testID,
   role,
   style,
@@ -21,7 +22,7 @@ export function TextBox({
       aria-level={role === 'heading' ? 2 : undefined}
       aria-live={props['aria-live']}
       aria-hidden={props['aria-hidden']}
-      className={`text ${LINE_LIMITS[numberOfLines]} ${className}`}
+      className={`text ${adjustsFontSizeToFit ? 'whole' : ''} ${LINE_LIMITS[numberOfLines]} ${className}`}
       style={style as CSSProperties}
     >
       {children}
