@@ -1,4 +1,5 @@
 import { seenFrom } from '@/services/rules/court';
+import { fillUpTo } from '@/services/rules/fill';
 import { type Entry, judge } from '@/services/rules/judge';
 import type {
   Format,
@@ -11,7 +12,7 @@ import type {
   ShotType,
   Side,
 } from '@/services/rules/model';
-import { gamesToWin, openingState, stateAfter } from '@/services/rules/play';
+import { gamesToWin, openingState, stateAfter, withService } from '@/services/rules/play';
 import { replayMatch } from '@/services/rules/replay';
 import { everyoneIn, otherSide, playersOn, sideOf } from '@/services/rules/sides';
 import { memoryStore } from '@/services/storage/memory-store';
@@ -69,10 +70,14 @@ export const shotAt = (
   calledOut: false,
 });
 
-/** A game is a list of entries, or a script such as "AB*20 A A": who won each rally. */
-export function scripted(match: Match, ...games: (string | Entry[])[]): MatchFacts {
-  const entriesOf = (script: string): Entry[] =>
-    script.split(' ').flatMap((word) => {
+/**
+ * A game is a list of entries, or a script such as "AB*20 A A": who won each rally.
+ * "=11-7" is a Set score, and "=11-7/B2/A1" one that names the next server and receiver.
+ */
+export function scripted(match: Match, ...games: (string | (Entry | string)[])[]): MatchFacts {
+  const movesOf = (script: string): (Entry | string)[] =>
+    script.split(' ').flatMap((word): (Entry | string)[] => {
+      if (word.startsWith('=')) return [word];
       const [sides, times = '1'] = word.split('*');
       return [...sides.repeat(Number(times))].map((side) => ({ pointTo: side as Side }));
     });
@@ -80,12 +85,33 @@ export function scripted(match: Match, ...games: (string | Entry[])[]): MatchFac
     match,
     games: games.map((game, at) => {
       const id = `${match.id}-g${at + 1}`;
-      let state = openingState(match, OPENING, at + 1);
-      const rallies = (typeof game === 'string' ? entriesOf(game) : game).map((entry, seq) => {
-        const { call } = judge(match, state, entry);
-        state = stateAfter(match, at + 1, state, call.pointTo);
-        return { ...call, id: `${id}-r${seq + 1}`, createdAt: Date.parse(WHEN) };
+      const rallies: RallyFacts[] = [];
+      const stamp = (ahead: number) => ({
+        id: `${id}-r${rallies.length + ahead + 1}`,
+        createdAt: Date.parse(WHEN),
       });
+      let state = openingState(match, OPENING, at + 1);
+
+      function ralliesOf(move: Entry | string): RallyFacts[] {
+        if (typeof move !== 'string') return [{ ...judge(match, state, move).call, ...stamp(0) }];
+        const [score, serverId, receiverId] = move.slice(1).split('/');
+        const [scoreA, scoreB] = score.split('-').map(Number);
+        return fillUpTo(
+          match,
+          state,
+          { scoreA, scoreB },
+          stamp,
+          serverId ? { serverId, receiverId } : undefined,
+        );
+      }
+
+      for (const move of [game].flat().flatMap((part) => (typeof part === 'string' ? movesOf(part) : part))) {
+        for (const rally of ralliesOf(move)) {
+          rallies.push(rally);
+          state = stateAfter(match, at + 1, state, rally.pointTo);
+          if (rally.serviceAfter) state = withService(match, state, rally.serviceAfter);
+        }
+      }
       return { id, ...OPENING, rallies };
     }),
   };

@@ -43,6 +43,14 @@ export const en = {
     lost: 'Lost',
     notCounted: 'Not counted',
   },
+  scoreProblem: {
+    notNumber: 'Enter both scores as whole numbers.',
+    same: 'That is the score already.',
+    falls: 'Neither score can fall below {{score}}. Use Undo to go back.',
+    overCap: 'A game ends as soon as one side reaches {{cap}}.',
+    pastEnd: 'The game would have ended at {{score}}.',
+    unfinished: 'A game is not over at this score.',
+  },
   verdict: {
     in: 'In, point to {{side}}',
     out: 'Out, point to {{side}}',
@@ -98,6 +106,14 @@ export const ja: typeof en = {
     won: '得点',
     lost: '失点',
     notCounted: '集計外',
+  },
+  scoreProblem: {
+    notNumber: '両方の点数を整数で入力してください。',
+    same: '現在のスコアと同じです。',
+    falls: '{{score}}より低い点数にはできません。戻すには「取り消す」を使ってください。',
+    overCap: 'どちらかが{{cap}}点に達した時点でゲームは終わります。',
+    pastEnd: 'このゲームは{{score}}で終わっているはずです。',
+    unfinished: 'このスコアではゲームは終わりません。',
   },
   verdict: {
     in: 'イン、{{side}}の得点',

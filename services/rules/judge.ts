@@ -29,19 +29,23 @@ export interface Judgement {
   isClose: boolean;
 }
 
+const NO_SPOT = { landingX: null, landingY: null };
+
+export const pointOnly = (pointTo: Side): Call => ({
+  hitterId: null,
+  shotType: null,
+  landing: null,
+  ...NO_SPOT,
+  pointTo,
+});
+
 export function judge(match: Match, before: PlayState, entry: Entry): Judgement {
-  const noSpot = { landingX: null, landingY: null };
-  if ('pointTo' in entry) {
-    return {
-      call: { hitterId: null, shotType: null, landing: null, ...noSpot, pointTo: entry.pointTo },
-      isClose: false,
-    };
-  }
+  if ('pointTo' in entry) return { call: pointOnly(entry.pointTo), isClose: false };
   const { hitterId, shotType, tap } = entry;
   const side = sideOf(match, hitterId);
   if (!tap)
     return {
-      call: { hitterId, shotType, landing: 'net', ...noSpot, pointTo: otherSide(side) },
+      call: { hitterId, shotType, landing: 'net', ...NO_SPOT, pointTo: otherSide(side) },
       isClose: false,
     };
 

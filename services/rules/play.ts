@@ -5,11 +5,12 @@ import type {
   PlayState,
   Score,
   ScoringSystem,
+  Service,
   ServiceCourt,
   Settings,
   Side,
 } from './model';
-import { otherSide, partnerOf, playersOn, scoreOf, sideOf } from './sides';
+import { bySide, otherSide, partnerOf, playersOn, scoreOf, sideOf } from './sides';
 
 /** The caps on offer for each game length, the default first. */
 export const CAP_CHOICES: Record<GameLength, readonly number[]> = {
@@ -25,11 +26,15 @@ const intervalScore = (system: ScoringSystem): number => Math.ceil(system.points
 export const serviceCourtAt = (serverScore: number): ServiceCourt =>
   serverScore % 2 === 0 ? 'right' : 'left';
 
+const winsGame = (system: ScoringSystem, own: number, other: number): boolean =>
+  own >= system.cap || (own >= system.pointsPerGame && own - other >= 2);
+
+export const winnerAt = (system: ScoringSystem, { scoreA, scoreB }: Score): Side | null =>
+  winsGame(system, scoreA, scoreB) ? 'A' : winsGame(system, scoreB, scoreA) ? 'B' : null;
+
 /** Whether `side` wins the game by taking the next rally. */
-export function hasGamePoint(system: ScoringSystem, score: Score, side: Side): boolean {
-  const next = scoreOf(score, side) + 1;
-  return next >= system.cap || (next >= system.pointsPerGame && next - scoreOf(score, otherSide(side)) >= 2);
-}
+export const hasGamePoint = (system: ScoringSystem, score: Score, side: Side): boolean =>
+  winsGame(system, scoreOf(score, side) + 1, scoreOf(score, otherSide(side)));
 
 export function openingState(lineup: Lineup, opening: Opening, gameIndex: number): PlayState {
   const { firstServerId: serverId, firstReceiverId: receiverId } = opening;
@@ -74,6 +79,18 @@ export function stateAfter(
     endsChanged: before.endsChanged !== (atInterval && gameIndex === match.bestOf),
     atInterval,
     winner: hasGamePoint(match, before, pointTo) ? pointTo : null,
+  };
+}
+
+/** Stands the named players in the service courts. The last rally still says which side serves, and from where. */
+export function withService(lineup: Lineup, state: PlayState, service: Service): PlayState {
+  const inCourt = bySide((side) => (side === state.servingSide ? state.serverId : state.receiverId));
+  for (const id of [service.receiverId, service.serverId]) inCourt[sideOf(lineup, id)] = id;
+  return {
+    ...state,
+    serverId: inCourt[state.servingSide],
+    receiverId: inCourt[otherSide(state.servingSide)],
+    rightCourt: state.serviceCourt === 'right' ? inCourt : bySide((side) => partnerOf(lineup, inCourt[side])),
   };
 }
 

@@ -20,6 +20,10 @@ export const findGame = (record: MatchRecord, gameId: string | undefined): GameR
 export const countedGames = (record: MatchRecord): GameRecord[] =>
   record.games.filter((played) => played.isCounted);
 
+/** The games that a result lists. Once play has stopped, one without rallies was never begun. */
+export const gamesInResult = (record: MatchRecord): GameRecord[] =>
+  countedGames(record).filter(({ rallies }) => rallies.length > 0 || record.match.status === 'in_progress');
+
 export const unfinishedGames = (record: MatchRecord): GameRecord[] =>
   countedGames(record).filter(({ game }) => game.status === 'in_progress');
 
@@ -29,7 +33,7 @@ export const gameToScore = (record: MatchRecord): GameRecord =>
   unfinishedGames(record).at(-1) ?? lastCountedGame(record);
 
 export const acceptsRallies = (record: MatchRecord, played: GameRecord): boolean =>
-  record.match.status !== 'abandoned' && unfinishedGames(record).includes(played);
+  record.match.status !== 'abandoned' && !record.match.ending && unfinishedGames(record).includes(played);
 
 /** The side that serves first in the next game, or null if no game can be started now. */
 export function nextGameServer(record: MatchRecord): Side | null {

@@ -1,6 +1,6 @@
 import type { GameFacts, GameRecord, Match, MatchRecord, Opening, Rally, Side } from './model';
-import { gamesToWin, openingState, stateAfter } from './play';
-import { sideOf } from './sides';
+import { gamesToWin, openingState, stateAfter, withService } from './play';
+import { otherSide, sideOf } from './sides';
 
 /** The last game's winner serves first, so an edit that changes that winner trades the two roles. */
 function openingAfter(match: Match, stored: Opening, previousWinner: Side | null): Opening {
@@ -22,6 +22,7 @@ function replayGame(
   const rallies = facts.rallies.map((rally, position): Rally => {
     if (!state.winner) {
       state = stateAfter(match, index, state, rally.pointTo);
+      if (rally.serviceAfter) state = withService(match, state, rally.serviceAfter);
       states.push(state);
     }
     return {
@@ -61,10 +62,18 @@ function replayGame(
   };
 }
 
-type Outcome = Pick<Match, 'status' | 'winnerSide'>;
+type Outcome = Pick<Match, 'status' | 'winnerSide' | 'ending'>;
 
-export const hasOutcome = (match: Match | undefined, { status, winnerSide }: Outcome): boolean =>
-  match?.status === status && match.winnerSide === winnerSide;
+export const hasOutcome = (match: Match | undefined, { status, winnerSide, ending }: Outcome): boolean =>
+  match?.status === status && match.winnerSide === winnerSide && match.ending?.kind === ending?.kind;
+
+/** `winner` is the side that the rallies make the winner. Nobody retires from a match that is over. */
+function outcomeOf({ status, ending }: Match, winner: Side | null): Outcome {
+  if (ending && !(winner && ending.kind === 'retired'))
+    return { status: 'completed', winnerSide: otherSide(ending.side), ending };
+  if (status === 'abandoned') return { status, winnerSide: null, ending: null };
+  return { status: winner ? 'completed' : 'in_progress', winnerSide: winner, ending: null };
+}
 
 /** Derives every score, server, end and status from the ordered rallies. */
 export function replayMatch(match: Match, gameFacts: readonly GameFacts[]): MatchRecord {
@@ -73,15 +82,13 @@ export function replayMatch(match: Match, gameFacts: readonly GameFacts[]): Matc
   let winner: Side | null = null;
   for (const facts of gameFacts) {
     const opening = openingAfter(match, facts, games.at(-1)?.game.winnerSide ?? null);
-    const played: GameRecord = replayGame(match, facts, games.length + 1, opening, winner === null);
+    const index = games.length + 1;
+    const played: GameRecord = replayGame(match, facts, index, opening, !winner && index <= match.bestOf);
     games.push(played);
     const { winnerSide } = played.game;
     if (played.isCounted && winnerSide && ++gamesWon[winnerSide] === gamesToWin(match)) winner = winnerSide;
   }
-  const outcome: Outcome =
-    match.status === 'abandoned'
-      ? { status: 'abandoned', winnerSide: null }
-      : { status: winner ? 'completed' : 'in_progress', winnerSide: winner };
+  const outcome = outcomeOf(match, winner);
   // The same match stays the same object, so that what depends on it alone is not redrawn.
   return { match: hasOutcome(match, outcome) ? match : { ...match, ...outcome }, games, gamesWon };
 }

@@ -15,6 +15,9 @@ export const sideOf = (lineup: Lineup, playerId: string): Side =>
 
 export const scoreOf = (score: Score, side: Side): number => (side === 'A' ? score.scoreA : score.scoreB);
 
+export const withPoints = ({ scoreA, scoreB }: Score, side: Side, points: number): Score =>
+  side === 'A' ? { scoreA: scoreA + points, scoreB } : { scoreA, scoreB: scoreB + points };
+
 export const playersPerSide = (format: Format): number => (format === 'singles' ? 1 : 2);
 
 /** A singles player is their own partner, so that one serving rule covers both formats. */
