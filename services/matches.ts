@@ -72,7 +72,11 @@ export const startMatch = (repository: Repository, request: NewMatch): Promise<M
     return replayMatch(match, games);
   });
 
-const changeMatch = (repository: Repository, matchId: string, change: Partial<Match>): Promise<MatchRecord> =>
+export const changeMatch = (
+  repository: Repository,
+  matchId: string,
+  change: Partial<Match>,
+): Promise<MatchRecord> =>
   repository.write(async ({ matches, records }) => {
     const before = await records.get(matchId);
     const record = replayMatch(
@@ -93,6 +97,13 @@ export const setEndsSwapped = (
   repository: Repository,
   request: Pick<Match, 'id' | 'endsSwapped'>,
 ): Promise<MatchRecord> => changeMatch(repository, request.id, { endsSwapped: request.endsSwapped });
+
+export async function saveNote(
+  repository: Repository,
+  { id, note }: Pick<Match, 'id' | 'note'>,
+): Promise<MatchRecord> {
+  return changeMatch(repository, id, { note: note.trim() });
+}
 
 /** A player put in another's place takes over that place's serves and shots. */
 export const editMatch = (

@@ -43,6 +43,12 @@ export const en = {
     continue: 'Continue scoring',
     resume: 'Resume',
   },
+  note: {
+    title: 'Note',
+    label: 'Note on this match',
+    hint: 'Tactics, conditions, what to work on',
+    tooLong: '{{length}} characters. Use at most {{limit}}',
+  },
   edit: {
     title: 'Edit rally',
     insertTitle: 'Insert a rally',
@@ -110,6 +116,12 @@ export const ja: typeof en = {
     withoutSpot: 'ネット・得点のみの{{count}}件は非表示',
     continue: '入力を続ける',
     resume: '再開',
+  },
+  note: {
+    title: 'メモ',
+    label: 'この試合のメモ',
+    hint: '戦術、コンディション、次への課題など',
+    tooLong: '現在{{length}}文字です。{{limit}}文字以内にしてください',
   },
   edit: {
     title: 'ラリーを編集',

@@ -7,6 +7,7 @@ import { everyoneIn, playersPerSide, playsIn, sideOf } from './sides';
 
 const MAX_NAME_LENGTH = 40;
 const MAX_TITLE_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 500;
 export const ERASE_WORD = 'DELETE';
 
 export type PlayerDetails = Pick<Player, 'id' | 'name' | 'team'>;
@@ -25,6 +26,9 @@ export function playerProblem(details: PlayerDetails, players: readonly Player[]
 
 export const titleProblem = (title: string): RefusalCode | null =>
   codePoints(title.trim()) > MAX_TITLE_LENGTH ? 'titleTooLong' : null;
+
+export const noteProblem = (note: string): 'noteTooLong' | null =>
+  codePoints(note.trim()) > MAX_NOTE_LENGTH ? 'noteTooLong' : null;
 
 export function lineupProblem(lineup: Lineup & { format: Format }): RefusalCode | null {
   const needed = playersPerSide(lineup.format);

@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from 'react';
+import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { Dialog } from '@/components/ui/Dialog';
+import { TextField } from '@/components/ui/Field';
+import { useText } from '@/hooks/useText';
+import { useMatchWrite } from '@/hooks/writes';
+import { saveNote } from '@/services/matches';
+import type { Match } from '@/services/rules/model';
+import { codePoints } from '@/services/rules/names';
+import { MAX_NOTE_LENGTH, noteProblem } from '@/services/rules/validation';
+
+export function NoteDialog({ match, onDismiss }: { match: Match; onDismiss: () => void }): ReactElement {
+  const { t } = useText();
+  const { save, isSaving } = useMatchWrite(saveNote);
+  const [initial] = useState(match.note);
+  const [note, setNote] = useState(initial);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const isChanged = note.trim() !== initial;
+  const problem = noteProblem(note);
+  if (isLeaving) {
+    return (
+      <ConfirmDialog
+        title={t('common.discardTitle')}
+        message={t('common.discardMessage')}
+        confirmLabel={t('common.discard')}
+        onConfirm={onDismiss}
+        onDismiss={() => setIsLeaving(false)}
+      />
+    );
+  }
+  return (
+    <Dialog
+      title={t('note.title')}
+      locked={isSaving}
+      onDismiss={isChanged ? () => setIsLeaving(true) : onDismiss}
+      action={{
+        label: t('common.save'),
+        disabled: problem !== null,
+        onPress: isChanged ? () => void save({ id: match.id, note }, onDismiss) : onDismiss,
+      }}
+    >
+      <TextField
+        testID="note-input"
+        label={t('note.label')}
+        placeholder={t('note.hint')}
+        initialText={note}
+        error={problem && t('note.tooLong', { length: codePoints(note.trim()), limit: MAX_NOTE_LENGTH })}
+        multiline
+        autoFocus
+        onChangeText={setNote}
+      />
+    </Dialog>
+  );
+}
