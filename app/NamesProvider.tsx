@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Names } from '@/components/shared/names';
-import type { NameOf } from '@/components/shared/wording';
 import { type Library, useLibraryQuery } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
+import { shownNames } from '@/services/export/shown-names';
 import type { Player } from '@/services/rules/model';
 
 const playersIn = ({ players }: Library): Player[] => players;
@@ -11,7 +11,13 @@ const playersIn = ({ players }: Library): Player[] => players;
 export function NamesProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useText();
   const players = useLibraryQuery(playersIn).data;
-  const names = new Map(players?.map(({ id, name }) => [id, name]));
-  const nameOf: NameOf = (playerId) => names.get(playerId) ?? t('players.unknown');
-  return <Names value={nameOf}>{children}</Names>;
+  const lookups = useMemo(() => {
+    const names = shownNames(players ?? []);
+    const byId = new Map(players?.map((player) => [player.id, player]));
+    return {
+      nameOf: (playerId: string) => names.get(playerId) ?? t('players.unknown'),
+      playerOf: (playerId: string) => byId.get(playerId),
+    };
+  }, [players, t]);
+  return <Names value={lookups}>{children}</Names>;
 }
