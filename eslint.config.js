@@ -9,6 +9,7 @@ const ASYNC_STORAGE = {
 };
 
 const zone = (target, from, except) => ({ target, from, except });
+const PURE = ['rules', 'analysis', 'export', 'search'].map((folder) => `./services/${folder}`);
 const USE_CASES = './services/*.ts';
 
 module.exports = defineConfig([
@@ -42,7 +43,7 @@ module.exports = defineConfig([
           message: "In a browser React Native's own components ignore class names: use a style.",
         },
       ],
-      // Imports run one way: app → hooks → services → storage → rules, and analysis → rules.
+      // Imports run one way: app → hooks → services → storage → rules, and export → analysis → rules.
       'import/no-restricted-paths': [
         'error',
         {
@@ -51,15 +52,11 @@ module.exports = defineConfig([
             zone(['./hooks', './services', './constants'], './components'),
             zone(['./services', './constants'], './hooks'),
             zone('./components', './hooks', ['./useText.ts']),
-            zone(
-              ['./components', './services/rules', './services/analysis'],
-              ['./services/storage', './services/device'],
-            ),
-            zone(
-              ['./components', './services/rules', './services/analysis', './services/storage'],
-              USE_CASES,
-            ),
-            zone(['./services/rules', './services/storage'], './services/analysis'),
+            zone(['./components', ...PURE], ['./services/storage', './services/device']),
+            zone(['./components', ...PURE, './services/storage'], USE_CASES),
+            zone([...PURE, './services/storage'], './services/backup'),
+            zone(['./services/rules', './services/storage'], ['./services/analysis', './services/search']),
+            zone(['./services/rules', './services/analysis', './services/storage'], './services/export'),
           ],
         },
       ],
@@ -67,7 +64,7 @@ module.exports = defineConfig([
   },
   { files: ['services/storage/device-store.ts'], rules: { 'no-restricted-imports': 'off' } },
   {
-    files: ['services/{rules,analysis}/**'],
+    files: ['services/{rules,analysis,export,search}/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', 'node:*'] }],

@@ -11,5 +11,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform === 'web' && PHONE_ONLY.includes(name) ? `absent-${name}` : name,
     platform,
   );
+// A module runs when it is first used, so launch pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

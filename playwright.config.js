@@ -19,6 +19,8 @@ module.exports = defineConfig({
     locale: 'en-GB',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
+    // Only the offline tests let it copy the whole app.
+    serviceWorkers: 'block',
     launchOptions,
   },
   webServer: { command: `sirv dist --dev --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },

@@ -1,9 +1,16 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 import { ScoringScreen } from '@/app/match/scoring/ScoringScreen';
 import { CrashBoundary } from '@/components/shared/CrashBoundary';
 import { COLORS } from '@/constants/tokens';
+import { keepOffline } from '@/services/device/install';
+import { followInBrowser, stateBeforeReload } from './browser-history';
 import { GRAPH_SCREENS } from './match/graph/screens';
 import { MATCH_SCREENS } from './match/screens';
 import { ANALYSIS_SCREENS } from './player/analysis/screens';
@@ -27,8 +34,17 @@ const THEME: Theme = {
 };
 
 export function Navigator(): ReactElement {
+  const navigation = useNavigationContainerRef<Routes>();
+  const [initialState] = useState(stateBeforeReload);
+  useEffect(() => followInBrowser(navigation), [navigation]);
+  useEffect(keepOffline, []);
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      initialState={initialState}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ navigation, children }) => (

@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance, type TFunction } from 'i18next';
 import { createStore, useStore } from 'zustand';
 import { en, ja } from '@/constants/text';
+import { isolated } from '@/services/export/isolate';
 import { type Language, LANGUAGES } from '@/services/rules/model';
 import { Refusal } from '@/services/rules/refusal';
 
@@ -34,7 +35,7 @@ void i18n.init({
   resources: { en: { translation: en }, ja: { translation: ja } },
   lng: 'en',
   initAsync: false,
-  interpolation: { escapeValue: false },
+  interpolation: { escape: isolated },
 });
 
 function wordingFor(language: Language): Wording {

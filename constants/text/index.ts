@@ -4,6 +4,7 @@ import * as data from './data';
 import * as graph from './graph';
 import * as match from './match';
 import * as players from './players';
+import * as safekeeping from './safekeeping';
 import * as scoring from './scoring';
 import * as sharing from './sharing';
 import * as terms from './terms';
@@ -15,6 +16,7 @@ export const en = {
   ...graph.en,
   ...match.en,
   ...players.en,
+  ...safekeeping.en,
   ...scoring.en,
   ...sharing.en,
   ...terms.en,
@@ -27,6 +29,7 @@ export const ja: typeof en = {
   ...graph.ja,
   ...match.ja,
   ...players.ja,
+  ...safekeeping.ja,
   ...scoring.ja,
   ...sharing.ja,
   ...terms.ja,
