@@ -1,0 +1,55 @@
+import { format } from 'node:util';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
+import { cloneElement, createRef } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-css-interop';
+import 'react-native-css-interop/dist/runtime/components';
+import { USUAL_SIZE } from '../screens';
+import { boxOf, frameOf, layOut } from './layout';
+import { setWindow } from './window';
+
+StyleSheet.registerCompiled(phoneTools.styles);
+
+// The preset's View cannot be measured. This one answers from Yoga, at once, as the real one does.
+const { render } = View.prototype;
+function laidOut({ host }) {
+  layOut(host.current);
+  return host.current;
+}
+Object.defineProperties(
+  View.prototype,
+  Object.getOwnPropertyDescriptors({
+    render() {
+      return cloneElement(render.call(this), { ref: (this.host ??= createRef()) });
+    },
+    get offsetWidth() {
+      return Math.round(frameOf(laidOut(this)).width);
+    },
+    get offsetHeight() {
+      return Math.round(frameOf(laidOut(this)).height);
+    },
+    measureLayout(other, answer) {
+      const [box, origin] = [boxOf(laidOut(this)), boxOf(other.host.current)];
+      answer(box.x - origin.x, box.y - origin.y, box.width, box.height);
+    },
+  }),
+);
+
+const warnings: string[] = [];
+console.warn = console.error = (...parts) => void warnings.push(format(...parts));
+
+beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+  getLocales.mockReturnValue([{ languageCode: 'en' }]);
+  setWindow(USUAL_SIZE);
+});
+
+afterEach(async () => {
+  await cleanup();
+  await act(() => jest.runOnlyPendingTimersAsync());
+  expect([...new Set(warnings.splice(0))]).toEqual([]);
+});

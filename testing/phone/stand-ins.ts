@@ -1,0 +1,27 @@
+// Stand-ins for the native modules. Where a library ships its own, that one is used.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
+jest.mock('expo-font', () => {
+  const { fontFiles } = jest.requireActual('./fonts');
+  return {
+    useFonts: (files) => [Boolean(Object.assign(fontFiles, files)), null],
+    loadAsync: async (files) => void Object.assign(fontFiles, files),
+    isLoaded: (family) => family in fontFiles,
+  };
+});
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: async () => {} }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
