@@ -12,7 +12,7 @@ const DAMAGES = {
   'with a row of the wrong shape': [(raw) => raw.replace(/\n[^\n]*\n]}$/, '\n["x",{}]\n]}'), 'damaged'],
   'of the wrong shape': [() => '{"v":1,"rows":{}}', 'damaged'],
   empty: [() => '', 'damaged'],
-  'of a newer version': [(raw) => raw.replace('"v":1', '"v":2'), 'newerData'],
+  'of a newer version': [(raw) => raw.replace('"v":2', '"v":3'), 'newerData'],
 };
 
 const point = (matchId) => ({ matchId, gameId: `${matchId}-g1`, rallyId: 'new', entry: { pointTo: 'A' } });

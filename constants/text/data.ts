@@ -41,8 +41,10 @@ export const en = {
     playerInUse_one: 'This player is in {{count}} match. Replace the player there, or delete the match.',
     playerInUse_other:
       'This player is in {{count}} matches. Replace the player there, or delete the matches.',
+    playedTogether: 'Both played in one match ({{value}}), so they cannot be one player',
     titleTooLong: 'A title can have 60 characters at most',
     badDate: 'The date is not a day of the calendar',
+    badYear: 'Enter a year from 1900 to 2099',
     needSingles: 'Singles needs 1 player on each side',
     needDoubles: 'Doubles needs 2 players on each side',
     playerTwice: 'A player cannot take two places in a match',
@@ -111,8 +113,10 @@ export const ja: typeof en = {
     playerInUse_one: 'この選手は{{count}}試合に出場しています。選手を差し替えるか、試合を削除してください。',
     playerInUse_other:
       'この選手は{{count}}試合に出場しています。選手を差し替えるか、試合を削除してください。',
+    playedTogether: '2人は同じ試合（{{value}}）に出場しているため、統合できません',
     titleTooLong: 'タイトルは60文字までです',
     badDate: '日付が正しくありません',
+    badYear: '年は1900〜2099の範囲で入力してください',
     needSingles: 'シングルスは各サイドに1人必要です',
     needDoubles: 'ダブルスは各サイドに2人必要です',
     playerTwice: '同じ選手を1試合で2回選ぶことはできません',

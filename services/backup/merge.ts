@@ -21,7 +21,14 @@ function recast({ match, games }: MatchFacts, idOf: (filedId: string) => string)
       id: game.id,
       firstServerId: idOf(game.firstServerId),
       firstReceiverId: idOf(game.firstReceiverId),
-      rallies: game.rallies.map((rally) => ({ ...rally, hitterId: rally.hitterId && idOf(rally.hitterId) })),
+      rallies: game.rallies.map((rally) => ({
+        ...rally,
+        hitterId: rally.hitterId && idOf(rally.hitterId),
+        serviceAfter: rally.serviceAfter && {
+          serverId: idOf(rally.serviceAfter.serverId),
+          receiverId: idOf(rally.serviceAfter.receiverId),
+        },
+      })),
     })),
   };
 }

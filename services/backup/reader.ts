@@ -1,9 +1,16 @@
 import * as v from 'valibot';
 import { metresBetween, nearestIn, roundSpot, spotOf, targetHalf } from '../rules/court';
-import { DEFAULT_SETTINGS, type Match, type MatchFacts, type Player, type Settings } from '../rules/model';
+import {
+  DEFAULT_SETTINGS,
+  type Match,
+  type MatchFacts,
+  MAX_GAMES,
+  type Player,
+  type Settings,
+} from '../rules/model';
 import { Refusal, refuseIf } from '../rules/refusal';
 import { everyoneIn, otherSide, playsIn, sideOf } from '../rules/sides';
-import { capProblem, detailsProblem, openingProblem, playerProblem } from '../rules/validation';
+import { capProblem, lineupProblem, openingProblem, playerProblem, titleProblem } from '../rules/validation';
 import {
   appSchema,
   BACKUP_VERSION,
@@ -114,7 +121,7 @@ function fileRally(
 
 function assemble(match: Match, games: GameInMatch[], place: string): MatchFacts {
   games.sort((a, b) => a.index - b.index);
-  if (!games.length || games.length > match.bestOf || games.some(({ index }, at) => index !== at + 1)) {
+  if (!games.length || games.length > MAX_GAMES || games.some(({ index }, at) => index !== at + 1)) {
     throw new Refusal('badGames', { place });
   }
   if (games[0].firstServerId !== match.firstServerId) throw new Refusal('badOpening', { place });
@@ -139,13 +146,13 @@ export function* readBackup(bytes: Uint8Array): Generator<number, Backup> {
 
   const players = byId('players', lists.players, playerSchema, (player, place) => {
     refuseIf(playerProblem(player, []), { place });
-    return { ...player, hand: null, formerIds: [] };
+    return player;
   });
   const matches = byId('matches', lists.matches, matchSchema, (filed, place) => {
-    refuseIf(detailsProblem(filed) ?? capProblem(filed), { place });
+    refuseIf(titleProblem(filed.title) ?? lineupProblem(filed) ?? capProblem(filed), { place });
     if (!everyoneIn(filed).every((id) => players.has(id))) throw new Refusal('unknownPlayer', { place });
     return {
-      match: { ...filed, winnerSide: null, ending: null, note: '', takenBackAt: null, isGuessed: false },
+      match: { ...filed, winnerSide: null },
       games: [] as GameInMatch[],
       place,
     };

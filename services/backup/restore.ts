@@ -50,7 +50,8 @@ export const restoreBackup = (
     async (tables) => {
       const additions = await missingFrom(tables, backup);
       const hasSettings = (await tables.settings.get()) !== undefined;
-      await tables.records.add(additions, onProgress);
+      await tables.records.add(additions);
+      await onProgress(1);
       if (backup.settings && !hasSettings) await quietly(tables.settings.put(backup.settings));
       return countsOf(additions);
     },

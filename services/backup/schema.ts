@@ -2,8 +2,10 @@ import * as v from 'valibot';
 import { SPOT_LIMITS } from '../rules/court';
 import { isCalendarDay } from '../rules/days';
 import {
+  ENDING_KINDS,
   FORMATS,
   GAME_LENGTHS,
+  HANDS,
   LANDINGS,
   LANGUAGES,
   MATCH_LENGTHS,
@@ -13,7 +15,7 @@ import {
 } from '../rules/model';
 
 export const BACKUP_APP = 'badminton-score-analysis';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
 
 const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
@@ -53,7 +55,15 @@ export const listsSchema = v.object({
   settings: v.nullish(settingsSchema, null),
 });
 
-export const playerSchema = v.object({ id, name: text, team: text, createdAt: instant, updatedAt: instant });
+export const playerSchema = v.object({
+  id,
+  name: text,
+  team: text,
+  hand: v.nullish(v.picklist(HANDS), null),
+  formerIds: v.optional(v.array(id), () => []),
+  createdAt: instant,
+  updatedAt: instant,
+});
 
 // Scores, winners and servers in the file are not read: replay derives them again.
 export const matchSchema = v.object({
@@ -69,6 +79,10 @@ export const matchSchema = v.object({
   firstServerId: id,
   status: v.picklist(MATCH_STATUSES),
   endsSwapped: v.optional(v.boolean(), false),
+  ending: v.nullish(v.object({ kind: v.picklist(ENDING_KINDS), side: v.picklist(SIDES) }), null),
+  note: text,
+  takenBackAt: v.nullish(instant, null),
+  isGuessed: v.optional(v.boolean(), false),
   createdAt: instant,
   updatedAt: instant,
 });
@@ -93,6 +107,8 @@ export const rallySchema = v.object({
   landingY: coordinate,
   pointTo: v.picklist(SIDES),
   createdAt: time,
+  filled: v.optional(v.boolean()),
+  serviceAfter: v.optional(v.object({ serverId: id, receiverId: id })),
 });
 
 export type FiledGame = v.InferOutput<typeof gameSchema>;

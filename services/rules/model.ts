@@ -2,6 +2,8 @@ export const SIDES = ['A', 'B'] as const;
 export const FORMATS = ['singles', 'doubles'] as const;
 export const GAME_LENGTHS = [21, 15, 11] as const;
 export const MATCH_LENGTHS = [3, 1] as const;
+/** A match may hold this many games whatever its best-of, so that the best-of can be corrected. */
+export const MAX_GAMES = 3;
 export const MATCH_STATUSES = ['in_progress', 'completed', 'abandoned'] as const;
 export const LANDINGS = ['in', 'out', 'net'] as const;
 export const ENDING_KINDS = ['retired', 'disqualified', 'walkover'] as const;
@@ -56,6 +58,12 @@ export interface Lineup {
   sideB: string[];
 }
 
+/** Who sits in a repaired match whose players are lost. No `Player` has these ids. */
+export const PLACEHOLDERS: Lineup = { sideA: ['?A1', '?A2'], sideB: ['?B1', '?B2'] };
+
+export const isPlaceholder = (playerId: string): boolean =>
+  PLACEHOLDERS.sideA.includes(playerId) || PLACEHOLDERS.sideB.includes(playerId);
+
 export interface ScoringSystem {
   pointsPerGame: GameLength;
   cap: number;
@@ -81,7 +89,7 @@ export interface Match extends Lineup, ScoringSystem {
   note: string;
   /** The time of the last Undo, deletion or Resume. A restore brings back nothing older unasked. */
   takenBackAt: string | null;
-  /** A repair guessed the players, date and rules, and the user has not confirmed them. */
+  /** A repair rebuilt the match, and the user has not confirmed its players, date, rules and score. */
   isGuessed: boolean;
   createdAt: string;
   updatedAt: string;

@@ -1,39 +1,37 @@
 import * as v from 'valibot';
-
-const FORMAT_VERSION = 1;
-const OPENING = `{"v":${FORMAT_VERSION},`;
+import { isoTime, isTime } from '../rules/days';
+import { STORAGE_VERSION, upgradeRows, type ValueKind } from './upgrades';
 
 export type Fault = 'damaged' | 'newerData';
 
-/** The last `count` rows exist only if the match `matchId` does. */
-export interface Pending {
-  matchId: string;
-  count: number;
+export interface RowReader<T> {
+  kind: ValueKind;
+  /** Takes a row of the newest format. Null for one that is not valid. */
+  decode(row: unknown): T | null;
 }
 
 export interface Unpacked<T> {
   /** With a fault, the rows that can still be read. */
   items: T[];
   fault: Fault | null;
-  pending?: Pending;
+  takenBackAt?: string;
 }
 
-const versionSchema = v.object({ v: v.number() });
+const STATED_VERSION = /^\{"v":([1-9]\d*)/;
+const versionSchema = v.object({ v: v.pipe(v.number(), v.integer(), v.minValue(1)) });
 const envelopeSchema = v.object({
-  v: v.literal(FORMAT_VERSION),
+  ...versionSchema.entries,
+  takenBackAt: v.optional(v.custom<number>(isTime)),
   rows: v.custom<unknown[]>(Array.isArray),
-  pending: v.optional(
-    v.object({ matchId: v.string(), count: v.pipe(v.number(), v.integer(), v.minValue(1)) }),
-  ),
 });
 
-/** One row a line, so that the rows before a cut can still be read. */
-export function pack(rows: readonly unknown[], pending?: Pending): string {
-  const lines = rows.map((row) => JSON.stringify(row)).join(',\n');
-  return `${OPENING}${pending ? `"pending":${JSON.stringify(pending)},` : ''}"rows":[\n${lines}\n]}`;
+/** One row a line, so that the rows around a damaged one can still be read. */
+export function pack(rows: readonly unknown[], takenBackAt: string | null = null): string {
+  const stamp = takenBackAt ? `"takenBackAt":${Date.parse(takenBackAt)},` : '';
+  return `{"v":${STORAGE_VERSION},${stamp}"rows":[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]}`;
 }
 
-function parseOrUndefined(text: string): unknown {
+export function parseOrUndefined(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
@@ -41,19 +39,34 @@ function parseOrUndefined(text: string): unknown {
   }
 }
 
-const salvage = (raw: string): unknown[] =>
-  raw.startsWith(OPENING) ? raw.split('\n').map((line) => parseOrUndefined(line.replace(/,$/, ''))) : [];
+const decoded = <T>(reader: RowReader<T>, version: number, rows: unknown[]): T[] =>
+  upgradeRows(reader.kind, version, rows)
+    .map(reader.decode)
+    .filter((item) => item !== null);
 
-/** `decode` gives null for a row that is not valid. An absent value is an empty list. */
-export function unpack<T>(raw: string | null, decode: (row: unknown) => T | null): Unpacked<T> {
+/** Where the version is lost too, the one that reads the most lines is taken. */
+function readableLines<T>(raw: string, reader: RowReader<T>, version: number): T[] {
+  const rows = raw.split('\n').map((line) => parseOrUndefined(line.replace(/,$/, '')));
+  const versions = version ? [version] : Array.from({ length: STORAGE_VERSION }, (_, at) => at + 1);
+  return versions
+    .map((each) => decoded(reader, each, rows))
+    .reduce((most, items) => (items.length >= most.length ? items : most));
+}
+
+/** An absent value is an empty list. */
+export function unpack<T>(raw: string | null, reader: RowReader<T>): Unpacked<T> {
   if (raw === null) return { items: [], fault: null };
   const json = parseOrUndefined(raw);
-  const envelope = v.is(envelopeSchema, json) ? json : null;
-  if (!envelope && v.is(versionSchema, json) && json.v > FORMAT_VERSION)
-    return { items: [], fault: 'newerData' };
-  const rows = envelope?.rows ?? salvage(raw);
-  const items = rows.map(decode).filter((item) => item !== null);
-  return envelope && items.length === rows.length
-    ? { items, fault: null, pending: envelope.pending }
-    : { items, fault: 'damaged' };
+  if (v.is(envelopeSchema, json) && json.v <= STORAGE_VERSION) {
+    const items = decoded(reader, json.v, json.rows);
+    return {
+      items,
+      fault: items.length === json.rows.length ? null : 'damaged',
+      takenBackAt: json.takenBackAt === undefined ? undefined : isoTime(json.takenBackAt),
+    };
+  }
+  const version = v.is(versionSchema, json) ? json.v : Number(STATED_VERSION.exec(raw)?.[1] ?? 0);
+  return version > STORAGE_VERSION
+    ? { items: [], fault: 'newerData' }
+    : { items: readableLines(raw, reader, version), fault: 'damaged' };
 }

@@ -1,6 +1,6 @@
 import type { Match, Player, Settings } from '../rules/model';
 import { refuseIf } from '../rules/refusal';
-import { pack, type Pending, unpack, type Unpacked } from './envelope';
+import { pack, unpack, type Unpacked } from './envelope';
 import { matchCodec, playerCodec, type RowCodec, settingsCodec } from './rows';
 import { type ListKey, MATCHES_KEY, PLAYERS_KEY, SETTINGS_KEY } from './store';
 import type { Values } from './values';
@@ -8,8 +8,9 @@ import type { Values } from './values';
 /** A list that is stored whole under one key. */
 export interface StoredList<T> {
   read(): Promise<Unpacked<T>>;
-  /** Refuses if the stored value cannot be read in full, so that it is never overwritten. */
-  write(items: T[], pending?: Pending): Promise<void>;
+  /** The value to store. Refuses if the present one cannot be read in full, so that it is never overwritten. */
+  replacement(items: readonly T[]): Promise<string>;
+  write(items: T[]): Promise<void>;
 }
 
 export interface Lists {
@@ -23,38 +24,33 @@ function storedList<T>(values: Values, key: ListKey, codec: RowCodec<T>): Stored
 
   async function read(): Promise<Unpacked<T>> {
     const raw = await values.get(key);
-    if (last?.raw !== raw) last = { raw, list: unpack(raw, codec.decode) };
+    if (last?.raw !== raw) last = { raw, list: unpack(raw, codec) };
     return last.list;
+  }
+
+  async function replacement(items: readonly T[]): Promise<string> {
+    refuseIf((await read()).fault, { subject: key });
+    return pack(items.map(codec.encode));
   }
 
   return {
     read,
-    async write(items, pending) {
-      refuseIf((await read()).fault, { subject: key });
-      const raw = pack(items.map(codec.encode), pending);
+    replacement,
+    async write(items) {
+      const raw = await replacement(items);
       await values.set(key, raw);
-      last = { raw, list: { items, fault: null, pending } };
+      last = { raw, list: { items, fault: null } };
     },
   };
 }
 
-export function storedLists(values: Values): Lists {
-  const matches = storedList(values, MATCHES_KEY, matchCodec);
-  const players = storedList(values, PLAYERS_KEY, playerCodec);
+export const storedLists = (values: Values): Lists => ({
+  players: storedList(values, PLAYERS_KEY, playerCodec),
+  matches: storedList(values, MATCHES_KEY, matchCodec),
+  settings: storedList(values, SETTINGS_KEY, settingsCodec),
+});
 
-  /** Hides the players of a restore whose matches were never committed. */
-  async function readPlayers(): Promise<Unpacked<Player>> {
-    const list = await players.read();
-    const { pending } = list;
-    if (!pending) return list;
-    const { items, fault } = await matches.read();
-    const isCommitted = fault !== null || items.some(({ id }) => id === pending.matchId);
-    return isCommitted ? list : { ...list, items: list.items.slice(0, -pending.count) };
-  }
-
-  return {
-    matches,
-    players: { read: readPlayers, write: players.write },
-    settings: storedList(values, SETTINGS_KEY, settingsCodec),
-  };
-}
+/** Replaces the items with the same ids, and appends the rest. */
+export const upsert = <T extends { id: string }>(items: readonly T[], changed: readonly T[]): T[] => [
+  ...new Map([...items, ...changed].map((item) => [item.id, item])).values(),
+];

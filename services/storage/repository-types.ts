@@ -1,8 +1,17 @@
-import type { Additions } from '../backup/merge';
-import type { Game, Match, MatchRecord, Player, Rally, RallyFacts, Settings } from '../rules/model';
+import type {
+  Game,
+  Match,
+  MatchFacts,
+  MatchRecord,
+  Player,
+  Rally,
+  RallyFacts,
+  Settings,
+} from '../rules/model';
 import type { Fault } from './envelope';
+import type { GameHeader } from './game-rows';
 import type { UnreadableMatch } from './match-values';
-import type { GameHeader } from './rows';
+import type { Rewrite } from './rewrite';
 import type { ListKey } from './store';
 
 export interface GameRef {
@@ -25,14 +34,15 @@ export interface ListFault {
 
 export type Progress = (shareDone: number) => Promise<void>;
 
-/** Every `put`, `remove` and `add` has one committing write. If it throws, nothing has changed. */
+/** Every `put`, `remove`, `add` and `rewrite` has one committing write. If it throws, nothing has changed. */
 export interface Tables {
   players: Collection<Player>;
-  /** A listed match's status is a cache; its record has the replayed one. */
+  /** A listed match's status is a cache; its record has the replayed one, and the latest `takenBackAt`. */
   matches: Collection<Match>;
   games: {
     list(matchId: string): Promise<Game[]>;
     get(ref: GameRef): Promise<Game | undefined>;
+    /** Adds a game, or corrects the first server and receiver of any game. */
     put(matchId: string, game: GameHeader): Promise<MatchRecord>;
     remove(ref: GameRef): Promise<MatchRecord>;
   };
@@ -49,14 +59,15 @@ export interface Tables {
   records: {
     get(matchId: string): Promise<MatchRecord>;
     list(matches: readonly Match[]): Promise<{ records: MatchRecord[]; unreadable: UnreadableMatch[] }>;
-    add(additions: Additions, onProgress?: Progress): Promise<void>;
+    add(additions: { players: Player[]; matches: MatchFacts[] }): Promise<void>;
     /** Brings the listed status in line with the replayed one. Never throws for a failed write. */
-    cacheStatus(record: MatchRecord): Promise<void>;
+    cacheStatus(record: MatchRecord): Promise<MatchRecord>;
   };
   settings: {
     get(): Promise<Settings | undefined>;
     put(settings: Settings): Promise<void>;
   };
+  rewrite(change: Rewrite, onProgress?: Progress): Promise<void>;
   faults(): Promise<ListFault[]>;
   sweep(): Promise<void>;
   eraseAll(): Promise<void>;

@@ -1,32 +1,56 @@
 import { withoutRally, withRallies, withRally } from '../rules/corrections';
-import type { GameFacts, MatchFacts, MatchRecord, Rally, RallyFacts } from '../rules/model';
+import { isoTime, latestOf } from '../rules/days';
+import {
+  type GameFacts,
+  type Match,
+  type MatchFacts,
+  type MatchRecord,
+  MAX_GAMES,
+  type Rally,
+  type RallyFacts,
+} from '../rules/model';
 import { findGame } from '../rules/progress';
 import { Refusal } from '../rules/refusal';
 import { hasOutcome, replayMatch } from '../rules/replay';
-import { addMatches, type Parts, settlePlayers, sweep } from './add-matches';
-import { type StoredList, storedLists } from './lists';
+import { type GameHeader, unpackGames } from './game-rows';
+import { type StoredList, storedLists, upsert } from './lists';
 import { matchValues } from './match-values';
 import type { Collection, GameRef, ListFault, Repository, Tables } from './repository-types';
-import { type KeyValueStore, LIST_KEYS, ralliesKey } from './store';
+import { rewrite } from './rewrite';
+import { type StagedValues, stagedValues } from './staging';
+import { gamesKey, type KeyValueStore, LIST_KEYS, ralliesKey } from './store';
+import { sweep } from './unlisted';
 import { guardedValues, quietly } from './values';
-
-const upsert = <T extends { id: string }>(items: T[], item: T): T[] =>
-  items.some(({ id }) => id === item.id)
-    ? items.map((old) => (old.id === item.id ? item : old))
-    : [...items, item];
 
 function collection<T extends { id: string }>(stored: StoredList<T>): Collection<T> {
   const list = async (): Promise<T[]> => (await stored.read()).items;
   return {
     list,
     get: async (id) => (await list()).find((item) => item.id === id),
-    put: async (item) => stored.write(upsert(await list(), item)),
+    put: async (item) => stored.write(upsert(await list(), [item])),
     remove: async (id) => stored.write((await list()).filter((item) => item.id !== id)),
   };
 }
 
-function createTables(parts: Parts): Tables {
-  const { values, lists, contents } = parts;
+/** The stamp is later than the last one and than all that it takes back, even if another phone's clock was ahead. */
+function takenBack(match: Match, removed: readonly RallyFacts[]): Match {
+  const earlier = Date.parse(latestOf(match.takenBackAt, match.updatedAt)!);
+  const time = Math.max(Date.now(), earlier + 1, ...removed.map(({ createdAt }) => createdAt));
+  return { ...match, takenBackAt: isoTime(time) };
+}
+
+/** Moves `updatedAt` up to the last rally, so that the list alone tells when a result came in. */
+function withFinishTime({ match, games }: MatchRecord): Match {
+  const last = games.flatMap(({ rallies }) => rallies).at(-1);
+  if (!last || match.status !== 'completed') return match;
+  return { ...match, updatedAt: latestOf(match.updatedAt, isoTime(last.createdAt))! };
+}
+
+const isStopped = ({ ending, status }: Match): boolean => ending !== null || status === 'abandoned';
+
+function createTables(values: StagedValues): Tables {
+  const lists = storedLists(values);
+  const contents = matchValues(values);
   const matches = collection(lists.matches);
 
   async function load(matchId: string): Promise<MatchFacts> {
@@ -37,42 +61,92 @@ function createTables(parts: Parts): Tables {
     return loaded;
   }
 
-  const cacheStatus = ({ match }: MatchRecord): Promise<void> =>
-    quietly(
-      matches.get(match.id).then(async (listed) => {
-        if (!hasOutcome(listed, match)) await matches.put(match);
-      }),
-    );
+  async function writeStatus(record: MatchRecord): Promise<MatchRecord> {
+    if (hasOutcome(await matches.get(record.match.id), record.match)) return record;
+    const match = withFinishTime(record);
+    await matches.put(match);
+    return { ...record, match };
+  }
+
+  const cacheStatus = (record: MatchRecord): Promise<MatchRecord> => writeStatus(record).catch(() => record);
 
   /** Commits a change to a match's games or rallies. The result is not read back, so no read can fail after it. */
   async function change(
     matchId: string,
-    commit: (loaded: MatchFacts) => Promise<GameFacts[]>,
+    commit: (loaded: MatchFacts) => Promise<MatchFacts>,
   ): Promise<MatchRecord> {
-    const loaded = await load(matchId);
-    const record = replayMatch(loaded.match, await commit(loaded));
-    await cacheStatus(record);
-    return record;
+    const { match, games } = await commit(await load(matchId));
+    return cacheStatus(replayMatch(match, games));
   }
 
-  const changeGames = (matchId: string, update: (games: GameFacts[]) => GameFacts[]): Promise<MatchRecord> =>
-    change(matchId, async ({ match, games }) => {
-      const updated = update(games);
-      await contents.writeGames(match, updated);
-      return updated;
+  const putGame = (matchId: string, header: GameHeader): Promise<MatchRecord> =>
+    change(matchId, async (before) => {
+      const rallies = before.games.find(({ id }) => id === header.id)?.rallies ?? [];
+      const games = upsert<GameFacts>(before.games, [{ ...header, rallies }]);
+      if (games.length > MAX_GAMES) throw new Refusal('changedElsewhere');
+      const { firstServerId, firstReceiverId } = games[0];
+      if (firstServerId === before.match.firstServerId) {
+        await contents.writeGames(before.match, games);
+        return { match: before.match, games };
+      }
+      const match = { ...before.match, firstServerId };
+      const [implied] = unpackGames(match, await values.get(gamesKey(matchId))).items;
+      if (implied.firstReceiverId === firstReceiverId) await matches.put(match);
+      else
+        await rewrite(values, lists, {
+          matches: upsert(await matches.list(), [match]),
+          contents: [{ match, games }],
+        });
+      return { match, games };
+    });
+
+  const removeGame = ({ matchId, gameId }: GameRef): Promise<MatchRecord> =>
+    change(matchId, async (before) => {
+      const game = before.games.slice(1).find(({ id }) => id === gameId);
+      if (!game) throw new Refusal('gone');
+      const match = takenBack(before.match, game.rallies);
+      const games = before.games.filter((each) => each !== game);
+      await contents.writeGames(match, games);
+      await quietly(values.set(ralliesKey(gameId), null));
+      return { match, games };
     });
 
   const changeRallies = (
     ref: GameRef,
     update: (rallies: readonly RallyFacts[]) => RallyFacts[],
   ): Promise<MatchRecord> =>
-    change(ref.matchId, async ({ match, games }) => {
-      const game = games.find(({ id }) => id === ref.gameId);
+    change(ref.matchId, async (before) => {
+      const game = before.games.find(({ id }) => id === ref.gameId);
       if (!game) throw new Refusal('gone');
       const rallies = update(game.rallies);
+      const kept = new Set(rallies.map(({ id }) => id));
+      const removed = game.rallies.filter(({ id }) => !kept.has(id));
+      const match = removed.length ? takenBack(before.match, removed) : before.match;
       await contents.writeRallies(match, { ...game, rallies });
-      return withRallies(games, game.id, rallies);
+      return { match, games: withRallies(before.games, game.id, rallies) };
     });
+
+  async function putMatch(match: Match): Promise<void> {
+    const before = await matches.get(match.id);
+    if (!before) return matches.put(match);
+    const stamps = { ...before, takenBackAt: latestOf(before.takenBackAt, match.takenBackAt) };
+    const { takenBackAt } = isStopped(before) && !isStopped(match) ? takenBack(stamps, []) : stamps;
+    return matches.put({ ...match, takenBackAt });
+  }
+
+  const add: Tables['records']['add'] = async ({ players, matches: added }) => {
+    const list = upsert(
+      await matches.list(),
+      added.map(({ match, games }) => replayMatch(match, games).match),
+    );
+    if (players.length || added.some(({ games }) => games.some(({ rallies }) => rallies.length))) {
+      const everyone = players.length ? upsert((await lists.players.read()).items, players) : undefined;
+      return rewrite(values, lists, { players: everyone, matches: list, contents: added });
+    }
+    // Games without rallies hold nothing, so they need no staging: left unlisted, they are swept.
+    for (const { match, games } of added) await contents.writeGames(match, games);
+    await lists.matches.write(list);
+  };
 
   async function getRecord(matchId: string): Promise<MatchRecord> {
     const { match, games } = await load(matchId);
@@ -86,26 +160,17 @@ function createTables(parts: Parts): Tables {
     players: collection(lists.players),
     matches: {
       ...matches,
+      put: putMatch,
       async remove(id) {
-        await matches.remove(id);
-        await quietly(contents.remove(id));
+        const others = (await matches.list()).filter((match) => match.id !== id);
+        await values.dropMatch(id, await lists.matches.replacement(others));
       },
     },
     games: {
       list: async (matchId) => (await getRecord(matchId)).games.map(({ game }) => game),
       get: async (ref) => findGame(await getRecord(ref.matchId), ref.gameId)?.game,
-      put: (matchId, game) =>
-        changeGames(matchId, (games) =>
-          upsert(games, { ...game, rallies: games.find(({ id }) => id === game.id)?.rallies ?? [] }),
-        ),
-      async remove({ matchId, gameId }) {
-        const record = await changeGames(matchId, (games) => {
-          if (games[0].id === gameId) throw new Refusal('badGames');
-          return games.filter(({ id }) => id !== gameId);
-        });
-        await quietly(values.remove(ralliesKey(gameId)));
-        return record;
-      },
+      put: putGame,
+      remove: removeGame,
     },
     rallies: {
       list: listRallies,
@@ -123,13 +188,14 @@ function createTables(parts: Parts): Tables {
           unreadable: loaded.filter((each) => 'fault' in each),
         };
       },
-      add: (additions, onProgress) => addMatches(parts, additions, onProgress),
+      add,
       cacheStatus,
     },
     settings: {
       get: async () => (await lists.settings.read()).items[0],
       put: (settings) => lists.settings.write([settings]),
     },
+    rewrite: (whole, onProgress) => rewrite(values, lists, whole, onProgress),
     async faults() {
       const found: ListFault[] = [];
       for (const key of LIST_KEYS) {
@@ -138,15 +204,14 @@ function createTables(parts: Parts): Tables {
       }
       return found;
     },
-    sweep: () => sweep(parts),
+    sweep: () => sweep(values, lists),
     eraseAll: values.eraseAll,
   };
 }
 
 export function createRepository(store: KeyValueStore): Repository {
-  const values = guardedValues(store);
-  const parts: Parts = { values, lists: storedLists(values), contents: matchValues(values) };
-  const tables = createTables(parts);
+  const values = stagedValues(guardedValues(store));
+  const tables = createTables(values);
   let queue: Promise<void> = Promise.resolve();
 
   function enqueue<T>(task: () => Promise<T>): Promise<T> {
@@ -159,8 +224,7 @@ export function createRepository(store: KeyValueStore): Repository {
     read: (task) => enqueue(() => task(tables)),
     write<T>(task: (tables: Tables) => Promise<T>, { isLong } = { isLong: false }): Promise<T> {
       const run = async (): Promise<T> => {
-        await values.finishErase();
-        await settlePlayers(parts);
+        await values.settle();
         return task(tables);
       };
       return enqueue(() => store.peers?.exclusive(run, isLong) ?? run());

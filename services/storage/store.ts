@@ -24,12 +24,18 @@ export const LIST_KEYS = [PLAYERS_KEY, MATCHES_KEY, SETTINGS_KEY] as const;
 export type ListKey = (typeof LIST_KEYS)[number];
 
 export const GAMES_PREFIX = 'games:';
-const RALLIES_PREFIX = 'rallies:';
+export const RALLIES_PREFIX = 'rallies:';
+/** A value's copy, while a change to several keys is under way. */
+export const BEFORE_PREFIX = 'before:';
+/** Damaged text that a repair has replaced. */
+export const ASIDE_PREFIX = 'aside:';
+const PREFIXES = [GAMES_PREFIX, RALLIES_PREFIX, BEFORE_PREFIX, ASIDE_PREFIX];
 
 export const gamesKey = (matchId: string): string => GAMES_PREFIX + matchId;
 export const ralliesKey = (gameId: string): string => RALLIES_PREFIX + gameId;
+export const asideKey = (key: string, copy: number): string => `${ASIDE_PREFIX}${copy}:${key}`;
 
 export const isListKey = (key: string): boolean => LIST_KEYS.includes(key as ListKey);
 
 export const isAppKey = (key: string): boolean =>
-  isListKey(key) || key.startsWith(GAMES_PREFIX) || key.startsWith(RALLIES_PREFIX);
+  isListKey(key) || PREFIXES.some((prefix) => key.startsWith(prefix));
