@@ -2,28 +2,19 @@ import type { Translate, Wording } from '@/hooks/useText';
 import type { Period } from '@/services/analysis/filter';
 import { errorOf, rateOf, sizeOf, type Tally } from '@/services/analysis/views';
 import { columnOf, rowOf, type Zone } from '@/services/analysis/zones';
-import { isolated } from '@/services/export/isolate';
-import type { Format, Lineup, Match, Rally, Score, Side } from '@/services/rules/model';
-import { playersOn } from '@/services/rules/sides';
+import { joined, type NameOf, scoreLine, sideNames } from '@/services/export/phrases';
+import type { Format, Lineup, Match, Rally } from '@/services/rules/model';
 
-export type NameOf = (playerId: string) => string;
-
-export const scoreLine = ({ scoreA, scoreB }: Score): string => `${scoreA}–${scoreB}`;
+export { joined, type NameOf, scoreLine, sideNames };
 
 export const scoreAfter = (rally: Rally): string =>
   scoreLine({ scoreA: rally.scoreAAfter, scoreB: rally.scoreBAfter });
-
-export const sideNames = (lineup: Lineup, side: Side, nameOf: NameOf): string =>
-  playersOn(lineup, side).map(nameOf).join(' / ');
 
 export const versus = (t: Translate, lineup: Lineup, nameOf: NameOf): string =>
   t('match.versus', { a: sideNames(lineup, 'A', nameOf), b: sideNames(lineup, 'B', nameOf) });
 
 export const matchTitle = (t: Translate, match: Match, nameOf: NameOf): string =>
   match.title || versus(t, match, nameOf);
-
-export const joined = (...parts: (string | false | null | undefined)[]): string =>
-  parts.flatMap((part) => (part ? isolated(part) : [])).join(' · ');
 
 export const percent = (rate: number | null): string => (rate === null ? '–' : `${Math.round(rate * 100)}%`);
 
