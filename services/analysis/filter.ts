@@ -13,19 +13,24 @@ export interface Period {
 export interface MatchFilter extends Period {
   format: Format | null;
   opponentId: string | null;
+  partnerId: string | null;
   matchId: string | null;
 }
 
-export const NO_FILTER: MatchFilter = { from: null, to: null, format: null, opponentId: null, matchId: null };
+export const NO_FILTER: MatchFilter = { from: null, to: null, format: null, opponentId: null, partnerId: null, matchId: null };
 
 export const opponentsOf = (match: Match, playerId: string): string[] =>
   playersOn(match, otherSide(sideOf(match, playerId)));
+
+export const partnersOf = (match: Match, playerId: string): string[] =>
+  playersOn(match, sideOf(match, playerId)).filter((id) => id !== playerId);
 
 export const passesFilter = (match: Match, playerId: string, filter: MatchFilter): boolean =>
   (!filter.from || match.date >= filter.from) &&
   (!filter.to || match.date <= filter.to) &&
   (!filter.format || match.format === filter.format) &&
   (!filter.matchId || match.id === filter.matchId) &&
+  (!filter.partnerId || partnersOf(match, playerId).includes(filter.partnerId)) &&
   (!filter.opponentId || opponentsOf(match, playerId).includes(filter.opponentId));
 
 /** Splits the days on which matches were played into an earlier and a later half. */

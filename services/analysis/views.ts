@@ -1,11 +1,14 @@
 import { COURT, crossedNet, seenFrom, sidelineOf, spotOf } from '../rules/court';
 import type { Format, GameRecord, Match, MatchRecord, PlayState, Rally } from '../rules/model';
 import { newestFirst } from '../rules/progress';
+import { type Zone, zoneOf } from './zones';
 
 /** Nothing is said on fewer rallies than this. */
 export const MIN_RALLIES = 5;
 
-export const ERROR_KINDS = ['net', 'long', 'wide', 'serve'] as const;
+export const OUT_KINDS = ['long', 'wide', 'serve'] as const;
+export const ERROR_KINDS = ['net', ...OUT_KINDS] as const;
+export type OutKind = (typeof OUT_KINDS)[number];
 export type ErrorKind = (typeof ERROR_KINDS)[number];
 
 /** A counted rally with what the analyses need around it. */
@@ -15,6 +18,8 @@ export interface RallyView {
   rally: Rally;
   before: PlayState;
   error: ErrorKind | null;
+  /** The zone in or nearest to which it landed, as its hitter saw it. Null if it did not cross the net. */
+  zone: Zone | null;
 }
 
 /** Every figure is the list of rallies behind it, so a bar and its detail cannot disagree. */
@@ -24,6 +29,7 @@ export interface Tally {
 }
 
 export const OUTCOMES = ['won', 'lost'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
 
 export const emptyTally = (): Tally => ({ won: [], lost: [] });
 export const sizeOf = (tally: Tally): number => tally.won.length + tally.lost.length;
@@ -33,9 +39,9 @@ export const balanceOf = (tally: Tally): number => tally.won.length - tally.lost
 
 export function keyed<Key extends string, Value>(
   keys: readonly Key[],
-  make: () => Value,
+  make: (key: Key) => Value,
 ): Record<Key, Value> {
-  return Object.fromEntries(keys.map((key) => [key, make()])) as Record<Key, Value>;
+  return Object.fromEntries(keys.map((key) => [key, make(key)])) as Record<Key, Value>;
 }
 
 /** How a rally's last shot failed, whether or not the rally is counted. Null for a winner or a point only. */
@@ -55,7 +61,9 @@ export function viewsOfGame(match: Match, played: GameRecord): RallyView[] {
   for (let at = 0; at < played.countedRallies; at++) {
     const rally = played.rallies[at];
     const error = errorOf(match.format, rally);
-    views.push({ match, gameIndex: played.game.index, rally, before: played.states[at], error });
+    const spot = error === 'net' ? null : spotOf(rally);
+    const zone = spot && zoneOf(match.format, seenFrom(rally.hitterSide!, spot));
+    views.push({ match, gameIndex: played.game.index, rally, before: played.states[at], error, zone });
   }
   return views;
 }

@@ -16,7 +16,8 @@ export type Zone = (typeof ZONES)[number];
 export const HALVES = ['attack', 'defence'] as const;
 export type Half = (typeof HALVES)[number];
 
-const ROWS = ['front', 'mid', 'rear'] as const;
+export const ROWS = ['front', 'mid', 'rear'] as const;
+export type Row = (typeof ROWS)[number];
 const COLUMNS = ['left', 'centre', 'right'] as const;
 
 export const STRONG_RATE = 0.6;
@@ -41,6 +42,9 @@ export interface Zones {
 
 export const rowOf = (zone: Zone): (typeof ROWS)[number] => ROWS[Math.floor(zone / 3)];
 export const columnOf = (zone: Zone): (typeof COLUMNS)[number] => COLUMNS[zone % 3];
+
+/** The same zone as the other side sees it. */
+export const acrossNet = (zone: Zone): Zone => (zone + 2 - 2 * (zone % 3)) as Zone;
 
 const third = (share: number): number => Math.min(2, Math.max(0, Math.floor(share * 3)));
 
