@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type QueryFunctionContext, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { countsOf, type MatchCounts } from '@/services/analysis/counts';
+import { type Everyone, everyoneOf } from '@/services/analysis/others';
 import { listMatches } from '@/services/matches';
 import type { Match, MatchRecord } from '@/services/rules/model';
 import { playsIn } from '@/services/rules/sides';
@@ -52,37 +54,39 @@ async function collect<Item>(
   };
 }
 
-function useCollected<Item>(
-  key: string[],
-  collection: Collection<Item>,
-  enabled = true,
-): UseQueryResult<Collected<Item>> {
+export function useRecordsOf(playerId: string): UseQueryResult<Collected<MatchRecord>> {
   const repository = useRepository();
   return useQuery({
-    queryKey: [...HISTORY_KEY, ...key],
-    queryFn: (context) => collect(repository, context, collection),
+    queryKey: [...HISTORY_KEY, 'player', playerId],
+    queryFn: (context) =>
+      collect(repository, context, {
+        includes: (match) => playsIn(match, playerId),
+        keyOf: recordKey,
+        itemOf: (record) => record,
+        matchesPerStep: 100,
+      }),
     subscribed: useIsFocused(),
-    enabled,
   });
 }
 
-export function useRecordsOf(playerId: string): UseQueryResult<Collected<MatchRecord>> {
-  return useCollected(['player', playerId], {
-    includes: (match) => playsIn(match, playerId),
-    keyOf: recordKey,
-    itemOf: (record) => record,
-    matchesPerStep: 100,
-  });
+export interface AllCounts extends Collected<MatchCounts> {
+  everyone: Everyone;
 }
 
-/** A small digest of every stored match. The rallies are let go, since thousands of matches would fill a phone. */
-export function useDigests<Digest>(
-  digestOf: (record: MatchRecord) => Digest,
-  enabled?: boolean,
-): UseQueryResult<Collected<Digest>> {
-  return useCollected(
-    ['digests'],
-    { includes: () => true, keyOf: digestKey, itemOf: digestOf, matchesPerStep: 16 },
-    enabled,
-  );
+/** The counts of every stored match. The rallies are let go, since thousands of matches would fill a phone. */
+export function useAllCounts(): UseQueryResult<AllCounts> {
+  const repository = useRepository();
+  return useQuery({
+    queryKey: [...HISTORY_KEY, 'everyone'],
+    queryFn: async (context) => {
+      const counted = await collect(repository, context, {
+        includes: () => true,
+        keyOf: digestKey,
+        itemOf: countsOf,
+        matchesPerStep: 16,
+      });
+      return { ...counted, everyone: everyoneOf(counted.items) };
+    },
+    subscribed: useIsFocused(),
+  });
 }

@@ -2,7 +2,7 @@ import { line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import type { Point } from '@/components/court/projection';
-import { COLORS } from '@/constants/tokens';
+import { useColors } from '@/components/ui/theme';
 import { ChartLabel } from './ChartLabel';
 import { DASHES, type LegendItem } from './Legend';
 import { Marks } from './Marks';
@@ -14,6 +14,8 @@ export interface Series extends LegendItem {
   dotAt: (position: number) => 'solid' | 'hollow' | null;
   /** The text printed beside a dot. */
   textAt: (position: number) => string | null;
+  /** Stretches whose course is unknown, each drawn as one faint dashed line from its first position to its last. */
+  unknown?: readonly { from: number; to: number }[];
 }
 
 export interface Plot {
@@ -36,31 +38,43 @@ const pointsOf = ({ values }: Series, plot: Plot): (Point & { position: number; 
 
 /** One line of a graph, with its dots. */
 export function Curve({ series, plot }: { series: Series; plot: Plot }): ReactElement {
-  const { shape, color } = series;
-  const path = line<number | null>()
-    .defined((value) => value !== null)
-    .x((_, position) => plot.x(position))
-    .y((value) => plot.y(value ?? 0))(series.values);
+  const { shape, color, values, unknown = [] } = series;
+  const draw = line<number>(plot.x, (position) => plot.y(values[position] ?? 0));
+  const pathThrough = (positions: number[]): string | null =>
+    draw.defined((position) => values[position] !== null)(positions);
+  const known = [{ to: 0 }, ...unknown].map(({ to }, at) =>
+    [...values.keys()].slice(to, (unknown[at]?.from ?? values.length) + 1),
+  );
   const dots = (kind: 'solid' | 'hollow'): Point[] =>
     pointsOf(series, plot).filter(({ position }) => series.dotAt(position) === kind);
   return (
     <>
       <Path
-        d={path ?? ''}
+        d={known.map(pathThrough).join('')}
         fill="none"
         stroke={color}
         strokeWidth={2}
         strokeLinejoin="round"
         strokeDasharray={series.line === 'dashed' ? DASHES : undefined}
       />
+      {unknown.length > 0 && (
+        <Path
+          testID="unknown-stretch"
+          d={unknown.map(({ from, to }) => pathThrough([from, to])).join('')}
+          fill="none"
+          stroke={color}
+          strokeDasharray="3 4"
+        />
+      )}
       <Marks shape={shape} color={color} points={dots('solid')} radius={4} />
       <Marks shape={shape} color={color} points={dots('hollow')} radius={4} hollow />
     </>
   );
 }
 
-/** The printed values of two lines, each on a white patch so that no line runs through it. */
+/** The printed values of two lines, each on a patch so that no line runs through it. */
 export function CurveValues({ pair, plot }: { pair: readonly [Series, Series]; plot: Plot }): ReactElement {
+  const { surface } = useColors();
   const labels = pair.flatMap((own, at) =>
     pointsOf(own, plot).flatMap(({ position, value, x, y }) => {
       const text = own.textAt(position);
@@ -78,7 +92,7 @@ export function CurveValues({ pair, plot }: { pair: readonly [Series, Series]; p
   });
   return (
     <>
-      <Path d={patches.join('')} fill={COLORS.white} />
+      <Path d={patches.join('')} fill={surface} />
       {labels.map(({ key, text, ...label }) => (
         <ChartLabel key={key} {...label} bold>
           {text}

@@ -2,9 +2,9 @@ import { scaleLinear } from 'd3-scale';
 import type { ReactElement, ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useCardWidth } from '@/components/layout/Page';
+import { useColors } from '@/components/ui/theme';
 import { TouchSurface } from '@/components/ui/TouchSurface';
 import { View } from '@/components/ui/View';
-import { COLORS } from '@/constants/tokens';
 import { ChartLabel } from './ChartLabel';
 import { Curve, CurveValues, type Plot, type Series } from './Curve';
 import { Legend } from './Legend';
@@ -34,6 +34,7 @@ const INSET = 14;
 export function LineChart(props: Props): ReactElement {
   const { series, summary, selected, onSelect } = props;
   const width = useCardWidth();
+  const colors = useColors();
   const last = series[0].values.length - 1;
   const edges = {
     left: MARGIN.left,
@@ -50,7 +51,7 @@ export function LineChart(props: Props): ReactElement {
     <Svg aria-hidden width={width} height={HEIGHT}>
       <Path
         d={yTicks.map((tick) => `M${edges.left} ${y(tick)}H${edges.right}`).join('')}
-        stroke={COLORS.line}
+        stroke={colors.line}
       />
       {props.underlay?.(plot)}
       <ChartLabel x={0} y={11} anchor="start">
@@ -72,7 +73,7 @@ export function LineChart(props: Props): ReactElement {
         {props.xLabel}
       </ChartLabel>
       {typeof selected === 'number' && (
-        <Path d={`M${x(selected)} ${edges.top}V${edges.bottom}`} stroke={COLORS.ink} />
+        <Path d={`M${x(selected)} ${edges.top}V${edges.bottom}`} stroke={colors.ink} />
       )}
       <Curve series={series[1]} plot={plot} />
       <Curve series={series[0]} plot={plot} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import type { Point } from '@/components/court/projection';
-import { COLORS } from '@/constants/tokens';
+import { useColors } from '@/components/ui/theme';
 import { marksPath, outline, type Shape } from './shapes';
 
 export interface MarkStyle {
@@ -17,6 +17,7 @@ export function Marks({
   points,
   radius,
 }: MarkStyle & { points: readonly Point[]; radius: number }): ReactElement | null {
+  const { surface } = useColors();
   if (points.length === 0) return null;
   // A dot as the round end of a very short line is far quicker to parse and draw than two arcs.
   if (shape === 'circle' && !hollow)
@@ -33,7 +34,7 @@ export function Marks({
   return (
     <Path
       d={marksPath(outline(shape, radius), points)}
-      fill={shape === 'cross' ? 'none' : hollow ? COLORS.white : color}
+      fill={shape === 'cross' ? 'none' : hollow ? surface : color}
       stroke={isStroked ? color : undefined}
       strokeWidth={1.5}
     />

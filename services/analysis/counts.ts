@@ -17,7 +17,7 @@ export const countIn = (counts: Counts, cells: readonly Cell[]): number =>
 
 export function addUp(parts: readonly Counts[]): Counts {
   const sum = new Uint32Array(CELL_COUNT);
-  for (const part of parts) for (let cell = sum.length; cell--; ) sum[cell] += part[cell];
+  for (const part of parts) for (let cell = sum.length; cell--;) sum[cell] += part[cell];
   return sum;
 }
 
@@ -29,7 +29,9 @@ export function countRallies(views: readonly RallyView[], side: Side, playerId: 
   return counts;
 }
 
+/** All that the analysis keeps of a match. */
 export interface MatchCounts {
+  match: Match;
   byPlayer: Map<string, Counts>;
   /** All its players together. What a pair shares counts once. */
   everyone: Counts;
@@ -52,7 +54,7 @@ function countMatch(record: MatchRecord): MatchCounts {
     if (!rally.filled) rallies++;
     if (rally.hitterId !== null) recordedGames.add(gameIndex);
   }
-  return { byPlayer, everyone, rallies, recordedGames: recordedGames.size };
+  return { match, byPlayer, everyone, rallies, recordedGames: recordedGames.size };
 }
 
 // A changed match is a new record, so each match is counted once and a new rally recounts only its own.

@@ -1,3 +1,4 @@
+import type { Format } from '../rules/model';
 import { type Cell, CELLS, type Source, type Split, visitCells } from './cells';
 import { countIn, countRallies, type Counts, sideOfViewer, type Viewer } from './counts';
 import { MIN_RALLIES, type Outcome, type RallyView } from './views';
@@ -23,6 +24,8 @@ export interface Figure {
   /** With `cells`, finds the rallies behind the figure. */
   viewer: Viewer;
   cells: readonly Cell[];
+  /** Set where it counts only the matches of one format. */
+  format?: Format;
 }
 
 /** Some rallies of one match, with nobody to compare with. */
@@ -81,11 +84,12 @@ export function leadersOf<Key>(keys: readonly Key[], countOf: (key: Key) => numb
 }
 
 /** The rallies among `views` that a figure counts. It finds them anew, so it also holds after an edit. */
-export function ralliesBehind(views: readonly RallyView[], { viewer, cells }: Figure): RallyView[] {
+export function ralliesBehind(views: readonly RallyView[], { viewer, cells, format }: Figure): RallyView[] {
   const wanted = new Set(cells);
   let isWanted = false;
   const check = (cell: Cell): void => void (isWanted ||= wanted.has(cell));
   return views.filter((view) => {
+    if (format && view.match.format !== format) return false;
     isWanted = false;
     visitCells(view, sideOfViewer(view.match, viewer), viewer.playerId, check);
     return isWanted;

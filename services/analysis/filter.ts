@@ -17,7 +17,14 @@ export interface MatchFilter extends Period {
   matchId: string | null;
 }
 
-export const NO_FILTER: MatchFilter = { from: null, to: null, format: null, opponentId: null, partnerId: null, matchId: null };
+export const NO_FILTER: MatchFilter = {
+  from: null,
+  to: null,
+  format: null,
+  opponentId: null,
+  partnerId: null,
+  matchId: null,
+};
 
 export const opponentsOf = (match: Match, playerId: string): string[] =>
   playersOn(match, otherSide(sideOf(match, playerId)));

@@ -34,7 +34,10 @@ export interface Finding extends Omit<Candidate, 'cell'> {
   chance: number;
 }
 
-const shotFamily = (family: 'winners' | 'errors' | 'conceded', cellOf: (shot: ShotType) => Cell): Candidate[] =>
+const shotFamily = (
+  family: 'winners' | 'errors' | 'conceded',
+  cellOf: (shot: ShotType) => Cell,
+): Candidate[] =>
   SHOT_TYPES.map((shot) => ({
     id: `${family}-shot-${shot}`,
     topic: { kind: 'shot', family, shot },
@@ -87,7 +90,7 @@ function findingsIn({ viewer }: Profile, sample: FormatSample): Finding[] {
       const { count, of } = figure;
       if (count < MIN_RALLIES || figure.others === null || count / of <= figure.others) return [];
       const chance = chanceOfAtLeast(count, of, others[cell], countIn(others, whole));
-      return chance <= MAX_CHANCE ? [{ ...candidate, format, figure, chance }] : [];
+      return chance <= MAX_CHANCE ? [{ ...candidate, format, figure: { ...figure, format }, chance }] : [];
     });
   });
 }

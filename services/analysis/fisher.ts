@@ -2,7 +2,12 @@
  * Fisher's exact test, one-sided: the chance of `count` or more in `size`, if those and the others'
  * `othersCount` in `othersSize` were all drawn alike.
  */
-export function chanceOfAtLeast(count: number, size: number, othersCount: number, othersSize: number): number {
+export function chanceOfAtLeast(
+  count: number,
+  size: number,
+  othersCount: number,
+  othersSize: number,
+): number {
   const hits = count + othersCount;
   // How much likelier k + 1 is than k. Working in ratios from the observed count needs no factorials.
   const step = (k: number): number => ((hits - k) * (size - k)) / ((k + 1) * (othersSize - hits + k + 1));

@@ -1,5 +1,5 @@
-import { type Format, FORMATS, type MatchRecord } from '../rules/model';
-import { addUp, type Counts, countsOf } from './counts';
+import { type Format, FORMATS } from '../rules/model';
+import { addUp, type Counts, type MatchCounts } from './counts';
 import { keyed } from './views';
 
 interface Field {
@@ -19,12 +19,9 @@ export interface Others {
 }
 
 /** A match without a recorded shot says nothing about how anyone plays, and is left out. */
-export const everyoneOf = (records: readonly MatchRecord[]): Everyone =>
+export const everyoneOf = (all: readonly MatchCounts[]): Everyone =>
   keyed(FORMATS, (format) => {
-    const matches = records
-      .filter(({ match }) => match.format === format)
-      .map(countsOf)
-      .filter(({ recordedGames }) => recordedGames > 0);
+    const matches = all.filter(({ match, recordedGames }) => match.format === format && recordedGames > 0);
     const byPlayer = new Map<string, Counts[]>();
     for (const match of matches) {
       for (const [id, counts] of match.byPlayer) {

@@ -1,8 +1,8 @@
-import { type Format, FORMATS, type Match, type MatchRecord } from '../rules/model';
+import { type Format, FORMATS, type Match } from '../rules/model';
 import { newestFirst } from '../rules/progress';
 import { playsIn } from '../rules/sides';
 import { CELLS } from './cells';
-import { addUp, countIn, type Counts, countsOf } from './counts';
+import { addUp, countIn, type Counts, type MatchCounts } from './counts';
 import type { Counted, Sample } from './figures';
 import { type MatchFilter, passesFilter } from './filter';
 import { type Everyone, othersOf } from './others';
@@ -20,7 +20,7 @@ export interface Profile extends Counted {
   viewer: { playerId: string };
   filter: MatchFilter;
   /** Newest first. */
-  records: MatchRecord[];
+  matches: MatchCounts[];
   /** One for each format in which a rally was played. */
   samples: FormatSample[];
   rallyCount: number;
@@ -34,32 +34,38 @@ export interface Profile extends Counted {
 const ralliesIn = (counts: Counts): number => countIn(counts, Object.values(CELLS.total));
 
 export function profileOf(
-  all: readonly MatchRecord[],
+  all: readonly MatchCounts[],
   playerId: string,
   filter: MatchFilter,
   everyone: Everyone | null,
 ): Profile {
-  const records = all
+  const matches = all
     .filter(({ match }) => playsIn(match, playerId) && passesFilter(match, playerId, filter))
     .sort((a, b) => newestFirst(a.match, b.match));
   const samples = FORMATS.flatMap((format): FormatSample[] => {
-    const played = records.filter(({ match }) => match.format === format);
-    const own = addUp(played.map((record) => countsOf(record).byPlayer.get(playerId)!));
+    const played = matches.filter(({ match }) => match.format === format);
+    const own = addUp(played.map(({ byPlayer }) => byPlayer.get(playerId)!));
     if (ralliesIn(own) === 0) return [];
-    const { counts = null, playerIds = [], rallies = 0 } = everyone ? othersOf(everyone[format], playerId) : {};
+    const {
+      counts = null,
+      playerIds = [],
+      rallies = 0,
+    } = everyone ? othersOf(everyone[format], playerId) : {};
     return [{ format, own, others: counts, otherIds: playerIds, othersRallies: rallies }];
   });
   const rallyCount = samples.reduce((sum, { own }) => sum + ralliesIn(own), 0);
-  const matches = records.map(({ match }) => match);
   return {
     viewer: { playerId },
     filter,
-    records,
+    matches,
     samples,
     rallyCount,
     hasEnoughData: rallyCount >= MIN_RALLIES,
     hasDoubles: samples.some(({ format }) => format === 'doubles'),
-    record: recordOf(matches, playerId),
+    record: recordOf(
+      matches.map(({ match }) => match),
+      playerId,
+    ),
     others: everyone && {
       players: new Set(samples.flatMap(({ otherIds }) => otherIds)).size,
       rallies: samples.reduce((sum, { othersRallies }) => sum + othersRallies, 0),
@@ -72,11 +78,11 @@ export interface TrendPoint extends Counted {
 }
 
 /** The matches with five recorded last shots or more, oldest first. */
-export const trendOf = ({ records, viewer }: Profile): TrendPoint[] =>
-  records
-    .flatMap((record) => {
-      const own = countsOf(record).byPlayer.get(viewer.playerId)!;
-      const point = { match: record.match, viewer, samples: [{ own, others: null }] };
+export const trendOf = ({ matches, viewer }: Profile): TrendPoint[] =>
+  matches
+    .flatMap(({ match, byPlayer }) => {
+      const own = byPlayer.get(viewer.playerId)!;
+      const point = { match, viewer, samples: [{ own, others: null }] };
       return own[CELLS.recorded] >= MIN_RALLIES ? [point] : [];
     })
     .reverse();

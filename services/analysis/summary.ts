@@ -1,6 +1,5 @@
 import { type Player, SHOT_TYPES, type ShotType } from '../rules/model';
 import { CELLS, type Source } from './cells';
-import { countsOf } from './counts';
 import { type Figure, figureOf, leadersOf, sourceFigure, winRateOf } from './figures';
 import { type Finding, findingsOf } from './findings';
 import type { Profile } from './profile';
@@ -35,7 +34,7 @@ export interface Summary {
 }
 
 function biggestSources(profile: Profile, outcome: Outcome): BiggestSource[] {
-  const games = profile.records.reduce((sum, record) => sum + countsOf(record).recordedGames, 0);
+  const games = profile.matches.reduce((sum, { recordedGames }) => sum + recordedGames, 0);
   const figureFor = (source: Source): Figure => sourceFigure(profile, source, outcome);
   const { keys } = leadersOf<Source>(['own', 'partner', 'opponent'], (source) => figureFor(source).count);
   return keys.map((source) => {

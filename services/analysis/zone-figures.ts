@@ -42,12 +42,14 @@ export interface ZoneFigures extends Record<ListedZone['kind'], ListedZone[]> {
   netErrors: Figure;
 }
 
-export function handsOf({ records, viewer }: Profile, players: readonly Player[]): Hands {
+export function handsOf({ matches, viewer }: Profile, players: readonly Player[]): Hands {
   const handOf = new Map(players.map(({ id, hand }) => [id, hand]));
   return keyed(HALVES, (half) => {
-    const stood = records.flatMap(({ match }) => {
+    const stood = matches.flatMap(({ match }) => {
       const side = sideOf(match, viewer.playerId);
-      return match.ending?.kind === 'walkover' ? [] : playersOn(match, half === 'defence' ? side : otherSide(side));
+      return match.ending?.kind === 'walkover'
+        ? []
+        : playersOn(match, half === 'defence' ? side : otherSide(side));
     });
     const [hand = null, ...more] = new Set(stood.map((id) => handOf.get(id)));
     return more.length === 0 ? hand : null;
@@ -80,7 +82,9 @@ export function zonePercent({ count, of }: Figure): number {
 
 /** The difference between two rates as they are shown, where both have enough shots. */
 export const rateChange = (first: Figure, second: Figure): number | null =>
-  isJudged(first) && isJudged(second) ? Math.round((zonePercent(second) - zonePercent(first)) * 10) / 10 : null;
+  isJudged(first) && isJudged(second)
+    ? Math.round((zonePercent(second) - zonePercent(first)) * 10) / 10
+    : null;
 
 /** How a rate stands to the others'. It is `unsure` where the gap is wide, but the shots too few to trust it. */
 export function standingOf({ count, of, others }: Figure): 'alike' | 'unsure' | 'above' | 'below' | null {
@@ -98,7 +102,11 @@ function wilsonLowerBound(hits: number, size: number): number {
 }
 
 /** `shot` keeps only the rallies that ended with it, whoever hit it, for the player and the others alike. */
-export function zoneFiguresOf(profile: Profile, players: readonly Player[], shot: ShotType | null): ZoneFigures {
+export function zoneFiguresOf(
+  profile: Profile,
+  players: readonly Player[],
+  shot: ShotType | null,
+): ZoneFigures {
   const [own, conceded] = [CELLS.shots[shot ?? 'all'], CELLS.conceded[shot ?? 'all']];
   const attack = own.zones.map((split) => winRateOf(profile, split));
   const defence = conceded.zones.map((cell) => figureOf(profile, cell, [conceded.total]));
