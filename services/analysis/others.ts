@@ -1,4 +1,4 @@
-import { type Format, FORMATS } from '../rules/model';
+import { type Format, FORMATS, isPlaceholder } from '../rules/model';
 import { addUp, type Counts, type MatchCounts } from './counts';
 import { keyed } from './views';
 
@@ -41,7 +41,7 @@ export function othersOf({ counts, rallies, byPlayer }: Field, playerId: string)
   const own = addUp(byPlayer.get(playerId) ?? []);
   return {
     counts: counts.map((count, cell) => count - own[cell]),
-    playerIds: [...byPlayer.keys()].filter((id) => id !== playerId),
+    playerIds: [...byPlayer.keys()].filter((id) => id !== playerId && !isPlaceholder(id)),
     rallies,
   };
 }
