@@ -25,6 +25,7 @@ export const en = {
     print: 'Print or save as PDF',
     shareResult: 'Share result',
     shareResults: 'Share these results',
+    shareDay: 'Share the results of {{day}}',
     copied: 'Copied. Paste it into a chat or mail.',
     printFailed: 'Could not print — try again',
     shareFailed: 'Could not share — try again',
@@ -39,7 +40,7 @@ export const en = {
     retired: '{{names}} retired',
     disqualified: '{{names}} disqualified',
     walkover: 'Walkover',
-    guessed: 'Players, date and rules not confirmed',
+    guessed: 'Repaired match, not yet checked',
   },
   csv: {
     title: 'Spreadsheets',
@@ -123,6 +124,7 @@ export const ja: typeof en = {
     print: '印刷・PDFで保存',
     shareResult: '結果を共有',
     shareResults: '表示中の結果を共有',
+    shareDay: '{{day}}の結果を共有',
     copied: 'コピーしました。チャットなどに貼り付けられます。',
     printFailed: '印刷できませんでした。もう一度お試しください。',
     shareFailed: '共有できませんでした。もう一度お試しください。',
@@ -137,7 +139,7 @@ export const ja: typeof en = {
     retired: '{{names}} 途中棄権',
     disqualified: '{{names}} 失格',
     walkover: '不戦勝',
-    guessed: '選手・日付・ルールは未確認',
+    guessed: '修復した試合（内容は未確認）',
   },
   csv: {
     title: '表計算ソフト用',

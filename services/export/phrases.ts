@@ -26,7 +26,7 @@ export const sideNames = (lineup: Lineup, side: Side, nameOf: NameOf): string =>
   playersOn(lineup, side).map(nameOf).join(' / ');
 
 /** A pair from one team names it once. */
-export const teamsOn = ({ playerOf }: Words, lineup: Lineup, side: Side): string[] =>
+export const teamsOn = ({ playerOf }: Pick<Words, 'playerOf'>, lineup: Lineup, side: Side): string[] =>
   [...new Set(playersOn(lineup, side).map((id) => playerOf(id).team))].filter(Boolean);
 
 export const gameScores = (record: MatchRecord): string =>
