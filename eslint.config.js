@@ -2,7 +2,7 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
-const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'testing/**', 'bench/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/*.phone.tsx', 'e2e/**', 'testing/**', 'bench/**'];
 const ASYNC_STORAGE = {
   name: '@react-native-async-storage/async-storage',
   message: 'Only services/storage/device-store.ts talks to AsyncStorage.',
@@ -16,7 +16,7 @@ module.exports = defineConfig([
   { ignores: ['dist', '.output', '.expo', 'ios', 'android'] },
   expo,
   { files: ['*.js', 'plugins/**', 'scripts/**'], languageOptions: { globals: globals.node } },
-  { files: TESTS, languageOptions: { globals: globals.jest } },
+  { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {

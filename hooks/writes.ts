@@ -91,7 +91,7 @@ export function useMatchWrite<Request>(service: Service<Request, MatchRecord>): 
   return useTracked(useMatchSave(service));
 }
 
-/** For a change to players or the list of matches. */
+/** For a change that may reach any match. Everything is read again. */
 export function useWrite<Request, Result>(service: Service<Request, Result>): Write<Request, Result> {
   return useTracked(useSave(service, refreshEverything));
 }
@@ -99,4 +99,9 @@ export function useWrite<Request, Result>(service: Service<Request, Result>): Wr
 /** Saves the given settings and leaves the others. No match is read again. */
 export function useSettingsSave(): Save<Partial<Settings>, void> {
   return useSave(changeSettings, refreshLibrary);
+}
+
+/** For a change to the players alone. No match is read again. */
+export function useListWrite<Request, Result>(service: Service<Request, Result>): Write<Request, Result> {
+  return useTracked(useSave(service, refreshLibrary));
 }
