@@ -5,7 +5,7 @@ export const en = {
     notCounted: 'This game is not part of the result, so it is not on the score sheet.',
     retired: 'Retired',
     disqualified: 'Disqualified',
-    walkover: 'Walkover',
+    walkover: 'Gave walkover',
     bestOf1: 'One game to {{points}}, cap {{cap}}',
     bestOf3: 'Best of 3 games to {{points}}, cap {{cap}}',
     start: 'Start',

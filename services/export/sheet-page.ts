@@ -26,18 +26,17 @@ const STYLE = `
   .facts { display: flex; gap: 8mm; margin: 0.5mm 0 1.5mm; }
   .facts p:first-child { flex: 1; }
   .facts span { display: inline-block; min-width: 16mm; border-bottom: 0.5pt solid; text-align: center; }
-  th, td { border: 0.5pt solid; text-align: center; font-weight: normal; }
+  th, td { border: 0.5pt solid #777; text-align: center; font-weight: normal; }
   .sides th { font-size: 7pt; white-space: nowrap; }
   .sides .number { width: 6.5%; }
   .sides .text { text-align: left; padding: 0.3mm 1.5mm; }
   .sides .long { font-size: 7pt; }
   .won { font-weight: bold; }
-  .outcome { margin-top: 1mm; }
+  .outcome { display: flex; flex-wrap: wrap; gap: 0 12mm; margin-top: 1.5mm; }
   section { break-inside: avoid; }
-  h2 { font-size: 8pt; margin-top: var(--gap); }
+  h2 { font-size: 8pt; margin-top: 2.5mm; }
   .grid { table-layout: fixed; border: 1.5pt solid; font-size: 8.5pt; line-height: 1; }
   .grid + .grid { margin-top: 1mm; }
-  .grid tr { height: var(--row); }
   .grid .net { border-top: 1.5pt solid; }
   .grid td { white-space: nowrap; position: relative; }
   .grid .name { width: 18%; text-align: left; padding: 0 1mm; }
@@ -51,7 +50,7 @@ const STYLE = `
   .key { margin-top: 1mm; }
   .key small { margin-right: 5mm; }
   footer { break-inside: avoid; break-before: avoid; }
-  .signatures { display: flex; gap: 10mm; margin-top: calc(var(--gap) * 2 + 4mm); }
+  .signatures { display: flex; gap: 10mm; margin-top: 9mm; }
   .signatures p { flex: 1; border-bottom: 0.5pt solid; font-size: 8pt; }
 `;
 
@@ -98,9 +97,7 @@ function result(words: Words, record: MatchRecord): Markup {
       </tr>
       ${SIDES.map(line)}
     </table>
-    <p class="outcome won">
-      ${joined(winner, resultRemark(words, match), match.isGuessed && t('handOut.guessed'))}
-    </p>`;
+    <div class="outcome">${winner && html`<b>${winner}</b>`}<p>${joined(resultRemark(words, match), match.isGuessed && t('handOut.guessed'))}</p></div>`;
 }
 
 /** A mark that covers several rows is written in the first of them. */
@@ -149,13 +146,13 @@ export function sheetPage(words: Words, record: MatchRecord): PrintPage {
   const { t, language } = words;
   const sheets = gamesOnSheet(record).map((played) => layOutSheet(record, played, SQUARES));
   const lines = sheets.reduce((sum, { rows, bands }) => sum + rows.length * bands.length, 0);
-  // Three doubles games have room to spare. Longer ones are set closer, to stay on the page.
-  const spacing = lines <= 12 ? '--row: 6.5mm; --gap: 3mm' : '--row: 4.6mm; --gap: 0.5mm';
+  // Rows are set closer as they grow in number, to stay on one page.
+  const rowMm = Math.max(4.6, Math.min(9, 80 / lines));
   return printPage({
     language,
     title: joined(t('scoreSheet.title'), record.match.date, record.match.title),
     orientation: 'landscape',
-    style: `${STYLE} body { ${spacing} }`,
+    style: `${STYLE} .grid tr { height: ${rowMm}mm; }`,
     body: html`${heading(words, record)}${result(words, record)}
       ${sheets.map(
         (sheet, at) =>

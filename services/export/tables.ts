@@ -1,6 +1,5 @@
-import { errorOf } from '../analysis/views';
-import { zoneOf } from '../analysis/zones';
-import { COURT, seenFrom, spotOf } from '../rules/court';
+import { viewsOf } from '../analysis/views';
+import { COURT, spotOf } from '../rules/court';
 import type { Match, MatchRecord, Side } from '../rules/model';
 import { gamesInResult } from '../rules/progress';
 import { csvFile, csvLines, type CsvValue } from './csv';
@@ -77,22 +76,20 @@ function matchRow(words: Words, record: MatchRecord): Row<'matches'> {
   };
 }
 
-function rallyRows(words: Words, { match, games }: MatchRecord): Row<'rallies'>[] {
+function rallyRows(words: Words, record: MatchRecord): Row<'rallies'>[] {
   const { t, playerOf } = words;
-  const ofMatch = whichMatch(words, match);
-  return games.flatMap(({ game, rallies, states, countedRallies }) =>
-    rallies.slice(0, countedRallies).map((rally, at) => {
+  const ofMatch = whichMatch(words, record.match);
+  return viewsOf(record).map(({ gameIndex, rally, before, error, zone }) => {
       const { hitterId, hitterSide, shotType, filled } = rally;
-      const error = errorOf(match.format, rally);
       const spot = spotOf(rally);
       return {
         ...ofMatch,
-        game: game.index,
+        game: gameIndex,
         rally: rally.seq,
         scoreA: filled ? null : rally.scoreAAfter,
         scoreB: filled ? null : rally.scoreBAfter,
-        server: filled ? null : playerOf(states[at].serverId).name,
-        serverSide: filled ? null : states[at].servingSide,
+        server: filled ? null : playerOf(before.serverId).name,
+        serverSide: filled ? null : before.servingSide,
         winningSide: rally.pointTo,
         hitter: hitterId && playerOf(hitterId).name,
         hitterTeam: hitterId && playerOf(hitterId).team,
@@ -102,11 +99,10 @@ function rallyRows(words: Words, { match, games }: MatchRecord): Row<'rallies'>[
         errorKind: error && t(`errorKind.${error}`),
         x: spot && metres(spot.x, COURT.width),
         y: spot && metres(spot.y, COURT.length),
-        zone: spot && hitterSide && error !== 'net' ? zoneOf(match.format, seenFrom(hitterSide, spot)) : null,
-        filled: filled ? 1 : 0,
-      };
-    }),
-  );
+        zone,
+ filled: filled ? 1 : 0,
+};
+});
 }
 
 const inOrder = <Name extends TableName>(name: Name, rows: Row<Name>[]): CsvValue[][] =>
