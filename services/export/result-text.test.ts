@@ -3,8 +3,14 @@ import { wordsFor } from '@/testing/words';
 import { isolated } from './isolate';
 import { resultsText } from './result-text';
 
-const PLAYERS = [player('A1', 'Ann', 'North'), player('A2', 'Amy', 'North'), player('B1', 'Bea', 'South'), player('B2', '<b>', 'West')];
-const play = (format, change, ...games) => replayed(scripted(matchOf(format, { title: 'Open', ...change }), ...games));
+const PLAYERS = [
+  player('A1', 'Ann', 'North'),
+  player('A2', 'Amy', 'North'),
+  player('B1', 'Bea', 'South'),
+  player('B2', '<b>', 'West'),
+];
+const play = (format, change, ...games) =>
+  replayed(scripted(matchOf(format, { title: 'Open', ...change }), ...games));
 
 test('results of one day and title share a heading, and each says how it ended', () => {
   const records = [

@@ -97,7 +97,10 @@ function result(words: Words, record: MatchRecord): Markup {
       </tr>
       ${SIDES.map(line)}
     </table>
-    <div class="outcome">${winner && html`<b>${winner}</b>`}<p>${joined(resultRemark(words, match), match.isGuessed && t('handOut.guessed'))}</p></div>`;
+    <div class="outcome">
+      ${winner && html`<b>${winner}</b>`}
+      <p>${joined(resultRemark(words, match), match.isGuessed && t('handOut.guessed'))}</p>
+    </div>`;
 }
 
 /** A mark that covers several rows is written in the first of them. */

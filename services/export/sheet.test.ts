@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { seeded } from '@/testing/random';
 import { hasReference, referenceJson } from '@/testing/reference';
 import { matchOf, playOut, replayed, scripted } from '@/testing/samples';
@@ -14,7 +14,9 @@ function written(record, played) {
     if (kind === 'result') return `(${score.scoreA}-${score.scoreB})`;
     if (kind === 'ending') return `${ending.side} ${ending.kind}`;
     if (kind !== 'points') return kind;
-    const cells = rows.flatMap(({ playerId }, at) => (points[at] === null ? [] : `${playerId}:${points[at]}`));
+    const cells = rows.flatMap(({ playerId }, at) =>
+      points[at] === null ? [] : `${playerId}:${points[at]}`,
+    );
     return cells.join(' ') + (intervalFollows ? '|' : '');
   });
 }
@@ -48,7 +50,9 @@ const roles = (record, at = 0) => layOutSheet(record, record.games[at], 12).rows
         `(${rallies.at(-1).split(' ')[5]})`,
       ]);
       expect(roles(record, index)).toEqual(
-        [...record.match.sideA, ...record.match.sideB].map((id) => ({ [firstServer]: 'S', [firstReceiver]: 'R' })[id] ?? null),
+        [...record.match.sideA, ...record.match.sideB].map(
+          (id) => ({ [firstServer]: 'S', [firstReceiver]: 'R' })[id] ?? null,
+        ),
       );
       checked += expected.length;
     });
@@ -57,7 +61,15 @@ const roles = (record, at = 0) => layOutSheet(record, record.games[at], 12).rows
 });
 
 test('extra points are marked once, at 20-all, and never in a game without them', () => {
-  expect(sheetOf(play({}, 'A*20 B*20 A B B B'))[0].slice(40)).toEqual(['B2:20', 'extraPoints', 'A2:21', 'B1:21', 'B1:22', 'B1:23', '(21-23)']);
+  expect(sheetOf(play({}, 'A*20 B*20 A B B B'))[0].slice(40)).toEqual([
+    'B2:20',
+    'extraPoints',
+    'A2:21',
+    'B1:21',
+    'B1:22',
+    'B1:23',
+    '(21-23)',
+  ]);
   expect(sheetOf(play({ pointsPerGame: 11, cap: 11 }, 'AB*10 A'))[0]).not.toContain('extraPoints');
 });
 
@@ -74,8 +86,12 @@ test('a game known only by its result names no first server', () => {
 });
 
 test('an ending is written after the last rally played, and a game never begun is left off', () => {
-  const ended = (kind, ...games) => sheetOf(play({ ending: { kind, side: 'B' } }, ...games)).map((game) => game.slice(-2));
-  expect(ended('retired', 'A*21', 'A')).toEqual([['A1:21', '(21-0)'], ['A1:1', 'B retired']]);
+  const ended = (kind, ...games) =>
+    sheetOf(play({ ending: { kind, side: 'B' } }, ...games)).map((game) => game.slice(-2));
+  expect(ended('retired', 'A*21', 'A')).toEqual([
+    ['A1:21', '(21-0)'],
+    ['A1:1', 'B retired'],
+  ]);
   expect(ended('disqualified', 'A*21', [])).toEqual([['(21-0)', 'B disqualified']]);
   expect(ended('walkover', [])).toEqual([['B walkover']]);
 });
@@ -90,7 +106,9 @@ test('at any width every rally is there once, in order, and no band is empty or 
       const record = replayed(playOut(seeded(seed), matchOf('doubles')));
       for (const played of record.games) {
         const { bands } = layOutSheet(record, played, squares);
-        expect(bands.flat().flatMap(({ rallyId }) => rallyId ?? [])).toEqual(played.rallies.map(({ id }) => id));
+        expect(bands.flat().flatMap(({ rallyId }) => rallyId ?? [])).toEqual(
+          played.rallies.map(({ id }) => id),
+        );
         expect(bands.every((band) => band.length > 0 && squaresOf(band).length <= squares)).toBe(true);
       }
     }),

@@ -80,29 +80,29 @@ function rallyRows(words: Words, record: MatchRecord): Row<'rallies'>[] {
   const { t, playerOf } = words;
   const ofMatch = whichMatch(words, record.match);
   return viewsOf(record).map(({ gameIndex, rally, before, error, zone }) => {
-      const { hitterId, hitterSide, shotType, filled } = rally;
-      const spot = spotOf(rally);
-      return {
-        ...ofMatch,
-        game: gameIndex,
-        rally: rally.seq,
-        scoreA: filled ? null : rally.scoreAAfter,
-        scoreB: filled ? null : rally.scoreBAfter,
-        server: filled ? null : playerOf(before.serverId).name,
-        serverSide: filled ? null : before.servingSide,
-        winningSide: rally.pointTo,
-        hitter: hitterId && playerOf(hitterId).name,
-        hitterTeam: hitterId && playerOf(hitterId).team,
-        hitterSide,
-        shot: shotType && t(`shot.${shotType}`),
-        outcome: hitterId && t(error ? 'csv.error' : 'ending.winner'),
-        errorKind: error && t(`errorKind.${error}`),
-        x: spot && metres(spot.x, COURT.width),
-        y: spot && metres(spot.y, COURT.length),
-        zone,
- filled: filled ? 1 : 0,
-};
-});
+    const { hitterId, hitterSide, shotType, filled } = rally;
+    const spot = spotOf(rally);
+    return {
+      ...ofMatch,
+      game: gameIndex,
+      rally: rally.seq,
+      scoreA: filled ? null : rally.scoreAAfter,
+      scoreB: filled ? null : rally.scoreBAfter,
+      server: filled ? null : playerOf(before.serverId).name,
+      serverSide: filled ? null : before.servingSide,
+      winningSide: rally.pointTo,
+      hitter: hitterId && playerOf(hitterId).name,
+      hitterTeam: hitterId && playerOf(hitterId).team,
+      hitterSide,
+      shot: shotType && t(`shot.${shotType}`),
+      outcome: hitterId && t(error ? 'csv.error' : 'ending.winner'),
+      errorKind: error && t(`errorKind.${error}`),
+      x: spot && metres(spot.x, COURT.width),
+      y: spot && metres(spot.y, COURT.length),
+      zone,
+      filled: filled ? 1 : 0,
+    };
+  });
 }
 
 const inOrder = <Name extends TableName>(name: Name, rows: Row<Name>[]): CsvValue[][] =>
