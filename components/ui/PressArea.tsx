@@ -7,6 +7,8 @@ import type { ViewProps } from './View';
 export interface PressPlace {
   page: Point;
   local: Point;
+  /** When the finger came down, by `performance.now()`. */
+  time: number;
 }
 
 export interface PressAreaProps extends ViewProps {
@@ -22,13 +24,16 @@ export function PressArea({ onPress, ...props }: PressAreaProps): ReactElement {
     <Pressable
       {...props}
       onPressIn={({ nativeEvent: { pageX, pageY, locationX, locationY } }) => {
-        place.current = { page: { x: pageX, y: pageY }, local: { x: locationX, y: locationY } };
+        place.current = {
+          page: { x: pageX, y: pageY },
+          local: { x: locationX, y: locationY },
+          time: performance.now(),
+        };
       }}
-      onPress={() => {
-        const pressed = place.current;
-        place.current = null;
-        onPress(pressed);
-      }}
+      // TalkBack's press has no position, and must not take that of an earlier touch that slid away.
+      onPress={(event) => onPress(event?.nativeEvent?.pageX === undefined ? null : place.current)}
+      // Without this, VoiceOver's double tap arrives as a touch at the view's centre.
+      onAccessibilityTap={() => props.disabled || onPress(null)}
     />
   );
 }

@@ -6,9 +6,10 @@ import {
   type TouchEvent,
   useRef,
 } from 'react';
-import type { Point } from '@/components/court/projection';
-import type { PressAreaProps } from './PressArea';
+import type { PressAreaProps, PressPlace } from './PressArea';
 import { View } from './View';
+
+type Start = Omit<PressPlace, 'local'>;
 
 // A press that moves further than this is scrolling or swiping.
 const TAP_SLOP = 15;
@@ -18,21 +19,25 @@ const TAP_SLOP = 15;
  * redraws for each. This acts as the finger lifts, and leaves the pressed look to CSS.
  */
 export function PressArea({ onPress, disabled, className = '', ...props }: PressAreaProps): ReactElement {
-  const pressedAt = useRef<Point | null>(null);
+  const pressedAt = useRef<Start | null>(null);
 
   function release(
     { currentTarget }: SyntheticEvent,
-    page: Point,
+    { page, time }: Start,
     end: { clientX: number; clientY: number },
   ): void {
     if (Math.hypot(end.clientX - page.x, end.clientY - page.y) > TAP_SLOP) return;
     const { left, top } = currentTarget.getBoundingClientRect();
-    onPress({ page, local: { x: page.x - left, y: page.y - top } });
+    onPress({ page, time, local: { x: page.x - left, y: page.y - top } });
   }
 
   const handlers = {
-    onTouchStart({ changedTouches: { 0: touch } }: TouchEvent): void {
-      pressedAt.current = { x: touch.clientX, y: touch.clientY };
+    onPointerDown({ clientX, clientY, timeStamp }: MouseEvent): void {
+      pressedAt.current = { page: { x: clientX, y: clientY }, time: timeStamp };
+    },
+    // A browser may move a pointer event towards the nearest control. The touch has the true place.
+    onTouchStart({ changedTouches: { 0: touch }, timeStamp }: TouchEvent): void {
+      pressedAt.current = { page: { x: touch.clientX, y: touch.clientY }, time: timeStamp };
     },
     onTouchEnd(event: TouchEvent): void {
       const start = pressedAt.current;
@@ -44,14 +49,12 @@ export function PressArea({ onPress, disabled, className = '', ...props }: Press
       (document.activeElement as HTMLElement | null)?.blur();
       release(event, start, event.changedTouches[0]);
     },
-    onMouseDown({ clientX, clientY }: MouseEvent): void {
-      pressedAt.current = { x: clientX, y: clientY };
-    },
     onClick(event: MouseEvent): void {
       const start = pressedAt.current;
       pressedAt.current = null;
       if (start) release(event, start, event);
-      else onPress(null);
+      // A counted click that did not begin here began on the shield, which has gone since.
+      else if (event.detail === 0) onPress(null);
     },
     onKeyDown(event: KeyboardEvent): void {
       if (event.key !== 'Enter' && event.key !== ' ') return;

@@ -1,65 +1,90 @@
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { Platform } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import type { Point } from '@/components/court/projection';
+import type { PressPlace } from './PressArea';
 import { View } from './View';
 
-const SHIELD_SIZE = 40;
-const DOUBLE_TAP_MS = 300;
+const REACH = 30;
 
-type Raise = (point: Point) => void;
+/** For how long a second tap is ignored, by what it would hit. */
+const GUARD_MS = { none: 0, point: 250, opened: 300, uncovered: 500, undo: 500 } as const;
 
-export const RaiseShield = createContext<Raise>(() => {});
+export type Guard = keyof typeof GUARD_MS;
 
-function Shield({ ref }: { ref: Ref<Raise> }): ReactElement | null {
-  const [corner, setCorner] = useState<{ left: number; top: number } | null>(null);
+// Taps are timed from the finger coming down. A long press must not use up the time before it has acted.
+const LONGEST_TAP_MS = 150;
 
-  useImperativeHandle(
-    ref,
-    () =>
-      ({ x, y }) =>
-        setCorner({ left: x - SHIELD_SIZE / 2, top: y - SHIELD_SIZE / 2 }),
-    [],
-  );
+const shielded = createStore<Point | null>(() => null);
+let lastTap: { point: Point; time: number; guardedUntil: number } | null = null;
+let timer: ReturnType<typeof setTimeout> | undefined;
 
-  useEffect(() => {
-    if (!corner) return;
-    const timer = setTimeout(() => setCorner(null), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [corner]);
+function lower(): void {
+  clearTimeout(timer);
+  shielded.setState(null);
+}
 
-  const prolong = (): void => setCorner(corner && { ...corner });
-  return (
-    corner && (
-      <View
-        testID="tap-shield"
-        collapsable={false}
-        style={{ position: 'absolute', zIndex: 20_000, width: SHIELD_SIZE, height: SHIELD_SIZE, ...corner }}
-        onTouchStart={prolong}
-        onPointerDown={prolong}
-      />
-    )
-  );
+/** Says what the last tap has brought under the thumb. The time always runs from that tap. */
+export function guardLastTap(guard: Guard): void {
+  if (!lastTap) return;
+  const until = lastTap.time + GUARD_MS[guard];
+  const now = performance.now();
+  if (until <= Math.max(now, lastTap.guardedUntil)) return;
+  lastTap.guardedUntil = until;
+  clearTimeout(timer);
+  timer = setTimeout(lower, until - now);
+  shielded.setState(lastTap.point);
+}
+
+export function noteTap({ page, time }: PressPlace, guard: Guard): void {
+  lastTap = { point: page, time: Math.max(time, performance.now() - LONGEST_TAP_MS), guardedUntil: 0 };
+  lower();
+  guardLastTap(guard);
+}
+
+/** For a sheet or dialog: it guards itself as it opens, and what it uncovers as it closes. */
+export function usePanelGuard(isOpen: boolean): void {
+  useLayoutEffect(() => {
+    if (!isOpen) return;
+    guardLastTap('opened');
+    return () => guardLastTap('uncovered');
+  }, [isOpen]);
 }
 
 /**
  * Covers the spot just tapped for a moment. The second half of a double tap then reaches neither the
  * same control nor whatever has appeared under the thumb, while the rest of the screen stays live.
  */
-export function TapShield({ children }: { children: ReactNode }): ReactElement {
-  const shield = useRef<Raise>(null);
-  const raise: Raise = (point) => shield.current?.(point);
+export function DoubleTapShield({ onIgnored }: { onIgnored?: () => void }): ReactElement | null {
+  const point = useStore(shielded);
+  useLayoutEffect(() => {
+    lastTap = null;
+    lower();
+  }, []);
   return (
-    <RaiseShield value={raise}>
+    point && (
+      <View
+        testID="tap-shield"
+        collapsable={false}
+        className="absolute rounded-full"
+        style={{
+          zIndex: 20_000,
+          left: point.x - REACH,
+          top: point.y - REACH,
+          width: 2 * REACH,
+          height: 2 * REACH,
+        }}
+        {...(Platform.OS === 'web' ? { onPointerDown: onIgnored } : { onTouchStart: onIgnored })}
+      />
+    )
+  );
+}
+
+export function TapShield({ children }: { children: React.ReactNode }): ReactElement {
+  return (
+    <>
       {children}
-      <Shield ref={shield} />
-    </RaiseShield>
+      <DoubleTapShield />
+    </>
   );
 }

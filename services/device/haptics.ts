@@ -6,3 +6,5 @@ const ignore = (): void => {};
 export const lightTap = (): void => void impactAsync(ImpactFeedbackStyle.Light).catch(ignore);
 
 export const warningBuzz = (): void => void notificationAsync(NotificationFeedbackType.Warning).catch(ignore);
+
+export const ignoredBuzz = (): void => void notificationAsync(NotificationFeedbackType.Error).catch(ignore);

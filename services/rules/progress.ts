@@ -1,4 +1,6 @@
 import {
+  ENDING_KINDS,
+  type EndingKind,
   type GameRecord,
   type Match,
   type MatchRecord,
@@ -40,6 +42,10 @@ export function nextGameServer(record: MatchRecord): Side | null {
   const hasRoom = record.match.status === 'in_progress' && record.games.length < record.match.bestOf;
   return hasRoom ? lastCountedGame(record).game.winnerSide : null;
 }
+
+/** How the match can end early. A walkover is possible only before the first rally. */
+export const endingKinds = ({ games }: MatchRecord): EndingKind[] =>
+  ENDING_KINDS.filter((kind) => kind !== 'walkover' || games.every(({ rallies }) => rallies.length === 0));
 
 /** Undo never removes an uncounted rally: the score would not move, so the loss would go unseen. */
 export const undoableRally = (played: GameRecord): Rally | undefined =>

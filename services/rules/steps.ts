@@ -26,3 +26,8 @@ export function undoableStep(played: GameRecord): Step | undefined {
   const step = stepsOf(played.rallies).at(-1);
   return step && step.rallies[0].seq <= played.countedRallies ? step : undefined;
 }
+
+export const withoutStep = ({ rallies }: GameRecord, step: Step): Rally[] => [
+  ...rallies.slice(0, step.rallies[0].seq - 1),
+  ...rallies.slice(step.last.seq),
+];
