@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { Loaded } from '@/app/Loaded';
 import { rallyRoute, type ScreenProps } from '@/app/routes';
 import { useRallyList } from '@/app/useRallyList';
@@ -9,16 +9,15 @@ import { TitleBar } from '@/components/layout/TitleBar';
 import { MatchFigures } from '@/components/match/graph/MatchFigures';
 import { PointSources } from '@/components/match/graph/PointSources';
 import { ProgressionCard } from '@/components/match/graph/ProgressionCard';
+import { EmptyState } from '@/components/shared/EmptyState';
 import { useNameOf } from '@/components/shared/names';
 import { matchTitle } from '@/components/shared/wording';
 import { Choices } from '@/components/ui/Choice';
-import { useMatchAnalysis } from '@/hooks/analyses';
 import { useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
-import type { Progression } from '@/services/analysis/match';
+import { analyseMatch, gamesWithRallies, type Progression } from '@/services/analysis/match';
 import type { RallyView } from '@/services/analysis/views';
 import type { MatchRecord } from '@/services/rules/model';
-import { countedGames } from '@/services/rules/progress';
 
 function MatchGraph({
   record,
@@ -28,10 +27,10 @@ function MatchGraph({
   const { t } = useText();
   const nameOf = useNameOf();
   const { match } = record;
-  const games = countedGames(record).map(({ game }) => game);
+  const games = gamesWithRallies(record).map(({ game }) => game);
   const [chosenId, setChosenId] = useState(route.params.gameId ?? null);
   const gameId = games.some(({ id }) => id === chosenId) ? chosenId : null;
-  const analysis = useMatchAnalysis(record, gameId);
+  const analysis = useMemo(() => analyseMatch(record, gameId), [record, gameId]);
   // What lies below the first screenful follows a frame later.
   const below = useDeferredValue<typeof analysis | null>(analysis, null);
   const { list, open, close } = useRallyList(record);
@@ -56,30 +55,38 @@ function MatchGraph({
       }
       sheet={list && <RallyListSheet {...list} onOpen={openRally} onDismiss={close} />}
     >
-      <Page>
-        <Choices
-          label={t('match.games')}
-          value={gameId}
-          onChange={setChosenId}
-          options={[
-            { value: null, label: t('graph.wholeMatch'), testID: 'graph-match' },
-            ...games.map(({ id, index }) => ({
-              value: id,
-              label: t('match.gameShort', { index }),
-              testID: `graph-game-${index}`,
-            })),
-          ]}
-        />
-        <PointSources
-          onPlayer={(playerId) => navigation.push('PlayerAnalysis', { playerId, matchId: match.id })}
-          match={match}
-          analysis={analysis}
-          onOpen={open}
-        />
-        {chart(analysis.games[0])}
-        {below?.games.slice(1).map(chart)}
-        {below && below.rallyCount > 0 && <MatchFigures match={match} analysis={below} onOpen={open} />}
-      </Page>
+      {games.length === 0 ? (
+        <Page>
+          <EmptyState icon="show-chart" title={t('graph.empty')} hint={t('graph.emptyHint')} />
+        </Page>
+      ) : (
+        <Page>
+          {games.length > 1 && (
+            <Choices
+              label={t('match.games')}
+              value={gameId}
+              onChange={setChosenId}
+              options={[
+                { value: null, label: t('graph.wholeMatch'), testID: 'graph-match' },
+                ...games.map(({ id, index }) => ({
+                  value: id,
+                  label: t('match.gameShort', { index }),
+                  testID: `graph-game-${index}`,
+                })),
+              ]}
+            />
+          )}
+          <PointSources
+            onPlayer={(playerId) => navigation.push('PlayerAnalysis', { playerId, matchId: match.id })}
+            match={match}
+            analysis={analysis}
+            onOpen={open}
+          />
+          {chart(analysis.games[0])}
+          {below?.games.slice(1).map(chart)}
+          {below && <MatchFigures match={match} analysis={below} onOpen={open} />}
+        </Page>
+      )}
     </Screen>
   );
 }

@@ -1,9 +1,12 @@
+import { IntervalScreen } from './IntervalScreen';
 import { MatchGraphScreen } from './MatchGraphScreen';
 
 export type GraphRoutes = {
   MatchGraph: { matchId: string; gameId?: string };
+  Interval: { matchId: string; gameId: string };
 };
 
 export const GRAPH_SCREENS = {
   MatchGraph: MatchGraphScreen,
+  Interval: IntervalScreen,
 };

@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
 import { type BarRow, BarTable } from '@/components/charts/BarTable';
 import { useNameOf } from '@/components/shared/names';
-import { OUTCOME_COLORS } from '@/constants/tokens';
+import { useColors } from '@/components/ui/theme';
 import { useText } from '@/hooks/useText';
 import { ERROR_KINDS } from '@/services/analysis/views';
 import { SHOT_TYPES } from '@/services/rules/model';
 import { sideOf } from '@/services/rules/sides';
 import { MomentumCard } from './MomentumCard';
-import { type FigureProps, sideColumns, sideRow } from './side-table';
+import { type FigureProps, sideRow, useSideColumns } from './side-table';
 
 /** The graphs below the score progression. */
 export function MatchFigures(props: FigureProps): ReactElement {
   const { t } = useText();
   const nameOf = useNameOf();
   const { match, analysis, onOpen } = props;
-  const table = { columns: sideColumns(match, nameOf), onOpen };
+  const colors = useColors();
+  const { rallyCount, filledCount } = analysis;
+  const orderNote = filledCount ? t('graph.filledLeftOut', { count: filledCount }) : undefined;
+  const table = { columns: useSideColumns(match), onOpen };
   const byShot = (outcome: 'won' | 'lost'): BarRow[] =>
     SHOT_TYPES.map((shot) =>
       sideRow(analysis, shot, t(`shot.${shot}`), ({ shots }) => ({ rallies: shots[shot][outcome] })),
@@ -36,8 +39,8 @@ export function MatchFigures(props: FigureProps): ReactElement {
           title={t('graph.byPlayer')}
           onOpen={onOpen}
           columns={[
-            { label: t('points.winners'), color: OUTCOME_COLORS.won },
-            { label: t('points.errors'), color: OUTCOME_COLORS.lost },
+            { label: t('points.winners'), color: colors.won },
+            { label: t('points.errors'), color: colors.lost },
           ]}
           rows={[...analysis.players].map(([id, { won, lost }]) => ({
             key: id,
@@ -70,15 +73,20 @@ export function MatchFigures(props: FigureProps): ReactElement {
         whyEmpty={t('points.noShotErrors')}
         rows={byShot('lost')}
       />
-      <BarTable
-        {...table}
-        testID="serve-rates"
-        title={t('graph.serveRates')}
-        rows={(['serving', 'receiving'] as const).map((key) =>
-          sideRow(analysis, key, t(`situation.${key}`), ({ situations }) => ({ rate: situations[key] })),
-        )}
-      />
-      <MomentumCard sides={analysis.sides} />
+      {filledCount < rallyCount && (
+        <>
+          <BarTable
+            {...table}
+            testID="serve-rates"
+            note={orderNote}
+            title={t('graph.serveRates')}
+            rows={(['serving', 'receiving'] as const).map((key) =>
+              sideRow(analysis, key, t(`situation.${key}`), ({ situations }) => ({ rate: situations[key] })),
+            )}
+          />
+          <MomentumCard sides={analysis.sides} note={orderNote} />
+        </>
+      )}
     </>
   );
 }

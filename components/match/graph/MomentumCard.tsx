@@ -9,7 +9,10 @@ import type { MatchAnalysis, SideFigures } from '@/services/analysis/match';
 import { SIDES } from '@/services/rules/model';
 import { otherSide } from '@/services/rules/sides';
 
-export function MomentumCard({ sides }: Pick<MatchAnalysis, 'sides'>): ReactElement {
+export function MomentumCard({
+  sides,
+  note,
+}: Pick<MatchAnalysis, 'sides'> & { note?: string }): ReactElement {
   const { t } = useText();
   const lines: [string, (own: SideFigures, other: SideFigures) => string | number][] = [
     [t('graph.longestRun'), (own) => own.longestRun],
@@ -21,7 +24,7 @@ export function MomentumCard({ sides }: Pick<MatchAnalysis, 'sides'>): ReactElem
     ],
   ];
   return (
-    <Card testID="momentum" title={t('graph.momentum')}>
+    <Card testID="momentum" title={t('graph.momentum')} note={note}>
       <View className="flex-row justify-end">
         {SIDES.map((side) => (
           <View key={side} className="w-1/4">

@@ -5,9 +5,9 @@ import { Tappable } from '@/components/ui/Tappable';
 import { useText } from '@/hooks/useText';
 import { type Side, SIDES } from '@/services/rules/model';
 import { playersOn, slotName } from '@/services/rules/sides';
-import { type FigureProps, sideColumns, SideHeading, sideRow } from './side-table';
+import { type FigureProps, SideHeading, sideRow, useSideColumns } from './side-table';
 
-/** Where each side's points came from: the answer at the interval. */
+/** Where each side's points came from. */
 export function PointSources({
   onPlayer,
   ...props
@@ -15,6 +15,7 @@ export function PointSources({
   const { t } = useText();
   const nameOf = useNameOf();
   const { analysis, match } = props;
+  const columns = useSideColumns(match);
   const linkedNames = (side: Side): ReactElement[] =>
     playersOn(match, side).map((id) => (
       <Tappable
@@ -32,11 +33,11 @@ export function PointSources({
     <BarTable
       testID="sources"
       title={t('graph.sources', { score: `${a}–${b}` })}
-      columns={sideColumns(match, nameOf).map((column, at) => ({
+      columns={columns.map((column, at) => ({
         ...column,
         heading: linkedNames(SIDES[at]),
       }))}
-      whyEmpty={t('match.noRallies')}
+      whyEmpty={t('graph.empty')}
       onOpen={props.onOpen}
       rows={(['own', 'opponent', 'unrecorded'] as const).map((source) =>
         sideRow(analysis, source, t(`source.won.${source}`), ({ sources }) => ({

@@ -1,22 +1,21 @@
 import { type ReactElement, useState } from 'react';
-import { G, Path, Rect } from 'react-native-svg';
-import { ChartLabel } from '@/components/charts/ChartLabel';
-import type { Plot, Series } from '@/components/charts/Curve';
+import type { Series } from '@/components/charts/Curve';
 import { LineChart } from '@/components/charts/LineChart';
+import { SIDE_SHAPES } from '@/components/charts/shapes';
 import { Stepper } from '@/components/charts/Stepper';
-import { sideMark } from '@/components/court/Markers';
 import { ReviewCourt } from '@/components/court/ReviewCourt';
-import { Card, EmptyCard } from '@/components/layout/Card';
+import { Card } from '@/components/layout/Card';
 import { useNameOf } from '@/components/shared/names';
 import { joined, rallyEnding, scoreAfter, scoreLine, sideNames } from '@/components/shared/wording';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { COLORS } from '@/constants/tokens';
+import { useColors } from '@/components/ui/theme';
 import { useText } from '@/hooks/useText';
 import { MARKED_RUN, type Progression } from '@/services/analysis/match';
 import type { RallyView } from '@/services/analysis/views';
 import type { Match, Side } from '@/services/rules/model';
 import { scoreOf } from '@/services/rules/sides';
+import { IntervalLine, RunBands, ScoreLines } from './progression-layers';
 
 interface Props {
   match: Match;
@@ -24,61 +23,37 @@ interface Props {
   onOpen: (view: RallyView) => void;
 }
 
-const RUN_FILLS = { A: COLORS.teal[50], B: COLORS.orange[50] } as const;
 const COURT_WIDTH = 240;
 
 export function ProgressionCard({ match, progression, onOpen }: Props): ReactElement {
   const { t } = useText();
   const nameOf = useNameOf();
-  const { played, views, intervalAt } = progression;
-  const [position, setPosition] = useState(-1);
-  const title = t('graph.progression', { index: played.game.index, score: scoreLine(played.game) });
-  if (views.length === 0) {
-    return <EmptyCard title={title} why={t('match.noRallies')} />;
-  }
+  const colors = useColors();
+  const { played, views, steps, intervalAt } = progression;
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const position = steps.findIndex(({ last }) => last.id === selectedId);
+  const selected = position < 0 ? undefined : views[steps[position].last.seq - 1];
+  const select = (at: number): void => setSelectedId(steps[at].last.id);
 
+  const title = t('graph.progression', { index: played.game.index, score: scoreLine(played.game) });
   const runs = progression.runs.filter(({ length }) => length >= MARKED_RUN);
-  const selected: RallyView | undefined = views[position];
+  const notes = [
+    runs.length > 0 && t('graph.runsNote'),
+    steps.some(({ last }) => last.filled) && t('graph.filledNote'),
+  ];
+  const printedInterval = intervalAt !== null && views.length - intervalAt > 2 ? intervalAt : null;
   const lineOf = (side: Side): Series => ({
-    ...sideMark(side),
+    shape: SIDE_SHAPES[side],
+    color: colors.side[side].solid,
     label: `${side} ${sideNames(match, side, nameOf)}`,
-    line: side === 'A' ? 'solid' : 'dashed',
-    values: played.states.map((state) => scoreOf(state, side)),
-    dotAt: (at) => (at === views.length || at === intervalAt ? 'solid' : null),
-    textAt: (at) =>
-      at === views.length || (at === intervalAt && views.length - at > 2)
-        ? String(scoreOf(played.states[at], side))
-        : null,
+    line: 'solid',
+    // Only the scores that are printed: ScoreLines draws the lines.
+    values: played.states.map((state, at) =>
+      at === views.length || at === printedInterval ? scoreOf(state, side) : null,
+    ),
+    dotAt: () => 'solid',
+    textAt: (at) => String(scoreOf(played.states[at], side)),
   });
-  const underlay = ({ x, top, bottom }: Plot): ReactElement => (
-    <G>
-      {runs.map(({ side, start, length }) => (
-        <G key={start}>
-          <Rect
-            x={x(start)}
-            y={top}
-            width={x(start + length) - x(start)}
-            height={bottom - top}
-            fill={RUN_FILLS[side]}
-          />
-          <ChartLabel
-            x={x(start + length / 2)}
-            y={bottom + 11}
-            color={sideMark(side).color}
-            bold
-          >{`${side}${length}`}</ChartLabel>
-        </G>
-      ))}
-      {intervalAt !== null && (
-        <G>
-          <Path d={`M${x(intervalAt)} ${top - 4}V${bottom}`} stroke={COLORS.field} strokeDasharray="2 3" />
-          <ChartLabel x={x(intervalAt) - 10} y={top - 8} anchor="end">
-            {t('scoring.interval')}
-          </ChartLabel>
-        </G>
-      )}
-    </G>
-  );
   const tickStep = views.length > 20 ? 10 : views.length > 6 ? 5 : 1;
   const summary = joined(
     title,
@@ -91,10 +66,12 @@ export function ProgressionCard({ match, progression, onOpen }: Props): ReactEle
     selected &&
     joined(
       selected.rally.hitterId && nameOf(selected.rally.hitterId),
-      rallyEnding(t, match.format, selected.rally),
+      selected.rally.filled
+        ? t('graph.filled', { count: steps[position].rallies.length })
+        : rallyEnding(t, match.format, selected.rally),
     );
   return (
-    <Card title={title} note={runs.length ? t('graph.runsNote') : undefined}>
+    <Card title={title} note={notes.filter(Boolean).join('\n')}>
       <LineChart
         testID={`progression-${played.game.index}`}
         summary={summary}
@@ -105,15 +82,24 @@ export function ProgressionCard({ match, progression, onOpen }: Props): ReactEle
           at % tickStep ? [] : [{ position: at, lines: [String(at)] }],
         )}
         yMax={Math.max(played.game.scoreA, played.game.scoreB)}
-        underlay={underlay}
-        selected={selected ? position + 1 : null}
-        onSelect={(at) => setPosition(Math.max(0, at - 1))}
+        underlay={(plot) => (
+          <>
+            <RunBands plot={plot} runs={runs} />
+            {intervalAt !== null && <IntervalLine plot={plot} at={intervalAt} />}
+            <ScoreLines plot={plot} progression={progression} />
+          </>
+        )}
+        selected={selected?.rally.seq ?? null}
+        onSelect={(at) => select(steps.findIndex(({ last }) => last.seq >= at))}
       />
-      <Stepper position={position} count={views.length} onStep={setPosition}>
+      <Stepper position={position} count={steps.length} onStep={select}>
         {selected ? (
           <Tappable testID="graph-rally" className="min-h-11 justify-center" onPress={() => onOpen(selected)}>
             <Text kind="label" tone="accent" className="text-center">
-              {joined(t('rally.number', { seq: selected.rally.seq }), scoreAfter(selected.rally))}
+              {joined(
+                !selected.rally.filled && t('rally.number', { seq: selected.rally.seq }),
+                scoreAfter(selected.rally),
+              )}
             </Text>
             <Text kind="secondary" className="text-center">
               {caption}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Bar, BarColumn, BarRow, OpenRallies } from '@/components/charts/BarTable';
+import { useNameOf } from '@/components/shared/names';
 import { SideBadge } from '@/components/shared/SideBadge';
-import { type NameOf, sideNames } from '@/components/shared/wording';
+import { sideNames } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
-import { SIDE_COLORS } from '@/constants/tokens';
 import type { MatchAnalysis } from '@/services/analysis/match';
 import type { Points } from '@/services/analysis/points';
 import { type Match, type Side, SIDES } from '@/services/rules/model';
@@ -29,18 +30,28 @@ export function SideHeading({
   return (
     <View className="flex-row items-center gap-1">
       <SideBadge side={side} />
-      <Text kind="tag" tone={side} tight numberOfLines={2} className={isLink ? 'shrink underline' : 'shrink'}>
+      <Text
+        kind="tag"
+        tone={side}
+        tight
+        whole
+        numberOfLines={2}
+        className={isLink ? 'shrink underline' : 'shrink'}
+      >
         {text}
       </Text>
     </View>
   );
 }
 
-export const sideColumns = (match: Match, nameOf: NameOf): BarColumn[] =>
-  SIDES.map((side) => {
+export function useSideColumns(match: Match): BarColumn[] {
+  const nameOf = useNameOf();
+  const colors = useColors();
+  return SIDES.map((side) => {
     const label = sideNames(match, side, nameOf);
-    return { label, color: SIDE_COLORS[side], heading: <SideHeading side={side} text={label} /> };
+    return { label, color: colors.side[side].solid, heading: <SideHeading side={side} text={label} /> };
   });
+}
 
 export const sideRow = (
   { sides }: MatchAnalysis,

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Court } from '@/components/court/Court';
+import { Spots } from '@/components/court/Markers';
+import { courtAspect, projectCourt } from '@/components/court/projection';
+import { useCardWidth } from '@/components/layout/Page';
+import { SideBadge } from '@/components/shared/SideBadge';
+import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/theme';
+import { View } from '@/components/ui/View';
+import { useText } from '@/hooks/useText';
+import type { Points } from '@/services/analysis/points';
+import { OUTCOMES, type RallyView } from '@/services/analysis/views';
+import { spotOf } from '@/services/rules/court';
+import type { Format, Side } from '@/services/rules/model';
+import { otherSide } from '@/services/rules/sides';
+import { HITTERS, sourceMark } from './source-marks';
+
+interface Props extends Pick<Points, 'sources'> {
+  format: Format;
+  /** Drawn at the left. */
+  side: Side;
+}
+
+const BADGES_WIDTH = 48;
+const MAX_WIDTH = 300;
+
+const netted = (views: RallyView[]): number => views.filter(({ error }) => error === 'net').length;
+
+export function GameSpots({ format, side, sources }: Props): ReactElement {
+  const { t } = useText();
+  const colors = useColors();
+  const width = Math.min(useCardWidth() - BADGES_WIDTH, MAX_WIDTH);
+  const projection = projectCourt({ width, height: width / courtAspect(), nearSide: side, sideways: true });
+  const marks = HITTERS.flatMap((hitter) =>
+    OUTCOMES.map((outcome) => (
+      <Spots
+        key={hitter + outcome}
+        projection={projection}
+        spots={sources[hitter][outcome].flatMap(({ rally }) => spotOf(rally) ?? [])}
+        radius={4}
+        {...sourceMark(colors, hitter, outcome)}
+      />
+    )),
+  );
+  return (
+    <View testID="interval-spots">
+      <View className="flex-row items-center justify-center gap-0.5">
+        <SideBadge side={side} />
+        <Court label={t('interval.spots')} projection={projection} format={format} marks={marks} />
+        <SideBadge side={otherSide(side)} />
+      </View>
+      <Text kind="caption" tone="soft" tight className="text-center">
+        {t('interval.netNote', { own: netted(sources.own.lost), opponent: netted(sources.opponent.won) })}
+      </Text>
+    </View>
+  );
+}
