@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 import { ScoringScreen } from '@/app/match/scoring/ScoringScreen';
 import { CrashBoundary } from '@/components/shared/CrashBoundary';
+import { guardLastTap } from '@/components/ui/TapShield';
 import { COLORS } from '@/constants/tokens';
 import { keepOffline } from '@/services/device/install';
 import { followInBrowser, stateBeforeReload } from './browser-history';
@@ -47,6 +48,7 @@ export function Navigator(): ReactElement {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
+        screenListeners={{ beforeRemove: () => guardLastTap('uncovered') }}
         screenLayout={({ navigation, children }) => (
           <CrashBoundary onBack={navigation.goBack}>{children}</CrashBoundary>
         )}

@@ -63,6 +63,7 @@ export class App {
   }
 
   async tapCourt(x: number, y: number, court = 'court') {
+    await this.pause();
     const point = await this.pointOf(x, y, court);
     await this.page.touchscreen.tap(point.x, point.y);
   }
@@ -73,7 +74,6 @@ export class App {
   }
 
   async rally(x: number, y: number, hitter: string, shot: string) {
-    await this.pause();
     await this.tapCourt(x, y);
     await this.tap(`hitter-${hitter}`, `shot-${shot}`);
     await expect(this.id('shot-skip')).toBeHidden();
