@@ -7,7 +7,7 @@ import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { type Figure, shareOf } from '@/services/analysis/figures';
 import type { OpenFigure } from './FigureSheet';
-import { Meter } from './Meter';
+import { CountMeter, Meter } from './Meter';
 import { percent, rateWithCount } from './wording';
 
 export interface BarRow {
@@ -16,6 +16,8 @@ export interface BarRow {
   note?: string;
   /** Its bars run from 0 to 100%. Otherwise they are counts, on the card's one scale. */
   isRate?: boolean;
+  /** In place of the columns' colours. */
+  color?: string;
   /** One for each column. */
   bars: (Figure & { caption?: string })[];
 }
@@ -38,26 +40,23 @@ interface Props {
   onOpen: OpenFigure;
 }
 
-// Room for the others' marks, which come later and must not rescale the bars.
-const HEADROOM = 1.25;
-
 interface BarProps {
   figure: BarRow['bars'][number];
   name: string;
   color: string;
-  /** The count that fills the bar; null for a rate. */
-  scale: number | null;
+  /** The card's largest count; null for a rate. */
+  most: number | null;
   testID: string;
   onOpen: OpenFigure;
 }
 
-function Bar({ figure, name, color, scale, testID, onOpen }: BarProps): ReactElement {
+function Bar({ figure, name, color, most, testID, onOpen }: BarProps): ReactElement {
   const { t } = useText();
   const { count, of, others, caption } = figure;
-  const isEmpty = (scale ? count : of) === 0;
-  const text = scale ? String(count) : rateWithCount(figure);
+  const isEmpty = (most ? count : of) === 0;
+  const text = most ? String(count) : rateWithCount(figure);
   const othersText =
-    others !== null && `${t('others.name')} ${scale ? Math.round(others * of) : percent(others)}`;
+    others !== null && `${t('others.name')} ${most ? Math.round(others * of) : percent(others)}`;
   return (
     <Tappable
       testID={testID}
@@ -70,11 +69,7 @@ function Bar({ figure, name, color, scale, testID, onOpen }: BarProps): ReactEle
         {text}
         {caption ? <Text kind="caption" tone="soft">{`  ${caption}`}</Text> : null}
       </Text>
-      <Meter
-        color={color}
-        share={scale ? count / scale : (shareOf(figure) ?? 0)}
-        others={scale && others !== null ? (others * of) / scale : others}
-      />
+      {most ? <CountMeter figure={figure} most={most} color={color} /> : <Meter share={shareOf(figure) ?? 0} others={others} color={color} />}
     </Tappable>
   );
 }
@@ -129,8 +124,8 @@ export function BarCard({ title, testID, columns, rows, whyEmpty, note, onOpen }
                 key={at}
                 figure={figure}
                 name={joined(row.label, columns[at].label, figure.caption)}
-                color={columns[at].color}
-                scale={row.isRate ? null : most * HEADROOM}
+                color={row.color ?? columns[at].color}
+                most={row.isRate ? null : most}
                 testID={`${testID}-${row.key}-${at}`}
                 onOpen={onOpen}
               />

@@ -50,7 +50,7 @@ export function Curve({ series, plot }: { series: Series; plot: Plot }): ReactEl
   return (
     <>
       <Path
-        d={known.map(pathThrough).join('')}
+        d={series.line ? known.map(pathThrough).join('') : ''}
         fill="none"
         stroke={color}
         strokeWidth={2}

@@ -1,30 +1,42 @@
 import type { ReactElement } from 'react';
+import { useColors } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
+import type { Figure } from '@/services/analysis/figures';
 
-const MARK = 'h-3.5 w-[3px] rounded-full bg-ink';
+// Room for the others' marks, which come later and must not rescale the bars.
+const HEADROOM = 1.4;
 
-/** The one mark that stands for the others, as a legend shows it. */
-export const OthersMark = (): ReactElement => <View className={MARK} />;
+const SIZES = {
+  full: { bar: 'h-2 rounded-sm', mark: 'absolute -top-[3px] -ml-px h-3.5 w-0.5' },
+  fine: { bar: 'h-[3px]', mark: 'absolute -top-[3px] -ml-px h-[9px] w-0.5' },
+};
 
-interface Props {
-  /** From 0 to 1, like `others`. */
-  share: number;
-  others: number | null;
+/** The one mark that stands for the others, as a key shows it. */
+export const OthersMark = (): ReactElement => <View className="h-3.5 w-0.5 bg-ink" />;
+
+interface Look {
   color: string;
+  /** Thin and all in `color`, for a coloured ground. */
+  isFine?: boolean;
 }
 
-/** A bar, with a tick where the others' would end. */
-export function Meter({ share, others, color }: Props): ReactElement {
+/** A bar, with a tick where the others' would end. Both run from 0 to 1. */
+export function Meter({ share, others, color, isFine }: Look & { share: number; others: number | null }): ReactElement {
+  const { ink, sunken } = useColors();
+  const { bar, mark } = SIZES[isFine ? 'fine' : 'full'];
   return (
-    <View className="relative h-2 rounded-sm bg-sunken">
-      <View className="h-2 rounded-sm" style={{ width: `${share * 100}%`, backgroundColor: color }} />
+    <View className={`relative ${bar}`} style={{ backgroundColor: isFine ? `${color}33` : sunken }}>
+      <View className={bar} style={{ width: `${share * 100}%`, backgroundColor: isFine ? `${color}99` : color }} />
       {others !== null && (
-        <View
-          testID="others-mark"
-          className={`absolute -top-[3px] -ml-[1.5px] ${MARK}`}
-          style={{ left: `${Math.min(1, others) * 100}%` }}
-        />
+        <View testID="others-mark" className={mark} style={{ left: `${Math.min(1, others) * 100}%`, backgroundColor: isFine ? color : ink }} />
       )}
     </View>
   );
+}
+
+/** A count among bars whose largest is `most`. The tick is what the others would have of as many rallies. */
+export function CountMeter({ figure, most, ...look }: Look & { figure: Figure; most: number }): ReactElement {
+  const { count, of, others } = figure;
+  const scale = most * HEADROOM;
+  return <Meter {...look} share={count / scale} others={others === null ? null : (others * of) / scale} />;
 }

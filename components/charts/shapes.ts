@@ -1,6 +1,6 @@
 import type { Point } from '@/components/court/projection';
 
-export type Shape = 'circle' | 'square' | 'cross' | 'triangle';
+export type Shape = 'circle' | 'square' | 'cross' | 'triangle' | 'tick';
 
 export const SIDE_SHAPES = { A: 'circle', B: 'square' } as const;
 
@@ -14,6 +14,8 @@ export function outline(shape: Shape, r: number): string {
       return `m${-r} ${-r}h${d}v${d}h${-d}z`;
     case 'cross':
       return `m${-r} ${-r}l${d} ${d}m0 ${-d}l${-d} ${d}`;
+    case 'tick':
+      return `m${-d} -1h${2 * d}v2h${-2 * d}z`;
     case 'triangle':
       return `m0 ${-r}l${r} ${d}h${-d}z`;
   }

@@ -1,3 +1,4 @@
+import type { Translate } from '@/hooks/useText';
 import type { Figure } from '@/services/analysis/figures';
 
 export const percent = (share: number): string => `${Math.round(share * 100)}%`;
@@ -12,3 +13,10 @@ export const wonOf = ({ count, of }: Pick<Figure, 'count' | 'of'>): string => `$
 /** A rate always stands with its count. */
 export const rateWithCount = (figure: Figure): string =>
   figure.of > 0 ? `${percentOf(figure)} (${wonOf(figure)})` : '0/0';
+
+export const othersRate = (t: Translate, { others }: Figure): string =>
+  others === null ? '' : `${t('others.name')} ${percent(others)}`;
+
+/** For bars by shot, which cannot show a rally whose shot was skipped. */
+export const skippedNote = (t: Translate, count: number): string | undefined =>
+  count > 0 ? t('summary.skipped', { count }) : undefined;

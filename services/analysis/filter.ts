@@ -40,14 +40,6 @@ export const passesFilter = (match: Match, playerId: string, filter: MatchFilter
   (!filter.partnerId || partnersOf(match, playerId).includes(filter.partnerId)) &&
   (!filter.opponentId || opponentsOf(match, playerId).includes(filter.opponentId));
 
-/** Splits the days on which matches were played into an earlier and a later half. */
-export function halvesOf(matches: readonly Match[]): [Period, Period] {
-  const days = [...new Set(matches.map(({ date }) => date))].sort();
-  const middle = days.length >> 1;
-  const span = (some: string[]): Period => ({ from: some.at(0) ?? null, to: some.at(-1) ?? null });
-  return [span(days.slice(0, middle || 1)), span(days.slice(middle))];
-}
-
 export const PRESETS = ['all', 'today', 'month', 'quarter', 'year'] as const;
 export type Preset = (typeof PRESETS)[number];
 

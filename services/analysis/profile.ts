@@ -24,6 +24,8 @@ export interface Profile extends Counted {
   /** One for each format in which a rally was played. */
   samples: FormatSample[];
   rallyCount: number;
+  /** The games in which a last shot was recorded. */
+  recordedGames: number;
   hasEnoughData: boolean;
   hasDoubles: boolean;
   record: PlayerRecord;
@@ -60,6 +62,7 @@ export function profileOf(
     matches,
     samples,
     rallyCount,
+    recordedGames: matches.reduce((sum, { recordedGames }) => sum + recordedGames, 0),
     hasEnoughData: rallyCount >= MIN_RALLIES,
     hasDoubles: samples.some(({ format }) => format === 'doubles'),
     record: recordOf(

@@ -1,5 +1,6 @@
 import { ENDING_KINDS, type EndingKind, type Match } from '../rules/model';
 import { sideOf } from '../rules/sides';
+import { partnersOf } from './filter';
 import { keyed, type Outcome } from './views';
 
 export interface PlayerRecord extends Record<Outcome, number> {
@@ -22,4 +23,15 @@ export function recordOf(matches: readonly Match[], playerId: string): PlayerRec
     if (match.ending?.kind !== 'walkover') record[result ?? 'unfinished']++;
   }
   return record;
+}
+
+/** The player's record with each partner, the most frequent first. */
+export function pairsOf(matches: readonly Match[], playerId: string): { partnerId: string; record: PlayerRecord }[] {
+  const together = new Map<string, Match[]>();
+  for (const match of matches) {
+    for (const id of partnersOf(match, playerId)) together.set(id, [...(together.get(id) ?? []), match]);
+  }
+  return [...together]
+    .sort(([, a], [, b]) => b.length - a.length)
+    .map(([partnerId, played]) => ({ partnerId, record: recordOf(played, playerId) }));
 }

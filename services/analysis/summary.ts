@@ -34,7 +34,7 @@ export interface Summary {
 }
 
 function biggestSources(profile: Profile, outcome: Outcome): BiggestSource[] {
-  const games = profile.matches.reduce((sum, { recordedGames }) => sum + recordedGames, 0);
+  const games = profile.recordedGames;
   const figureFor = (source: Source): Figure => sourceFigure(profile, source, outcome);
   const { keys } = leadersOf<Source>(['own', 'partner', 'opponent'], (source) => figureFor(source).count);
   return keys.map((source) => {

@@ -63,6 +63,9 @@ export function strokeAt(hands: Hands, half: Half, zone: Zone): 'forehand' | 'ba
   return isAtTheirRight === (hands[half] === 'right') ? 'forehand' : 'backhand';
 }
 
+/** The count of a half's darkest zone. */
+export const mostIn = (zones: ZoneFigures, half: Half): number => Math.max(...zones[half].map(({ count }) => count));
+
 export const isJudged = ({ of }: Figure): boolean => of >= MIN_RALLIES;
 
 export function verdictOf(figure: Figure): Verdict | null {

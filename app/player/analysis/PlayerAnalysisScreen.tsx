@@ -1,73 +1,77 @@
-import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
-import { View as NativeView, type ScrollViewInstance } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import type { ScrollViewInstance } from 'react-native';
 import { Loaded } from '@/app/Loaded';
 import { rallyRoute, type ScreenProps } from '@/app/routes';
-import { useRallyList } from '@/app/useRallyList';
-import { RallyListSheet } from '@/components/charts/RallyListSheet';
-import { FarDown, Page, Section } from '@/components/layout/Page';
+import { FigureSheet, type OpenedFigure } from '@/components/charts/FigureSheet';
+import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { TitleBar } from '@/components/layout/TitleBar';
+import { Basis } from '@/components/player/analysis/Basis';
+import { FilterChips } from '@/components/player/analysis/FilterChips';
 import { FilterSheet } from '@/components/player/analysis/FilterSheet';
-import { FilterSummary } from '@/components/player/analysis/FilterSummary';
-import { PointsDetail } from '@/components/player/analysis/PointsDetail';
-import { PointsOverview } from '@/components/player/analysis/PointsOverview';
+import { HeadToHead } from '@/components/player/analysis/HeadToHead';
+import { PairCard, PartnerList } from '@/components/player/analysis/Pairs';
+import { PointsBars } from '@/components/player/analysis/PointsBars';
+import { SummaryView } from '@/components/player/analysis/SummaryView';
 import { TrendCard } from '@/components/player/analysis/TrendCard';
+import { underShot, zoneName } from '@/components/player/analysis/wording';
+import type { OpenZone } from '@/components/player/analysis/ZoneCell';
+import { ZoneDetail } from '@/components/player/analysis/ZoneDetail';
+import { ZonesView } from '@/components/player/analysis/ZonesView';
 import { EmptyState } from '@/components/shared/EmptyState';
-import { useNameOf } from '@/components/shared/names';
-import { Warning } from '@/components/shared/Warning';
-import { Button } from '@/components/ui/Button';
-import { Choices } from '@/components/ui/Choice';
-import { View } from '@/components/ui/View';
-import { usePlayerAnalysis } from '@/hooks/analyses';
-import { useHistory, useLibrary } from '@/hooks/reads';
+import { Notice } from '@/components/shared/Notice';
+import { Chip, Chips } from '@/components/ui/Chip';
+import { type Collected, useRecordsOf } from '@/hooks/collected';
+import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
+import { useToday } from '@/hooks/useToday';
 import { type MatchFilter, NO_FILTER } from '@/services/analysis/filter';
-import type { History } from '@/services/matches';
-import { localDay } from '@/services/rules/days';
-import { FORMATS, type ShotType } from '@/services/rules/model';
-import { ZoneSection } from './ZoneSection';
+import { viewsOf } from '@/services/analysis/views';
+import type { Half, Zone } from '@/services/analysis/zones';
+import { FORMATS, type MatchRecord, type ShotType } from '@/services/rules/model';
+import { AnalysisHeader, type AnalysisView } from './AnalysisHeader';
+import { useAnalysis } from './useAnalysis';
 
 interface Props extends ScreenProps<'PlayerAnalysis'> {
-  history: History;
+  history: Collected<MatchRecord>;
 }
 
-const FORMAT_CHOICES = [null, ...FORMATS];
+type Opened = OpenedFigure & { place?: { half: Half; zone: Zone } };
 
-/** Draws nothing. It puts an analysis that is one tap away into the cache. */
-function AnalysedAhead({
-  records,
-  playerId,
-  filter,
-}: {
-  records: History['records'];
-  playerId: string;
-  filter: MatchFilter;
-}): null {
-  usePlayerAnalysis(records, playerId, filter);
-  return null;
-}
-
-function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement {
+function PlayerAnalysis({ history, navigation, route }: Props): ReactElement {
   const { t } = useText();
   const { players } = useLibrary();
-  const nameOf = useNameOf();
-  const { playerId } = route.params;
-  const name = nameOf(playerId);
-  const [today] = useState(() => localDay(new Date()));
-  const [filter, setFilter] = useState<MatchFilter>({ ...NO_FILTER, matchId: route.params.matchId ?? null });
+  const today = useToday();
+  const { playerId, ...given } = route.params;
+  const [filter, setFilter] = useState<MatchFilter>({ ...NO_FILTER, ...given });
+  const [view, setView] = useState<AnalysisView>('summary');
   const [shot, setShot] = useState<ShotType | null>(null);
   const [isFiltering, setIsFiltering] = useState(false);
-  const { list, open, close } = useRallyList(history);
+  const [opened, setOpened] = useState<Opened | null>(null);
   const page = useRef<ScrollViewInstance>(null);
-  const zonesTop = useRef(0);
+  const { records, summary, zones, partner } = useAnalysis(history.items, playerId, filter, view === 'zones' ? shot : null);
+  const { profile } = summary;
+  const matches = history.items.map(({ match }) => match);
+  const isGone = matches.length === 0 && !players.some(({ id }) => id === playerId);
 
-  const analysis = usePlayerAnalysis(history.records, playerId, filter);
-  // What lies below the first screenful follows a frame later.
-  const below = useDeferredValue<typeof analysis | null>(analysis, null);
-  const settledFilter = useDeferredValue(filter);
-  const matches = history.records.map(({ match }) => match);
-
-  const changeFilter = (change: Partial<MatchFilter>): void => setFilter((now) => ({ ...now, ...change }));
+  function show(next: AnalysisView): void {
+    setView(next);
+    page.current?.scrollTo({ y: 0, animated: false });
+  }
+  function changeFilter(change: Partial<MatchFilter>): void {
+    setFilter((now) => ({ ...now, ...change }));
+    // The pair's figures head that view.
+    if (change.partnerId) show('points');
+  }
+  const openZone: OpenZone = (half, zone) =>
+    setOpened({
+      title: underShot(t, zoneName(t, half, zone, zones.hands), zones),
+      figure: zones[half][zone],
+      place: { half, zone },
+    });
+  function compare(): void {
+    const chosen = Object.entries({ ...filter, shot }).filter(([, value]) => value);
+    navigation.navigate('CompareZones', { playerId, ...Object.fromEntries(chosen) });
+  }
 
   const filterSheet = isFiltering && (
     <FilterSheet
@@ -80,97 +84,57 @@ function PlayerAnalysisView({ history, navigation, route }: Props): ReactElement
       onDismiss={() => setIsFiltering(false)}
     />
   );
-  const listSheet = list && (
-    <RallyListSheet
-      {...list}
-      playerId={playerId}
-      onOpen={(view) => navigation.push('MatchDetail', rallyRoute(view))}
-      onDismiss={close}
+  const place = opened?.place;
+  const listSheet = opened && (
+    <FigureSheet
+      {...opened}
+      views={records.flatMap(viewsOf)}
+      header={place && ((rallies) => <ZoneDetail {...place} zones={zones} rallies={rallies} />)}
+      onOpen={(rally) => navigation.push('MatchDetail', rallyRoute(rally))}
+      onDismiss={() => setOpened(null)}
     />
   );
+  const shown = profile.hasEnoughData && view;
   return (
-    <Screen
-      sheet={filterSheet || listSheet}
-      header={
-        <TitleBar
-          title={name}
-          subtitle={players.find(({ id }) => id === playerId)?.team}
-          onBack={navigation.goBack}
-          action={{
-            testID: 'filters',
-            look: 'tinted',
-            label: t('filter.title'),
-            onPress: () => setIsFiltering(true),
-          }}
-        />
-      }
-    >
+    <Screen sheet={filterSheet || listSheet} header={<AnalysisHeader playerId={playerId} view={view} onView={show} />}>
       <Page ref={page}>
-        <Choices
-          label={t('setup.format')}
-          value={filter.format}
-          onChange={(format) => changeFilter({ format })}
-          options={FORMAT_CHOICES.map((value) => ({
-            value,
-            label: t(`format.${value ?? 'both'}`),
-            testID: `filter-${value ?? 'both'}`,
-          }))}
-        />
-        <View className="flex-row items-center">
-          <View className="flex-1">
-            <FilterSummary
-              analysis={analysis}
-              filter={filter}
-              match={matches.find(({ id }) => id === filter.matchId)}
-            />
-          </View>
-          {analysis.hasEnoughData && (
-            <Button
-              tight
-              testID="to-zones"
-              look="link"
-              icon="arrow-downward"
-              label={t('zones.jump')}
-              onPress={() => page.current?.scrollTo({ y: zonesTop.current })}
-            />
-          )}
-        </View>
-        {history.unreadableCount > 0 && (
-          <Warning text={t('points.unreadable', { count: history.unreadableCount })} />
+        <FilterChips filter={{ ...filter, format: null }} matches={matches} onChange={changeFilter}>
+          <Chips
+            wraps
+            label={t('filter.format')}
+            value={filter.format}
+            onChange={(format) => changeFilter({ format })}
+            options={[null, ...FORMATS].map((value) => ({
+              value,
+              label: t(`format.${value ?? 'both'}`),
+              testID: `filter-${value ?? 'both'}`,
+            }))}
+          />
+          <Chip testID="filters" icon="tune" label={t('filter.title')} onPress={() => setIsFiltering(true)} />
+        </FilterChips>
+        {history.unreadable.length > 0 && <Notice warns text={t('points.unreadable', { count: history.unreadable.length })} />}
+        <Basis profile={profile} onMatches={() => navigation.push('PlayerMatches', { playerId })} />
+        {view === 'summary' && filter.opponentId && records.length > 0 && (
+          <HeadToHead profile={profile} records={records} onMatch={(matchId) => navigation.push('MatchDetail', { matchId })} />
         )}
-        {analysis.hasEnoughData ? (
-          <PointsOverview analysis={analysis} onOpen={open} />
-        ) : (
-          <EmptyState icon="bar-chart" title={t('points.notEnough')} hint={t('points.notEnoughHint')} />
+        {!shown && (
+          <EmptyState
+            icon="bar-chart"
+            title={t(isGone ? 'points.gone' : 'points.notEnough')}
+            hint={t(isGone ? 'points.goneHint' : 'points.notEnoughHint')}
+          />
         )}
-        {analysis.hasEnoughData && below?.hasEnoughData && (
+        {shown === 'summary' && <SummaryView summary={summary} onOpen={setOpened} onZone={openZone} />}
+        {shown === 'points' && (
           <>
-            <NativeView onLayout={({ nativeEvent }) => (zonesTop.current = nativeEvent.layout.y)}>
-              <ZoneSection
-                records={below.records}
-                playerId={playerId}
-                name={name}
-                shot={shot}
-                onShot={setShot}
-                onOpen={open}
-                onCompare={() => navigation.navigate('CompareZones', { playerId, filter, shot })}
-              />
-            </NativeView>
-            <FarDown>
-              <Section title={t('points.detail')}>
-                <PointsDetail points={below.points} onOpen={open} />
-                <TrendCard trend={below.trend} />
-              </Section>
-            </FarDown>
-            {FORMAT_CHOICES.map((format) => (
-              <AnalysedAhead
-                key={format}
-                records={history.records}
-                playerId={playerId}
-                filter={{ ...settledFilter, format }}
-              />
-            ))}
+            {partner && <PairCard pair={[profile, partner]} onOpen={setOpened} />}
+            <PointsBars profile={profile} onOpen={setOpened} />
+            <TrendCard profile={profile} />
+            {profile.hasDoubles && !partner && <PartnerList profile={profile} onPick={(partnerId) => changeFilter({ partnerId })} />}
           </>
+        )}
+        {shown === 'zones' && (
+          <ZonesView zones={zones} playerId={playerId} records={records} onShot={setShot} onOpen={setOpened} onZone={openZone} onCompare={compare} />
         )}
       </Page>
     </Screen>
@@ -181,8 +145,8 @@ export function PlayerAnalysisScreen(props: ScreenProps<'PlayerAnalysis'>): Reac
   const { playerId } = props.route.params;
   const nameOf = useNameOf();
   return (
-    <Loaded query={useHistory(playerId)} title={nameOf(playerId)}>
-      {(history) => <PlayerAnalysisView {...props} history={history} />}
+    <Loaded query={useRecordsOf(playerId)} title={nameOf(playerId)}>
+      {(history) => <PlayerAnalysis {...props} history={history} />}
     </Loaded>
   );
 }

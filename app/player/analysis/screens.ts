@@ -4,8 +4,8 @@ import { CompareZonesScreen } from './CompareZonesScreen';
 import { PlayerAnalysisScreen } from './PlayerAnalysisScreen';
 
 export type AnalysisRoutes = {
-  PlayerAnalysis: { playerId: string; matchId?: string };
-  CompareZones: { playerId: string; filter: MatchFilter; shot: ShotType | null };
+  PlayerAnalysis: { playerId: string } & Partial<MatchFilter>;
+  CompareZones: { playerId: string; shot?: ShotType } & Partial<MatchFilter>;
 };
 
 export const ANALYSIS_SCREENS = {

@@ -5,7 +5,7 @@ import { PlayerPicker } from '@/components/player/PlayerPicker';
 import { useNameOf } from '@/components/shared/names';
 import { joined, matchTitle, versus } from '@/components/shared/wording';
 import { Button, IconButton } from '@/components/ui/Button';
-import { Choices } from '@/components/ui/Choice';
+import { Chips } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { View } from '@/components/ui/View';
@@ -14,6 +14,7 @@ import {
   type MatchFilter,
   NO_FILTER,
   opponentsOf,
+  partnersOf,
   presetPeriod,
   PRESETS,
   spanOf,
@@ -48,7 +49,7 @@ function OneOf({ label, chosen, testID, onChoose, onClear }: OneOfProps): ReactE
       <View className="flex-row items-center">
         <Button
           testID={testID}
-          look="tinted"
+          look={chosen ? 'tinted' : 'plain'}
           label={shown}
           aria-label={`${label}: ${shown}`}
           className="flex-1"
@@ -78,7 +79,7 @@ export function FilterSheet({
 }: Props): ReactElement {
   const { t, day } = useText();
   const nameOf = useNameOf();
-  const [choosing, setChoosing] = useState<'opponent' | 'match' | null>(null);
+  const [choosing, setChoosing] = useState<'opponent' | 'partner' | 'match' | null>(null);
   const back = (): void => setChoosing(null);
   // A pick shows its figures at once, which the sheet would cover.
   const choose = (change: Partial<MatchFilter>): void => {
@@ -86,13 +87,14 @@ export function FilterSheet({
     onDismiss();
   };
 
-  if (choosing === 'opponent') {
-    const met = new Set(matches.flatMap((match) => opponentsOf(match, playerId)));
+  if (choosing === 'opponent' || choosing === 'partner') {
+    const metIn = choosing === 'opponent' ? opponentsOf : partnersOf;
+    const met = new Set(matches.flatMap((match) => metIn(match, playerId)));
     return (
       <PlayerPicker
-        title={t('filter.opponent')}
+        title={t(`filter.${choosing}`)}
         players={players.filter(({ id }) => met.has(id))}
-        onPick={(opponentId) => choose({ opponentId, matchId: null })}
+        onPick={(id) => choose({ [`${choosing}Id`]: id, matchId: null })}
         onDismiss={back}
       />
     );
@@ -122,9 +124,21 @@ export function FilterSheet({
     const { from, to } = presetPeriod(each, today);
     return from === filter.from && to === filter.to;
   });
+  const personField = (role: 'opponent' | 'partner'): ReactElement => {
+    const id = filter[`${role}Id`];
+    return (
+      <OneOf
+        testID={`filter-${role}`}
+        label={t(`filter.${role}`)}
+        chosen={id && nameOf(id)}
+        onChoose={() => setChoosing(role)}
+        onClear={() => onChange({ [`${role}Id`]: null })}
+      />
+    );
+  };
   return (
     <Sheet title={t('filter.title')} onDismiss={onDismiss}>
-      <Choices
+      <Chips
         wraps
         label={t('filter.period')}
         options={PRESETS.map((value) => ({
@@ -136,13 +150,8 @@ export function FilterSheet({
         onChange={(value) => onChange(presetPeriod(value, today))}
       />
       <PeriodFields testID="period" period={filter} span={spanOf(matches, today)} onChange={onChange} />
-      <OneOf
-        testID="filter-opponent"
-        label={t('filter.opponent')}
-        chosen={filter.opponentId && nameOf(filter.opponentId)}
-        onChoose={() => setChoosing('opponent')}
-        onClear={() => onChange({ opponentId: null })}
-      />
+      {personField('opponent')}
+      {matches.some(({ format }) => format === 'doubles') && personField('partner')}
       <OneOf
         testID="filter-match"
         label={t('filter.match')}

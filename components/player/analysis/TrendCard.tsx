@@ -6,17 +6,22 @@ import { Card, EmptyCard } from '@/components/layout/Card';
 import { useNameOf } from '@/components/shared/names';
 import { joined, matchTitle } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
-import { OUTCOME_COLORS } from '@/constants/tokens';
+import { useColors } from '@/components/ui/theme';
+import { wonOf } from '@/components/charts/wording';
 import { useText } from '@/hooks/useText';
-import { per100Rallies, type TrendPoint } from '@/services/analysis/player';
+import { per100, sourceFigure } from '@/services/analysis/figures';
+import { type Profile, trendOf, type TrendPoint } from '@/services/analysis/profile';
+import { keyed, type Outcome, OUTCOMES } from '@/services/analysis/views';
 
 // With more matches than this, only the selected one has its dots and values.
 const MAX_PRINTED = 10;
 
-export function TrendCard({ trend }: { trend: readonly TrendPoint[] }): ReactElement {
+export function TrendCard({ profile }: { profile: Profile }): ReactElement {
   const { t, day } = useText();
   const nameOf = useNameOf();
   const [chosenId, setChosenId] = useState<string | null>(null);
+  const colors = useColors();
+  const trend = trendOf(profile);
   if (trend.length < 2) {
     return <EmptyCard title={t('trend.title')} why={t('trend.empty')} />;
   }
@@ -26,37 +31,31 @@ export function TrendCard({ trend }: { trend: readonly TrendPoint[] }): ReactEle
   const position = found < 0 ? last : found;
   const select = (at: number): void => setChosenId(trend[at].match.id);
   const isPrinted = (at: number): boolean => trend.length <= MAX_PRINTED || at === position;
-  const lineOf = (kind: 'winners' | 'errors'): Pick<Series, 'label' | 'values' | 'dotAt' | 'textAt'> => ({
-    label: t(`points.${kind}`),
-    values: trend.map((point) => per100Rallies(point, kind)),
+  const rates = keyed(OUTCOMES, (outcome) => trend.map((point) => per100(point, outcome)!));
+  const lineOf = (outcome: Outcome): Pick<Series, 'color' | 'values' | 'dotAt' | 'textAt'> => ({
+    color: colors[outcome],
+    values: rates[outcome],
     dotAt: (at) => (isPrinted(at) ? 'solid' : null),
-    textAt: (at) => (isPrinted(at) ? per100Rallies(trend[at], kind).toFixed(0) : null),
+    textAt: (at) => (isPrinted(at) ? String(rates[outcome][at]) : null),
   });
   const figures = (point: TrendPoint): string =>
-    t('trend.figures', {
-      winners: point.winners,
-      errors: point.errors,
-      rallies: point.rallies,
-      winnerRate: per100Rallies(point, 'winners').toFixed(0),
-      errorRate: per100Rallies(point, 'errors').toFixed(0),
-    });
+    t('trend.figures', keyed(OUTCOMES, (outcome) => `${per100(point, outcome)} (${wonOf(sourceFigure(point, 'own', outcome))})`));
+  const leftOut = profile.matches.length - trend.length;
   const tickStep = Math.ceil(trend.length / MAX_PRINTED);
   const { match } = trend[position];
   return (
-    <Card title={t('trend.title')}>
+    <Card title={t('trend.title')} note={leftOut > 0 ? t('trend.leftOut', { count: leftOut }) : undefined}>
       <LineChart
         testID="trend"
         summary={t('trend.summary', { first: figures(trend[0]), last: figures(trend[last]) })}
         series={[
-          { ...lineOf('winners'), color: OUTCOME_COLORS.won, shape: 'circle', line: 'solid' },
-          { ...lineOf('errors'), color: OUTCOME_COLORS.lost, shape: 'triangle', line: 'dashed' },
+          { ...lineOf('won'), label: t('points.winners'), shape: 'circle', line: 'solid' },
+          { ...lineOf('lost'), label: t('points.errors'), shape: 'triangle', line: 'dashed' },
         ]}
         xLabel={t('trend.matchAxis')}
         yLabel={t('trend.rateAxis')}
         xTicks={trend.flatMap((_, at) => (at % tickStep ? [] : [{ position: at, lines: [String(at + 1)] }]))}
-        yMax={Math.max(
-          ...trend.flatMap((point) => [per100Rallies(point, 'winners'), per100Rallies(point, 'errors')]),
-        )}
+        yMax={Math.max(...rates.won, ...rates.lost)}
         selected={position}
         onSelect={select}
       />

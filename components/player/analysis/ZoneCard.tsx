@@ -1,76 +1,111 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { OpenRallies } from '@/components/charts/BarTable';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { OpenFigure } from '@/components/charts/FigureSheet';
 import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/Page';
-import { Choices } from '@/components/ui/Choice';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
-import type { Half, Zone, Zones } from '@/services/analysis/zones';
-import type { ShotType } from '@/services/rules/model';
-import { HeatLegend } from './HeatLegend';
-import { ShotFilter } from './ShotFilter';
-import { ZoneCourt } from './ZoneCourt';
-import { SpotLegend, spotsOf } from './ZoneSpots';
+import { mostIn, VERDICTS, type ZoneFigures } from '@/services/analysis/zone-figures';
+import type { Half } from '@/services/analysis/zones';
+import { underShot } from './wording';
+import { type OpenZone, VerdictBadge } from './ZoneCell';
+import { ZONE_COURT_ASPECT, ZoneCourt } from './ZoneCourt';
+import { type SpotGroups, SpotLegend } from './ZoneSpots';
 
 interface Props {
-  zones: Zones;
-  /** `zones`, once the first frame is drawn. */
-  settled: Zones;
-  name: string;
-  shot: ShotType | null;
-  onShot: (shot: ShotType | null) => void;
-  onZone: (half: Half, zone: Zone) => void;
-  onOpen: OpenRallies;
+  zones: ZoneFigures;
+  /** Shown in place of the heatmaps. */
+  spots?: SpotGroups;
+  onZone: OpenZone;
+  onOpen: OpenFigure;
+  /** Controls, above the court. */
+  children?: ReactNode;
 }
 
-const MAX_COURT_WIDTH = 420;
-// On a phone held sideways the controls stand beside the court, which is as small as its figures allow.
-const LOW_WINDOW = 500;
-const LOW_COURT_WIDTH = 262;
+// The least keeps every zone large enough for a thumb.
+const BREADTH = { least: 186, most: 232 };
+const KEY_WIDTH = 74;
+const HEADER_HEIGHT = 124;
 
-/** The court with its shot filter, its heatmap-or-spots switch and its legends. */
-export function ZoneCard({ zones, settled, name, shot, onShot, onZone, onOpen }: Props): ReactElement {
+/** Names a half, and says what its colours count. */
+function HalfKey({ zones, half, hasHeat }: { zones: ZoneFigures; half: Half; hasHeat: boolean }): ReactElement {
   const { t } = useText();
-  const [showsSpots, setShowsSpots] = useState(false);
-  const cardWidth = useCardWidth();
-  const beside = useWindowDimensions().height < LOW_WINDOW && cardWidth > 2 * LOW_COURT_WIDTH;
-  const width = beside ? LOW_COURT_WIDTH : Math.min(cardWidth, MAX_COURT_WIDTH);
-  const spots = showsSpots ? spotsOf(zones) : undefined;
-  // Both kinds of legend take the same room, so that the switch moves nothing.
-  const legendOf = (half: Half): ReactElement => (
-    <View className="min-h-8 justify-center">
-      {spots ? <SpotLegend groups={spots[half]} /> : <HeatLegend zones={zones} half={half} />}
+  const { heat } = useColors();
+  return (
+    <View className="flex-1 items-start justify-center gap-1">
+      <Text kind="tag" tight whole numberOfLines={2}>
+        {t(`zones.${half}`)}
+      </Text>
+      <Text kind="caption" tone="soft" tight>
+        {t(half === 'defence' && zones.format === 'doubles' ? 'zones.key.pair' : `zones.key.${half}`)}
+      </Text>
+      {hasHeat && (
+        <View aria-hidden className="flex-row flex-wrap items-center">
+          {heat[half].map(({ fill }) => (
+            <View key={fill} className="h-2.5 w-2.5 border border-line" style={{ backgroundColor: fill }} />
+          ))}
+          <Text kind="fine" tone="soft" tight className="pl-1">
+            {`0–${mostIn(zones, half)}`}
+          </Text>
+        </View>
+      )}
+      {hasHeat && half === 'attack' && (
+        <View className="flex-row flex-wrap gap-1">
+          {VERDICTS.map((verdict) => (
+            <VerdictBadge key={verdict} verdict={verdict} text={t(`zones.verdict.${verdict}`)} />
+          ))}
+        </View>
+      )}
     </View>
   );
+}
+
+/** The court, as large as fits on one screen, with each half's key and the net errors alongside. */
+export function ZoneCard({ zones, spots, onZone, onOpen, children }: Props): ReactElement {
+  const { t } = useText();
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const cardWidth = useCardWidth();
+  const sideways = width > height;
+  const room = height - top - bottom - HEADER_HEIGHT;
+  const fitting = sideways
+    ? Math.min(room, cardWidth / ZONE_COURT_ASPECT)
+    : Math.min(cardWidth - KEY_WIDTH, room / ZONE_COURT_ASPECT);
+  const breadth = Math.max(BREADTH.least, Math.min(BREADTH.most, fitting));
+  const netErrors = t('zones.netErrors');
   return (
-    <Card note={t('zones.viewpoint', { name })}>
-      <View className={beside ? 'flex-row gap-2' : 'gap-2'}>
-        <View className={beside ? 'flex-1 gap-2' : 'gap-2'}>
-          <ShotFilter wraps={beside} value={shot} onChange={onShot} />
-          <Choices
-            label={t('zones.display')}
-            value={showsSpots}
-            onChange={setShowsSpots}
-            options={[
-              { value: false, label: t('zones.heatmap'), testID: 'show-heatmap' },
-              { value: true, label: t('zones.spots'), testID: 'show-spots' },
-            ]}
-          />
-          {legendOf('attack')}
-          {beside && legendOf('defence')}
-        </View>
-        <View testID="zone-court" className="self-center">
-          <ZoneCourt
-            zones={zones}
-            width={width}
-            spots={{ of: showsSpots ? zones : settled, isShown: showsSpots }}
-            onZone={onZone}
-            onNet={() => onOpen(t('errorKind.net'), zones.netErrors)}
-          />
+    <Card title={underShot(t, t('zones.title'), zones)}>
+      {children}
+      <View testID="zone-court" className={sideways ? 'self-center' : 'flex-row justify-center gap-0.5'}>
+        <ZoneCourt zones={zones} breadth={breadth} sideways={sideways} spots={spots} onZone={onZone} />
+        <View className={sideways ? 'flex-row-reverse items-start gap-4' : 'max-w-32 flex-1'}>
+          <HalfKey zones={zones} half="attack" hasHeat={!spots} />
+          <Tappable
+            testID="net-errors"
+            className="min-h-11 items-center justify-center rounded-lg bg-sunken p-1"
+            onPress={() => onOpen({ title: underShot(t, netErrors, zones), figure: zones.netErrors })}
+          >
+            <Text kind="caption" tone="soft" tight whole numberOfLines={2} className="text-center">
+              {netErrors}
+            </Text>
+            <Text kind="row" tight whole>
+              {zones.netErrors.count}
+            </Text>
+          </Tappable>
+          <HalfKey zones={zones} half="defence" hasHeat={!spots} />
         </View>
       </View>
-      {!beside && legendOf('defence')}
+      {spots ? (
+        <SpotLegend groups={spots} />
+      ) : (
+        <Text kind="caption" tone="muted">
+          {t('zones.note')}
+        </Text>
+      )}
     </Card>
   );
 }

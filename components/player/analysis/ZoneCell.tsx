@@ -1,60 +1,88 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { CountMeter, Meter } from '@/components/charts/Meter';
+import { othersRate, rateWithCount, wonOf } from '@/components/charts/wording';
 import type { Frame } from '@/components/court/projection';
+import { joined } from '@/components/shared/wording';
 import { Tappable } from '@/components/ui/Tappable';
-import { Text, type TextKind } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
+import { useText } from '@/hooks/useText';
+import { mostIn, type Verdict, verdictOf, type ZoneFigures, zonePercent } from '@/services/analysis/zone-figures';
 import type { Half, Zone } from '@/services/analysis/zones';
+import { zoneName, zoneRate } from './wording';
 
-interface Props extends Frame {
+export type OpenZone = (half: Half, zone: Zone) => void;
+
+const BADGES = {
+  strong: { sign: '▲', tone: 'won', ground: 'bg-won-tint' },
+  weak: { sign: '▼', tone: 'lost', ground: 'bg-lost-tint' },
+} as const;
+
+export function VerdictBadge({ verdict, text, isSmall }: { verdict: Verdict; text: string; isSmall?: boolean }): ReactElement {
+  const { sign, tone, ground } = BADGES[verdict];
+  return (
+    <View className={`max-w-full rounded px-0.5 ${ground}`}>
+      <Text kind={isSmall ? 'fine' : 'tag'} tone={tone} tight whole>
+        {sign + text}
+      </Text>
+    </View>
+  );
+}
+
+interface Props {
+  zones: ZoneFigures;
   half: Half;
   zone: Zone;
-  label: string;
-  /** Left out while the spots are drawn. */
-  count?: string;
-  rate?: string;
-  ink?: string;
-  /** Without it the cell is part of a small, still picture. */
-  onZone?: (half: Half, zone: Zone) => void;
+  frame: Frame;
+  /** The colour that can be read on the cell. */
+  ink: string;
+  /** Leaves out the figures, where spots are drawn. */
+  isBare: boolean;
+  /** Without it the cell is part of a still picture. */
+  onZone?: OpenZone;
 }
 
 const CELL = 'absolute items-center justify-center';
-
-const COUNT_KINDS = {
-  attack: { full: 'tag', small: 'fine' },
-  defence: { full: 'row', small: 'tag' },
-} as const;
+const SMALL_BELOW = 56;
 
 /** One zone's figures, laid over the court. */
-export const ZoneCell = memo(function ZoneCell({
-  half,
-  zone,
-  label,
-  count,
-  rate,
-  ink,
-  onZone,
-  ...frame
-}: Props): ReactElement {
-  const line = (text: string | undefined, kind: TextKind): ReactElement | null =>
-    text ? (
-      <Text kind={kind} tone="given" tight className="text-center" style={{ color: ink }}>
-        {text}
-      </Text>
-    ) : null;
-  const figures = (
+export function ZoneCell({ zones, half, zone, frame, ink, isBare, onZone }: Props): ReactElement {
+  const { t } = useText();
+  const figure = zones[half][zone];
+  const isAttack = half === 'attack';
+  const isSmall = frame.width < SMALL_BELOW;
+  const verdict = isAttack ? verdictOf(figure) : null;
+  const label = joined(
+    `${zoneName(t, half, zone, zones.hands)}: ${isAttack ? zoneRate(figure) : rateWithCount(figure)}`,
+    verdict && t(`zones.verdict.${verdict}`),
+    othersRate(t, figure),
+  );
+  const inked = { tone: 'given', tight: true, whole: true, style: { color: ink } } as const;
+  const rate = `${zonePercent(figure)}%`;
+  const figures = !isBare && (
     <>
-      {line(count, COUNT_KINDS[half][onZone ? 'full' : 'small'])}
-      {line(rate, onZone ? 'secondary' : 'fine')}
+      <Text {...inked} kind={!isAttack ? 'row' : isSmall ? 'fine' : 'caption'}>
+        {isAttack ? `${wonOf(figure)} ` : figure.count}
+      </Text>
+      {verdict && <VerdictBadge verdict={verdict} text={rate} isSmall={isSmall} />}
+      {isAttack && !verdict && figure.of > 0 && (
+        <Text {...inked} kind={isSmall ? 'fine' : 'tag'}>
+          {rate}
+        </Text>
+      )}
+      {onZone && figure.of > 0 && (
+        <View className="mt-1.5 w-2/3">
+          {isAttack ? (
+            <Meter isFine share={figure.count / figure.of} others={figure.others} color={ink} />
+          ) : (
+            <CountMeter isFine figure={figure} most={mostIn(zones, half)} color={ink} />
+          )}
+        </View>
+      )}
     </>
   );
   return onZone ? (
-    <Tappable
-      testID={`${half}-zone-${zone}`}
-      aria-label={label}
-      className={CELL}
-      style={frame}
-      onPress={() => onZone(half, zone)}
-    >
+    <Tappable testID={`${half}-zone-${zone}`} aria-label={label} className={CELL} style={frame} onPress={() => onZone(half, zone)}>
       {figures}
     </Tappable>
   ) : (
@@ -62,4 +90,4 @@ export const ZoneCell = memo(function ZoneCell({
       {figures}
     </View>
   );
-});
+}

@@ -1,55 +1,64 @@
 import type { ReactElement } from 'react';
+import { signed } from '@/components/charts/wording';
 import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/Page';
-import { joined, rateWithCount, signed, zoneName } from '@/components/shared/wording';
+import { useNameOf } from '@/components/shared/names';
+import { joined } from '@/components/shared/wording';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
-import type { PlayerAnalysis } from '@/services/analysis/player';
-import { rateChanges, ZONES, type Zones } from '@/services/analysis/zones';
+import type { Profile } from '@/services/analysis/profile';
+import { keyed } from '@/services/analysis/views';
+import { rateChange, type ZoneFigures } from '@/services/analysis/zone-figures';
+import { HALVES, ZONES } from '@/services/analysis/zones';
+import { basisText, filterParts, underShot, zoneName, zoneRate } from './wording';
 import { ZoneCourt } from './ZoneCourt';
 
 export interface Compared {
   title: string;
-  analysis: PlayerAnalysis;
-  zones: Zones;
+  profile: Profile;
+  zones: ZoneFigures;
 }
 
 const MAX_COURT_WIDTH = 260;
-const GAP = 8;
+const GAP = 4;
 
 export function ZoneComparison({ first, second }: { first: Compared; second: Compared }): ReactElement {
-  const { t } = useText();
+  const wording = useText();
+  const { t } = wording;
+  const nameOf = useNameOf();
   const width = Math.min((useCardWidth() - GAP) / 2, MAX_COURT_WIDTH);
-  const changes = rateChanges(first.zones, second.zones);
-  const isPair = first.analysis.hasDoubles || second.analysis.hasDoubles;
+  const [left, right] = [first.zones, second.zones];
+  const changes = ZONES.map((zone) => rateChange(left.attack[zone], right.attack[zone]));
+  const hands = keyed(HALVES, (half) => (left.hands[half] === right.hands[half] ? left.hands[half] : null));
+  const isPair = first.profile.hasDoubles || second.profile.hasDoubles;
+  const filterText = ({ filter, matches }: Profile): string =>
+    joined(...filterParts(wording, nameOf, filter, matches.map(({ match }) => match)).map(({ label }) => label));
   return (
     <>
-      <Card
-        note={`${t('zones.attackLegend')}\n${t(isPair ? 'zones.defenceLegendPair' : 'zones.defenceLegend')}\n${t('compare.shading')}`}
-      >
+      <Card title={underShot(t, t('zones.title'), left)} note={t('compare.note', { asPair: isPair ? t('finding.asPair') : '' })}>
         <View className="flex-row justify-around" style={{ gap: GAP }}>
-          {[first, second].map(({ title, analysis, zones }, at) => (
+          {[first, second].map(({ title, profile, zones }, at) => (
             <View key={at} testID={`compared-${at + 1}`} className="gap-1" style={{ width }}>
               <View className="grow">
                 <Text kind="label">{title}</Text>
                 <Text kind="caption" tone="soft">
-                  {joined(
-                    t('count.matches', { count: analysis.records.length }),
-                    t('count.rallies', { count: analysis.rallyCount }),
-                  )}
+                  {basisText(t, profile)}
+                </Text>
+                <Text kind="caption" tone="soft">
+                  {filterText(profile)}
                 </Text>
               </View>
-              <ZoneCourt zones={zones} width={width} />
+              <ZoneCourt zones={zones} breadth={width} />
               <Text kind="caption" tone="soft" className="text-center">
-                {t('zones.netErrors', { count: zones.netErrors.length })}
+                {`${t('zones.netErrors')} ${zones.netErrors.count}`}
               </Text>
             </View>
           ))}
         </View>
       </Card>
-      <Card title={t('compare.change')} note={t('compare.changeNote')}>
+      <Card title={underShot(t, t('compare.change'), left)} note={t('compare.changeNote')}>
         {changes.every((change) => change === null) && (
           <Text kind="secondary" tone="soft">
             {t('compare.nothing')}
@@ -58,17 +67,15 @@ export function ZoneComparison({ first, second }: { first: Compared; second: Com
         {ZONES.map((zone) => {
           const change = changes[zone];
           if (change === null) return null;
-          const points = Math.round(change * 100);
           return (
             <View key={zone} testID={`change-zone-${zone}`} className="flex-row items-center gap-2">
               <View className="flex-1">
-                <Text kind="label">{zoneName(t, zone)}</Text>
-                <Text
-                  kind="caption"
-                  tone="soft"
-                >{`${rateWithCount(first.zones.attack[zone])} → ${rateWithCount(second.zones.attack[zone])}`}</Text>
+                <Text kind="label">{zoneName(t, 'attack', zone, hands)}</Text>
+                <Text kind="caption" tone="soft">
+                  {`${zoneRate(left.attack[zone])} → ${zoneRate(right.attack[zone])}`}
+                </Text>
               </View>
-              <Pill look={points > 0 ? 'won' : points < 0 ? 'lost' : 'grey'} label={signed(points)} />
+              <Pill look={change > 0 ? 'won' : change < 0 ? 'lost' : 'grey'} label={signed(change)} />
             </View>
           );
         })}

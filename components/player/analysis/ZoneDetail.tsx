@@ -1,53 +1,65 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
+import { othersRate, rateWithCount, wonOf } from '@/components/charts/wording';
 import { boxPath, Court } from '@/components/court/Court';
 import { projectCourt } from '@/components/court/projection';
-import { rateWithCount, zoneName } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
-import { COLORS } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
-import { type Half, shotCounts, type Zone, zoneBox, type Zones } from '@/services/analysis/zones';
-import { SpotLegend, type SpotGroups, ZoneSpots } from './ZoneSpots';
+import type { RallyView } from '@/services/analysis/views';
+import type { ZoneFigures } from '@/services/analysis/zone-figures';
+import { type Half, type Zone, zoneBox } from '@/services/analysis/zones';
+import { SHOT_TYPES } from '@/services/rules/model';
+import { zoneName, zoneRate } from './wording';
+import { spotGroups, SpotLegend, ZoneSpots } from './ZoneSpots';
 
 const SIZE = 150;
 const METRES = 4.4;
 
-export const ralliesIn = (zones: Zones, half: Half, zone: Zone): Zones['netErrors'] =>
-  half === 'attack' ? [...zones.attack[zone].won, ...zones.attack[zone].lost] : zones.defence[zone];
+interface Props {
+  zones: ZoneFigures;
+  half: Half;
+  zone: Zone;
+  rallies: readonly RallyView[];
+}
 
 /** A zone's spots and counts by shot, above the list of its rallies. */
-export function ZoneDetail({ zones, half, zone }: { zones: Zones; half: Half; zone: Zone }): ReactElement {
+export function ZoneDetail({ zones, half, zone, rallies }: Props): ReactElement {
   const { t } = useText();
-  const tally = zones.attack[zone];
-  const groups: SpotGroups =
-    half === 'attack' ? { winners: tally.won, outs: tally.lost } : { conceded: zones.defence[zone] };
+  const colors = useColors();
+  const figure = zones[half][zone];
+  const groups = spotGroups(half, rallies);
   const box = zoneBox(zones.format, half, zone);
-  const spot = { x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 };
-  const projection = projectCourt({
-    width: SIZE,
-    height: SIZE,
-    nearSide: 'A',
-    sideways: false,
-    focus: { spot, metres: METRES },
-  });
+  const focus = { spot: { x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 }, metres: METRES };
+  const projection = projectCourt({ width: SIZE, height: SIZE, nearSide: 'A', sideways: false, focus });
+  const shots = [...SHOT_TYPES, null]
+    .map((shot) => {
+      const ended = rallies.filter(({ rally }) => rally.shotType === shot);
+      return { shot, count: ended.filter(({ error }) => !error).length, of: ended.length };
+    })
+    .filter(({ of }) => of > 0)
+    .sort((a, b) => b.of - a.of);
   return (
     <View testID="zone-detail" className="gap-2 pb-3">
       <View className="flex-row gap-3">
         <View className="self-start overflow-hidden rounded-xl border border-line bg-page">
           <Court
-            label={zoneName(t, zone)}
+            label={zoneName(t, half, zone, zones.hands)}
             projection={projection}
             format={zones.format}
-            ground={<Path d={boxPath(projection, box)} fill={COLORS.amber[100]} />}
+            ground={<Path d={boxPath(projection, box)} fill={colors.notice} />}
             marks={<ZoneSpots projection={projection} format={zones.format} groups={groups} />}
           />
         </View>
         <View className="flex-1">
-          {half === 'attack' && <Text kind="row">{rateWithCount(tally)}</Text>}
-          {shotCounts(ralliesIn(zones, half, zone)).map(({ shot, count }) => (
+          <Text kind="row">{half === 'attack' ? zoneRate(figure) : rateWithCount(figure)}</Text>
+          <Text kind="caption" tone="soft" className="pb-1">
+            {othersRate(t, figure)}
+          </Text>
+          {shots.map(({ shot, ...ended }) => (
             <Text key={shot} kind="secondary">
-              {`${t(`shot.${shot}`)} ${half === 'attack' ? `${tally.won.filter(({ rally }) => rally.shotType === shot).length}/` : ''}${count}`}
+              {`${t(`shot.${shot ?? 'skipped'}`)} ${half === 'attack' ? wonOf(ended) : ended.of}`}
             </Text>
           ))}
         </View>

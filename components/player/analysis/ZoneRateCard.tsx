@@ -1,89 +1,67 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import type { Series } from '@/components/charts/Curve';
 import { LineChart } from '@/components/charts/LineChart';
+import { othersRate } from '@/components/charts/wording';
 import { Card, EmptyCard } from '@/components/layout/Card';
-import { rateWithCount, wonOf, zoneName } from '@/components/shared/wording';
-import { Text } from '@/components/ui/Text';
-import { View } from '@/components/ui/View';
-import { COLORS, OUTCOME_COLORS } from '@/constants/tokens';
+import { useNameOf } from '@/components/shared/names';
+import { joined } from '@/components/shared/wording';
+import { useColors } from '@/components/ui/theme';
 import { useText } from '@/hooks/useText';
-import { rateOf, sizeOf, type Tally } from '@/services/analysis/views';
-import {
-  columnOf,
-  isJudged,
-  rowOf,
-  STRONG_RATE,
-  WEAK_RATE,
-  ZONES,
-  type Zones,
-} from '@/services/analysis/zones';
+import { isJudged, type ZoneFigures, zonePercent } from '@/services/analysis/zone-figures';
+import { columnOf, rowOf, STRONG_RATE, WEAK_RATE, ZONES } from '@/services/analysis/zones';
+import { underShot, zoneName, zoneRate } from './wording';
 
-const GUIDES = [WEAK_RATE * 100, STRONG_RATE * 100];
+/** The zones along the axis. The gaps break the line between rows, whose ends are not neighbours on court. */
+const PLACES = [0, 1, 2, null, 3, 4, 5, null, 6, 7, 8] as const;
 
-function rateLine(tallies: Tally[]): Pick<Series, 'values' | 'dotAt' | 'textAt'> {
-  const values = tallies.map((tally) => (sizeOf(tally) ? rateOf(tally)! * 100 : null));
-  return {
-    values,
-    dotAt: (zone) => (isJudged(tallies[zone]) ? 'solid' : 'hollow'),
-    textAt: (zone) => values[zone]?.toFixed(0) ?? null,
-  };
-}
-
-export function ZoneRateCard({ zones, name }: { zones: Zones; name: string }): ReactElement {
+export function ZoneRateCard({ zones, playerId }: { zones: ZoneFigures; playerId: string }): ReactElement {
   const { t } = useText();
-  const { attack, opponents } = zones;
-  if (![...attack, ...opponents].some(sizeOf)) {
-    return <EmptyCard title={t('zones.rateTitle')} why={t('zones.noSpots')} />;
-  }
+  const nameOf = useNameOf();
+  const colors = useColors();
+  const { attack, hands } = zones;
+  const title = underShot(t, t('zones.rateTitle'), zones);
+  const figures = PLACES.map((zone) => (zone !== null && attack[zone].of > 0 ? attack[zone] : null));
+  if (!figures.some(Boolean)) return <EmptyCard title={title} why={t('zones.noSpots')} />;
+  const rates = figures.map((figure) => figure && zonePercent(figure));
   return (
-    <Card title={t('zones.rateTitle')} note={t('zones.rateNote')}>
+    <Card title={title} note={t('zones.rateNote')}>
       <LineChart
         testID="zone-rates"
-        summary={ZONES.map(
-          (zone) =>
-            `${zoneName(t, zone)}: ${rateWithCount(attack[zone])}, ${t('zones.opponents')} ${rateWithCount(opponents[zone])}`,
+        summary={ZONES.map((zone) =>
+          joined(`${zoneName(t, 'attack', zone, hands)}: ${zoneRate(attack[zone])}`, othersRate(t, attack[zone])),
         ).join('. ')}
         series={[
-          { ...rateLine(attack), label: name, color: OUTCOME_COLORS.won, shape: 'circle', line: 'solid' },
           {
-            ...rateLine(opponents),
-            label: t('zones.opponents'),
-            color: COLORS.muted,
-            shape: 'square',
-            line: 'dashed',
+            label: nameOf(playerId),
+            color: colors.won,
+            shape: 'circle',
+            line: 'solid',
+            values: rates,
+            dotAt: (at) => (isJudged(figures[at]!) ? 'solid' : 'hollow'),
+            textAt: (at) => String(rates[at]),
+          },
+          {
+            label: t('others.name'),
+            color: colors.ink,
+            shape: 'tick',
+            values: figures.map((figure) => (figure && figure.others !== null ? figure.others * 100 : null)),
+            dotAt: () => 'solid',
+            textAt: () => null,
           },
         ]}
         xLabel={t('zones.zoneAxis')}
         yLabel={t('zones.rateAxis')}
-        xTicks={ZONES.map((zone) => ({
-          position: zone,
-          lines: [
-            t(`zoneColumnShort.${columnOf(zone)}`),
-            ...(columnOf(zone) === 'centre' ? [t(`zoneRow.${rowOf(zone)}`)] : []),
-          ],
-        }))}
+        xTicks={PLACES.flatMap((zone, position) => {
+          if (zone === null) return [];
+          const row = columnOf(zone) === 'centre' ? [t(`zoneRow.${rowOf(zone)}`)] : [];
+          return [{ position, lines: [t(`zoneColumnShort.${columnOf(zone)}`), ...row] }];
+        })}
         yMax={100}
-        yTicks={[0, ...GUIDES, 100]}
-        underlay={({ y, left, right }) => (
-          <Path
-            d={GUIDES.map((guide) => `M${left} ${y(guide)}H${right}`).join('')}
-            stroke={COLORS.field}
-            strokeDasharray="2 3"
-          />
+        yTicks={[0, WEAK_RATE * 100, STRONG_RATE * 100, 100]}
+        underlay={({ x, top, bottom }) => (
+          <Path d={PLACES.map((zone, at) => (zone === null ? `M${x(at)} ${top}V${bottom + 40}` : '')).join('')} stroke={colors.line} />
         )}
       />
-      <View aria-hidden className="flex-row flex-wrap gap-y-2">
-        {ZONES.map((zone) => (
-          <View key={zone} className="w-1/3 pr-1">
-            <Text kind="caption" tone="soft">
-              {zoneName(t, zone)}
-            </Text>
-            <Text kind="tag" tone="accent">{`● ${wonOf(attack[zone])}`}</Text>
-            <Text kind="caption" tone="muted">{`■ ${wonOf(opponents[zone])}`}</Text>
-          </View>
-        ))}
-      </View>
     </Card>
   );
 }

@@ -27,15 +27,19 @@ export function zoneName(t: Translate, half: Half, zone: Zone, hands: Hands): st
   return stroke ? t(`zoneName.${stroke}`, { name }) : name;
 }
 
+/** A heading, with the shot filter that its figures are under. */
+export const underShot = (t: Translate, title: string, { shot }: ZoneFigures): string =>
+  joined(title, shot && t(`shots.${shot}`));
+
 export const zoneRate = (figure: Figure): string =>
   figure.of > 0 ? `${zonePercent(figure)}% (${wonOf(figure)})` : '0/0';
 
 export interface ZoneWords {
   name: string;
   rate: string;
-  /** How the others do there, and how a weak zone is missed. */
+  /** How the others do there. */
   standing: string;
-  /** The shot behind it, with that shot's net errors. */
+  /** How a weak zone is missed, and the shot behind it with that shot's net errors. */
   shots: string;
 }
 
@@ -55,11 +59,8 @@ export function zoneWords(t: Translate, listed: ListedZone, hands: Hands): ZoneW
   return {
     name: zoneName(t, half, zone, hands),
     rate: half === 'attack' ? zoneRate(figure) : rateWithCount(figure),
-    standing: joined(
-      miss?.keys.length === 1 && t(`zoneList.mostly.${miss.keys[0]}`),
-      standing && t(`others.${standing}`, { value: percent(figure.others!) }),
-    ),
-    shots: shotsBehind(t, listed),
+    standing: standing ? t(`others.${standing}`, { value: percent(figure.others!) }) : '',
+    shots: joined(miss?.keys.length === 1 && t(`zoneList.mostly.${miss.keys[0]}`), shotsBehind(t, listed)),
   };
 }
 
@@ -109,8 +110,8 @@ export function findingWords(
   };
 }
 
-export function whyNoFindings(t: Translate, { matches, samples }: Profile): string {
-  if (!matches.some(({ recordedGames }) => recordedGames > 0)) return t('finding.why.noShots');
+export function whyNoFindings(t: Translate, { recordedGames, samples }: Profile): string {
+  if (recordedGames === 0) return t('finding.why.noShots');
   return samples.some(hasEnoughOthers)
     ? t('finding.why.alike')
     : t('finding.why.fewOthers', { needed: MIN_OTHERS });

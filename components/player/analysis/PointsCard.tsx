@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import type { OpenFigure } from '@/components/charts/FigureSheet';
+import { CountMeter } from '@/components/charts/Meter';
+import { Card } from '@/components/layout/Card';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/theme';
+import { View } from '@/components/ui/View';
+import { useText } from '@/hooks/useText';
+import type { Summary } from '@/services/analysis/summary';
+import { OUTCOMES } from '@/services/analysis/views';
+import { perGameWords } from './wording';
+
+/** Points won and lost, each with its biggest source. */
+export function PointsCard({ summary, onOpen }: { summary: Summary; onOpen: OpenFigure }): ReactElement {
+  const { t } = useText();
+  const colors = useColors();
+  const { points, biggest } = summary;
+  const most = Math.max(...[...biggest.won, ...biggest.lost].map(({ figure }) => figure.count));
+  return (
+    <Card>
+      <View className="flex-row gap-4">
+        {OUTCOMES.map((outcome) => (
+          <View key={outcome} className="flex-1">
+            <Text role="heading" kind="label" tone="soft">
+              {t(`points.${outcome}`)}
+            </Text>
+            <Text testID={`points-${outcome}`} kind="score" tone={outcome === 'won' ? 'accent' : 'lost'} tight whole>
+              {points[outcome].count}
+            </Text>
+            <Text kind="caption" tone="muted">
+              {t(biggest[outcome].length > 0 ? `summary.biggest.${outcome}` : 'summary.noSource')}
+            </Text>
+            {biggest[outcome].map((leader) => {
+              const { source, figure } = leader;
+              const title = t(`source.${outcome}.${source}`);
+              const { own, others } = perGameWords(t, leader);
+              return (
+                <Tappable key={source} testID={`biggest-${outcome}-${source}`} onPress={() => onOpen({ title, figure })}>
+                  <Text kind="label" tight whole numberOfLines={2}>
+                    {title}
+                  </Text>
+                  <Text kind="secondary" tight whole className="pb-1">
+                    {own}
+                  </Text>
+                  <CountMeter figure={figure} most={most} color={colors[outcome]} />
+                  <Text kind="caption" tone="soft" tight whole className="pt-1">
+                    {others || '\u00A0'}
+                  </Text>
+                </Tappable>
+              );
+            })}
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
