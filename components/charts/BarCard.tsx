@@ -69,7 +69,11 @@ function Bar({ figure, name, color, most, testID, onOpen }: BarProps): ReactElem
         {text}
         {caption ? <Text kind="caption" tone="soft">{`  ${caption}`}</Text> : null}
       </Text>
-      {most ? <CountMeter figure={figure} most={most} color={color} /> : <Meter share={shareOf(figure) ?? 0} others={others} color={color} />}
+      {most ? (
+        <CountMeter figure={figure} most={most} color={color} />
+      ) : (
+        <Meter share={shareOf(figure) ?? 0} others={others} color={color} />
+      )}
     </Tappable>
   );
 }

@@ -6,7 +6,6 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { COLORS } from '@/constants/tokens';
-import { useText } from '@/hooks/useText';
 import { type RallyView, rateOf, sizeOf, type Tally } from '@/services/analysis/views';
 
 export type OpenRallies = (title: string, rallies: readonly RallyView[]) => void;
@@ -78,18 +77,16 @@ function Cell({ bar, name, color, most, testID, onOpen }: CellProps): ReactEleme
 
 /** Horizontal bars on one scale. Each prints its value and opens the rallies behind it. */
 export function BarTable({ title, testID, columns, rows, whyEmpty, note, onOpen }: Props): ReactElement {
-  const { t } = useText();
   const shown = whyEmpty ? rows.filter(({ bars }) => bars.some(countOf)) : rows;
   if (whyEmpty && shown.length === 0) {
     return <EmptyCard title={title} testID={testID} why={whyEmpty} />;
   }
   const most = Math.max(1, ...shown.flatMap(({ bars }) => bars.map(countOf)));
-  const axis = 'rate' in shown[0].bars[0] ? t('chart.rateAxis') : t('chart.countAxis', { most });
   const hasLabels = shown[0].label !== undefined;
   const labelWidth = columns.length === 1 ? 'w-[42%]' : columns.length === 2 ? 'w-[30%]' : 'w-[26%]';
   const gap = columns.length > 2 ? 'gap-1' : 'gap-3';
   return (
-    <Card title={title} testID={testID} note={note ? `${note}\n${axis}` : axis}>
+    <Card title={title} testID={testID} note={note}>
       <View>
         <View className={`flex-row items-end border-b border-line pb-1 ${gap}`}>
           {hasLabels && <View className={labelWidth} />}

@@ -21,14 +21,26 @@ interface Look {
 }
 
 /** A bar, with a tick where the others' would end. Both run from 0 to 1. */
-export function Meter({ share, others, color, isFine }: Look & { share: number; others: number | null }): ReactElement {
+export function Meter({
+  share,
+  others,
+  color,
+  isFine,
+}: Look & { share: number; others: number | null }): ReactElement {
   const { ink, sunken } = useColors();
   const { bar, mark } = SIZES[isFine ? 'fine' : 'full'];
   return (
     <View className={`relative ${bar}`} style={{ backgroundColor: isFine ? `${color}33` : sunken }}>
-      <View className={bar} style={{ width: `${share * 100}%`, backgroundColor: isFine ? `${color}99` : color }} />
+      <View
+        className={bar}
+        style={{ width: `${share * 100}%`, backgroundColor: isFine ? `${color}99` : color }}
+      />
       {others !== null && (
-        <View testID="others-mark" className={mark} style={{ left: `${Math.min(1, others) * 100}%`, backgroundColor: isFine ? color : ink }} />
+        <View
+          testID="others-mark"
+          className={mark}
+          style={{ left: `${Math.min(1, others) * 100}%`, backgroundColor: isFine ? color : ink }}
+        />
       )}
     </View>
   );

@@ -21,7 +21,12 @@ export function halvesOf(matches: readonly Match[]): [Match[], Match[]] {
  * One player's filter, as it applies to another. Where it names that other player, it names the first instead.
  * An opponent, partner or match that the other never had is let go.
  */
-export function filterFor(otherId: string, playerId: string, filter: MatchFilter, matches: readonly Match[]): MatchFilter {
+export function filterFor(
+  otherId: string,
+  playerId: string,
+  filter: MatchFilter,
+  matches: readonly Match[],
+): MatchFilter {
   const theirs = matches.filter((match) => playsIn(match, otherId));
   let kept = NO_FILTER;
   for (const key of ['matchId', 'opponentId', 'partnerId'] as const) {

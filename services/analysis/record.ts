@@ -26,7 +26,10 @@ export function recordOf(matches: readonly Match[], playerId: string): PlayerRec
 }
 
 /** The player's record with each partner, the most frequent first. */
-export function pairsOf(matches: readonly Match[], playerId: string): { partnerId: string; record: PlayerRecord }[] {
+export function pairsOf(
+  matches: readonly Match[],
+  playerId: string,
+): { partnerId: string; record: PlayerRecord }[] {
   const together = new Map<string, Match[]>();
   for (const match of matches) {
     for (const id of partnersOf(match, playerId)) together.set(id, [...(together.get(id) ?? []), match]);

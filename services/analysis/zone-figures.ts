@@ -64,7 +64,8 @@ export function strokeAt(hands: Hands, half: Half, zone: Zone): 'forehand' | 'ba
 }
 
 /** The count of a half's darkest zone. */
-export const mostIn = (zones: ZoneFigures, half: Half): number => Math.max(...zones[half].map(({ count }) => count));
+export const mostIn = (zones: ZoneFigures, half: Half): number =>
+  Math.max(...zones[half].map(({ count }) => count));
 
 export const isJudged = ({ of }: Figure): boolean => of >= MIN_RALLIES;
 

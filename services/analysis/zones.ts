@@ -44,8 +44,15 @@ export function rowBox(format: Format, row: Row): Box {
 }
 
 /** Where to draw a landing for the analysed player. On a doubles court, singles spots are spread to keep their zone. */
-export function drawnSpot(format: Format, half: Half, { match, rally }: { match: Match; rally: Rally }): Spot {
-  const { x, y } = seenFrom(half === 'attack' ? rally.hitterSide! : otherSide(rally.hitterSide!), spotOf(rally)!);
+export function drawnSpot(
+  format: Format,
+  half: Half,
+  { match, rally }: { match: Match; rally: Rally },
+): Spot {
+  const { x, y } = seenFrom(
+    half === 'attack' ? rally.hitterSide! : otherSide(rally.hitterSide!),
+    spotOf(rally)!,
+  );
   const spread = (1 - 2 * sidelineOf(format)) / (1 - 2 * sidelineOf(match.format));
   return { x: 0.5 + (x - 0.5) * spread, y };
 }

@@ -28,7 +28,11 @@ import { playsIn } from '@/services/rules/sides';
 const MODES = ['periods', 'players'] as const;
 const HALF_NAMES = ['first', 'second'] as const;
 
-function CompareZones({ all, navigation, route }: ScreenProps<'CompareZones'> & { all: AllCounts }): ReactElement {
+function CompareZones({
+  all,
+  navigation,
+  route,
+}: ScreenProps<'CompareZones'> & { all: AllCounts }): ReactElement {
   const { t } = useText();
   const { players } = useLibrary();
   const nameOf = useNameOf();
@@ -51,7 +55,9 @@ function CompareZones({ all, navigation, route }: ScreenProps<'CompareZones'> & 
   const periods = typedPeriods ?? halves.map((half) => spanOf(half, today));
   const hasPeriods = !byPlayer && (typedPeriods !== null || own.length > 1);
   const isOneDay = !typedPeriods && periods[0].to === periods[1].from;
-  const unreadable = all.unreadable.filter((match) => playsIn(match, playerId) || (otherId && playsIn(match, otherId)));
+  const unreadable = all.unreadable.filter(
+    (match) => playsIn(match, playerId) || (otherId && playsIn(match, otherId)),
+  );
 
   function compared(title: string, id: string, under: MatchFilter, counts = all.items): Compared {
     const profile = profileOf(counts, id, under, null);
@@ -78,22 +84,44 @@ function CompareZones({ all, navigation, route }: ScreenProps<'CompareZones'> & 
       header={<TitleBar title={t('compare.title')} subtitle={nameOf(playerId)} onBack={navigation.goBack} />}
       sheet={
         isPicking && (
-          <PlayerPicker title={t('compare.with')} players={players} takenIds={[playerId]} onPick={pick} onDismiss={() => setIsPicking(false)} />
+          <PlayerPicker
+            title={t('compare.with')}
+            players={players}
+            takenIds={[playerId]}
+            onPick={pick}
+            onDismiss={() => setIsPicking(false)}
+          />
         )
       }
     >
       <Page>
         <Choices
           label={t('compare.title')}
-          options={MODES.map((value) => ({ value, label: t(`compare.${value}`), testID: `compare-${value}` }))}
+          options={MODES.map((value) => ({
+            value,
+            label: t(`compare.${value}`),
+            testID: `compare-${value}`,
+          }))}
           value={mode}
           onChange={setMode}
         />
-        <FilterChips filter={filter} matches={matches} onChange={(change) => setChosen({ ...chosen, ...change })} />
+        <FilterChips
+          filter={filter}
+          matches={matches}
+          onChange={(change) => setChosen({ ...chosen, ...change })}
+        />
         <ShotFilter value={shot} onChange={setShot} />
-        {unreadable.length > 0 && <Notice warns text={t('points.unreadable', { count: unreadable.length })} />}
+        {unreadable.length > 0 && (
+          <Notice warns text={t('points.unreadable', { count: unreadable.length })} />
+        )}
         {byPlayer && (
-          <Button testID="compare-with" look="tinted" icon="person" label={otherId ? nameOf(otherId) : t('compare.with')} onPress={() => setIsPicking(true)} />
+          <Button
+            testID="compare-with"
+            look="tinted"
+            icon="person"
+            label={otherId ? nameOf(otherId) : t('compare.with')}
+            onPress={() => setIsPicking(true)}
+          />
         )}
         {otherId && (
           <ZoneComparison
@@ -101,13 +129,20 @@ function CompareZones({ all, navigation, route }: ScreenProps<'CompareZones'> & 
             second={compared(nameOf(otherId), otherId, filterFor(otherId, playerId, filter, matches))}
           />
         )}
-        {!byPlayer && !hasPeriods && <EmptyState icon="compare" title={t('compare.tooFew')} hint={t('compare.tooFewHint')} />}
+        {!byPlayer && !hasPeriods && (
+          <EmptyState icon="compare" title={t('compare.tooFew')} hint={t('compare.tooFewHint')} />
+        )}
         {hasPeriods && <ZoneComparison first={half(0)} second={half(1)} />}
         {hasPeriods &&
           !isOneDay &&
           periods.map((period, at) => (
             <Card key={at} title={t(`compare.period.${HALF_NAMES[at]}`)}>
-              <PeriodFields testID={`period-${at + 1}`} period={period} span={spanOf(own, today)} onChange={(changed) => changePeriod(at, changed)} />
+              <PeriodFields
+                testID={`period-${at + 1}`}
+                period={period}
+                span={spanOf(own, today)}
+                onChange={(changed) => changePeriod(at, changed)}
+              />
             </Card>
           ))}
       </Page>

@@ -2,6 +2,8 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { ScrollViewInstance } from 'react-native';
 import { Loaded } from '@/app/Loaded';
 import { rallyRoute, type ScreenProps } from '@/app/routes';
+import { playerReport } from '@/app/sharing/player-report';
+import { useHandOut } from '@/app/sharing/useHandOut';
 import { FigureSheet, type OpenedFigure } from '@/components/charts/FigureSheet';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -18,7 +20,9 @@ import type { OpenZone } from '@/components/player/analysis/ZoneCell';
 import { ZoneDetail } from '@/components/player/analysis/ZoneDetail';
 import { ZonesView } from '@/components/player/analysis/ZonesView';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { useNameOf } from '@/components/shared/names';
 import { Notice } from '@/components/shared/Notice';
+import { IconButton } from '@/components/ui/Button';
 import { Chip, Chips } from '@/components/ui/Chip';
 import { type Collected, useRecordsOf } from '@/hooks/collected';
 import { useLibrary } from '@/hooks/reads';
@@ -40,6 +44,7 @@ type Opened = OpenedFigure & { place?: { half: Half; zone: Zone } };
 function PlayerAnalysis({ history, navigation, route }: Props): ReactElement {
   const { t } = useText();
   const { players } = useLibrary();
+  const { print } = useHandOut();
   const today = useToday();
   const { playerId, ...given } = route.params;
   const [filter, setFilter] = useState<MatchFilter>({ ...NO_FILTER, ...given });
@@ -48,7 +53,12 @@ function PlayerAnalysis({ history, navigation, route }: Props): ReactElement {
   const [isFiltering, setIsFiltering] = useState(false);
   const [opened, setOpened] = useState<Opened | null>(null);
   const page = useRef<ScrollViewInstance>(null);
-  const { records, summary, zones, partner } = useAnalysis(history.items, playerId, filter, view === 'zones' ? shot : null);
+  const { records, summary, zones, partner } = useAnalysis(
+    history.items,
+    playerId,
+    filter,
+    view === 'zones' ? shot : null,
+  );
   const { profile } = summary;
   const matches = history.items.map(({ match }) => match);
   const isGone = matches.length === 0 && !players.some(({ id }) => id === playerId);
@@ -96,7 +106,20 @@ function PlayerAnalysis({ history, navigation, route }: Props): ReactElement {
   );
   const shown = profile.hasEnoughData && view;
   return (
-    <Screen sheet={filterSheet || listSheet} header={<AnalysisHeader playerId={playerId} view={view} onView={show} />}>
+    <Screen
+      sheet={filterSheet || listSheet}
+      header={
+        <AnalysisHeader playerId={playerId} view={view} onView={show}>
+          <IconButton
+            testID="print-report"
+            icon="print"
+            label={t('report.print')}
+            disabled={!shown || !profile.others}
+            onPress={() => void print((words) => playerReport(words, summary, history.unreadable.length))}
+          />
+        </AnalysisHeader>
+      }
+    >
       <Page ref={page}>
         <FilterChips filter={{ ...filter, format: null }} matches={matches} onChange={changeFilter}>
           <Chips
@@ -112,10 +135,16 @@ function PlayerAnalysis({ history, navigation, route }: Props): ReactElement {
           />
           <Chip testID="filters" icon="tune" label={t('filter.title')} onPress={() => setIsFiltering(true)} />
         </FilterChips>
-        {history.unreadable.length > 0 && <Notice warns text={t('points.unreadable', { count: history.unreadable.length })} />}
+        {history.unreadable.length > 0 && (
+          <Notice warns text={t('points.unreadable', { count: history.unreadable.length })} />
+        )}
         <Basis profile={profile} onMatches={() => navigation.push('PlayerMatches', { playerId })} />
         {view === 'summary' && filter.opponentId && records.length > 0 && (
-          <HeadToHead profile={profile} records={records} onMatch={(matchId) => navigation.push('MatchDetail', { matchId })} />
+          <HeadToHead
+            profile={profile}
+            records={records}
+            onMatch={(matchId) => navigation.push('MatchDetail', { matchId })}
+          />
         )}
         {!shown && (
           <EmptyState
@@ -130,11 +159,21 @@ function PlayerAnalysis({ history, navigation, route }: Props): ReactElement {
             {partner && <PairCard pair={[profile, partner]} onOpen={setOpened} />}
             <PointsBars profile={profile} onOpen={setOpened} />
             <TrendCard profile={profile} />
-            {profile.hasDoubles && !partner && <PartnerList profile={profile} onPick={(partnerId) => changeFilter({ partnerId })} />}
+            {profile.hasDoubles && !partner && (
+              <PartnerList profile={profile} onPick={(partnerId) => changeFilter({ partnerId })} />
+            )}
           </>
         )}
         {shown === 'zones' && (
-          <ZonesView zones={zones} playerId={playerId} records={records} onShot={setShot} onOpen={setOpened} onZone={openZone} onCompare={compare} />
+          <ZonesView
+            zones={zones}
+            playerId={playerId}
+            records={records}
+            onShot={setShot}
+            onOpen={setOpened}
+            onZone={openZone}
+            onCompare={compare}
+          />
         )}
       </Page>
     </Screen>

@@ -18,7 +18,12 @@ interface Analysis {
 }
 
 /** The player's own figures are there at once. The others' join them when every match has been counted. */
-export function useAnalysis(all: readonly MatchRecord[], playerId: string, filter: MatchFilter, shot: ShotType | null): Analysis {
+export function useAnalysis(
+  all: readonly MatchRecord[],
+  playerId: string,
+  filter: MatchFilter,
+  shot: ShotType | null,
+): Analysis {
   const { players } = useLibrary();
   const everyone = useCurrent(useAllCounts())?.everyone ?? null;
   const added = useMemo(() => {

@@ -21,7 +21,14 @@ export function Basis({ profile, onMatches }: { profile: Profile; onMatches: () 
             {basisText(t, profile)}
           </Text>
         </View>
-        <Button tight testID="their-matches" look="link" icon="list" label={t('tabs.matches')} onPress={onMatches} />
+        <Button
+          tight
+          testID="their-matches"
+          look="link"
+          icon="list"
+          label={t('tabs.matches')}
+          onPress={onMatches}
+        />
       </View>
       {profile.hasEnoughData && (
         <View className="flex-row items-center gap-1.5">

@@ -39,7 +39,13 @@ export function FindingPicture({ finding }: { finding: Finding }): ReactElement 
   const court = { format, size: SIZE, edge: 9 };
   switch (topic.kind) {
     case 'zone':
-      return <HalfCourt {...court} half={topic.half} areas={[{ box: zoneBox(format, topic.half, topic.zone), fill }]} />;
+      return (
+        <HalfCourt
+          {...court}
+          half={topic.half}
+          areas={[{ box: zoneBox(format, topic.half, topic.zone), fill }]}
+        />
+      );
     case 'from':
       return <HalfCourt {...court} half="defence" areas={[{ box: rowBox(format, topic.row), fill }]} />;
     case 'error':
@@ -48,9 +54,20 @@ export function FindingPicture({ finding }: { finding: Finding }): ReactElement 
       const [curve, end] = FLIGHTS[topic.shot];
       return (
         <Svg aria-hidden width={SIZE} height={SIZE} style={{ flexShrink: 0 }}>
-          <Path d={`M2 ${FLOOR}H70M36 ${FLOOR}V44`} stroke={colors.field} strokeWidth={2} strokeLinecap="round" />
+          <Path
+            d={`M2 ${FLOOR}H70M36 ${FLOOR}V44`}
+            stroke={colors.field}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
           <G transform={topic.family === 'conceded' ? `translate(${SIZE} 0) scale(-1 1)` : undefined}>
-            <Path d={`${curve} ${end} ${FLOOR}`} fill="none" stroke={fill} strokeWidth={2.5} strokeLinecap="round" />
+            <Path
+              d={`${curve} ${end} ${FLOOR}`}
+              fill="none"
+              stroke={fill}
+              strokeWidth={2.5}
+              strokeLinecap="round"
+            />
             <Circle cx={end} cy={FLOOR} r={4} fill={fill} />
           </G>
         </Svg>

@@ -36,9 +36,19 @@ function FindingCard({ summary, at, width, onOpen }: Props & { at: number; width
   const finding = findings[at];
   const { figure } = finding;
   const outcome = finding.isStrength ? 'won' : 'lost';
-  const { mark, title, sentence, scope } = findingWords(t, finding, zones.hands, opponentId && nameOf(opponentId));
+  const { mark, title, sentence, scope } = findingWords(
+    t,
+    finding,
+    zones.hands,
+    opponentId && nameOf(opponentId),
+  );
   return (
-    <Tappable testID={`finding-${finding.id}`} className={CARD} style={{ width }} onPress={() => onOpen({ title, figure })}>
+    <Tappable
+      testID={`finding-${finding.id}`}
+      className={CARD}
+      style={{ width }}
+      onPress={() => onOpen({ title, figure })}
+    >
       <View className="flex-row items-center gap-2">
         <Pill look={outcome} label={mark} />
         <Text kind="row" tight whole numberOfLines={2} className="flex-1">
@@ -84,7 +94,12 @@ export function Findings(props: Props): ReactElement {
   const abreast = Math.min(findings.length, room < WIDE ? 1 : 2);
   const width = (room - (findings.length > abreast ? PEEK : 0) - GAP * (abreast - 1)) / abreast;
   return (
-    <ScrollView horizontal snapToInterval={width + GAP} decelerationRate="fast" contentContainerStyle={{ gap: GAP, minHeight }}>
+    <ScrollView
+      horizontal
+      snapToInterval={width + GAP}
+      decelerationRate="fast"
+      contentContainerStyle={{ gap: GAP, minHeight }}
+    >
       {findings.map(({ id }, at) => (
         <FindingCard key={id} {...props} at={at} width={width} />
       ))}

@@ -6,7 +6,7 @@ import { useText } from '@/hooks/useText';
 import type { Profile } from '@/services/analysis/profile';
 import { resultFor } from '@/services/analysis/record';
 import type { MatchRecord } from '@/services/rules/model';
-import { resultGames } from '@/services/rules/progress';
+import { gamesInResult } from '@/services/rules/progress';
 import { otherSide, scoreOf, sideOf } from '@/services/rules/sides';
 import { Line, ShortList } from './ShortList';
 import { recordText } from './wording';
@@ -23,20 +23,32 @@ export function HeadToHead({ profile, records, onMatch }: Props): ReactElement {
   const { t, day } = useText();
   const { playerId } = profile.viewer;
   return (
-    <ShortList testID="head-to-head" title={t('summary.headToHead', { record: recordText(t, profile.record) })} items={records}>
+    <ShortList
+      testID="head-to-head"
+      title={t('summary.headToHead', { record: recordText(t, profile.record) })}
+      items={records}
+    >
       {(record) => {
         const { match } = record;
         const side = sideOf(match, playerId);
         const result = resultFor(match, playerId);
-        const scores = resultGames(record).map(({ game }) => `${scoreOf(game, side)}–${scoreOf(game, otherSide(side))}`);
+        const scores = gamesInResult(record).map(
+          ({ game }) => `${scoreOf(game, side)}–${scoreOf(game, otherSide(side))}`,
+        );
         const kind = match.ending?.kind;
-        const ending = kind && t(kind === 'walkover' && result === 'lost' ? 'record.gaveWalkover' : `endingKind.${kind}`);
+        const ending =
+          kind && t(kind === 'walkover' && result === 'lost' ? 'record.gaveWalkover' : `endingKind.${kind}`);
         return (
           <Line
             key={match.id}
             testID={`meeting-${match.id}`}
             title={joined(scores.join(', '), ending)}
-            aside={<Pill look={result ?? 'grey'} label={t(result ? `record.${result}` : `status.${match.status}`)} />}
+            aside={
+              <Pill
+                look={result ?? 'grey'}
+                label={t(result ? `record.${result}` : `status.${match.status}`)}
+              />
+            }
             onPress={() => onMatch(match.id)}
           >
             <Text kind="caption" tone="muted">

@@ -22,9 +22,13 @@ const SIZE = ROWS.length * ROW_HEIGHT + 2 * EDGE;
 export function HitFromCard({ summary, onOpen }: { summary: Summary; onOpen: OpenFigure }): ReactElement {
   const { t } = useText();
   const colors = useColors();
-  const { hitFrom, zones: { format } } = summary;
+  const {
+    hitFrom,
+    zones: { format },
+  } = summary;
   const title = t('summary.hitFrom');
-  if (ROWS.every((row) => hitFrom[row].of === 0)) return <EmptyCard title={title} why={t('summary.noHitFrom')} />;
+  if (ROWS.every((row) => hitFrom[row].of === 0))
+    return <EmptyCard title={title} why={t('summary.noHitFrom')} />;
   const areas = ROWS.map((row) => ({ box: rowBox(format, row), fill: colors.court }));
   return (
     <Card title={title} note={t('summary.hitFromNote')}>

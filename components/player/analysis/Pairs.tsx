@@ -48,10 +48,19 @@ export function PairCard({ pair, onOpen }: PairProps): ReactElement {
   );
 }
 
-export function PartnerList({ profile, onPick }: { profile: Profile; onPick: (partnerId: string) => void }): ReactElement {
+export function PartnerList({
+  profile,
+  onPick,
+}: {
+  profile: Profile;
+  onPick: (partnerId: string) => void;
+}): ReactElement {
   const { t } = useText();
   const nameOf = useNameOf();
-  const pairs = pairsOf(profile.matches.map(({ match }) => match), profile.viewer.playerId);
+  const pairs = pairsOf(
+    profile.matches.map(({ match }) => match),
+    profile.viewer.playerId,
+  );
   return (
     <ShortList testID="pairs" title={t('pairs.title')} items={pairs}>
       {({ partnerId, record }) => (

@@ -25,7 +25,13 @@ export function PointsCard({ summary, onOpen }: { summary: Summary; onOpen: Open
             <Text role="heading" kind="label" tone="soft">
               {t(`points.${outcome}`)}
             </Text>
-            <Text testID={`points-${outcome}`} kind="score" tone={outcome === 'won' ? 'accent' : 'lost'} tight whole>
+            <Text
+              testID={`points-${outcome}`}
+              kind="score"
+              tone={outcome === 'won' ? 'accent' : 'lost'}
+              tight
+              whole
+            >
               {points[outcome].count}
             </Text>
             <Text kind="caption" tone="muted">
@@ -36,7 +42,11 @@ export function PointsCard({ summary, onOpen }: { summary: Summary; onOpen: Open
               const title = t(`source.${outcome}.${source}`);
               const { own, others } = perGameWords(t, leader);
               return (
-                <Tappable key={source} testID={`biggest-${outcome}-${source}`} onPress={() => onOpen({ title, figure })}>
+                <Tappable
+                  key={source}
+                  testID={`biggest-${outcome}-${source}`}
+                  onPress={() => onOpen({ title, figure })}
+                >
                   <Text kind="label" tight whole numberOfLines={2}>
                     {title}
                   </Text>

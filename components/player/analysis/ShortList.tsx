@@ -9,7 +9,12 @@ import { useText } from '@/hooks/useText';
 const AT_FIRST = 3;
 
 /** One entry of a list within a card. */
-export function Line({ title, aside, children, ...props }: TappableProps & { title: string; aside: ReactNode }): ReactElement {
+export function Line({
+  title,
+  aside,
+  children,
+  ...props
+}: TappableProps & { title: string; aside: ReactNode }): ReactElement {
   return (
     <Tappable className="min-h-11 justify-center border-t border-line py-1" {...props}>
       <View className="flex-row items-center gap-2">

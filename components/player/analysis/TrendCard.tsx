@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 import type { Series } from '@/components/charts/Curve';
 import { LineChart } from '@/components/charts/LineChart';
 import { Stepper } from '@/components/charts/Stepper';
+import { wonOf } from '@/components/charts/wording';
 import { Card, EmptyCard } from '@/components/layout/Card';
 import { useNameOf } from '@/components/shared/names';
 import { joined, matchTitle } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
-import { wonOf } from '@/components/charts/wording';
 import { useText } from '@/hooks/useText';
 import { per100, sourceFigure } from '@/services/analysis/figures';
 import { type Profile, trendOf, type TrendPoint } from '@/services/analysis/profile';
@@ -39,7 +39,13 @@ export function TrendCard({ profile }: { profile: Profile }): ReactElement {
     textAt: (at) => (isPrinted(at) ? String(rates[outcome][at]) : null),
   });
   const figures = (point: TrendPoint): string =>
-    t('trend.figures', keyed(OUTCOMES, (outcome) => `${per100(point, outcome)} (${wonOf(sourceFigure(point, 'own', outcome))})`));
+    t(
+      'trend.figures',
+      keyed(
+        OUTCOMES,
+        (outcome) => `${per100(point, outcome)} (${wonOf(sourceFigure(point, 'own', outcome))})`,
+      ),
+    );
   const leftOut = profile.matches.length - trend.length;
   const tickStep = Math.ceil(trend.length / MAX_PRINTED);
   const { match } = trend[position];

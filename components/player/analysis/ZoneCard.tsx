@@ -32,7 +32,15 @@ const KEY_WIDTH = 74;
 const HEADER_HEIGHT = 124;
 
 /** Names a half, and says what its colours count. */
-function HalfKey({ zones, half, hasHeat }: { zones: ZoneFigures; half: Half; hasHeat: boolean }): ReactElement {
+function HalfKey({
+  zones,
+  half,
+  hasHeat,
+}: {
+  zones: ZoneFigures;
+  half: Half;
+  hasHeat: boolean;
+}): ReactElement {
   const { t } = useText();
   const { heat } = useColors();
   return (

@@ -7,7 +7,13 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
-import { mostIn, type Verdict, verdictOf, type ZoneFigures, zonePercent } from '@/services/analysis/zone-figures';
+import {
+  mostIn,
+  type Verdict,
+  verdictOf,
+  type ZoneFigures,
+  zonePercent,
+} from '@/services/analysis/zone-figures';
 import type { Half, Zone } from '@/services/analysis/zones';
 import { zoneName, zoneRate } from './wording';
 
@@ -18,7 +24,15 @@ const BADGES = {
   weak: { sign: '▼', tone: 'lost', ground: 'bg-lost-tint' },
 } as const;
 
-export function VerdictBadge({ verdict, text, isSmall }: { verdict: Verdict; text: string; isSmall?: boolean }): ReactElement {
+export function VerdictBadge({
+  verdict,
+  text,
+  isSmall,
+}: {
+  verdict: Verdict;
+  text: string;
+  isSmall?: boolean;
+}): ReactElement {
   const { sign, tone, ground } = BADGES[verdict];
   return (
     <View className={`max-w-full rounded px-0.5 ${ground}`}>
@@ -82,7 +96,13 @@ export function ZoneCell({ zones, half, zone, frame, ink, isBare, onZone }: Prop
     </>
   );
   return onZone ? (
-    <Tappable testID={`${half}-zone-${zone}`} aria-label={label} className={CELL} style={frame} onPress={() => onZone(half, zone)}>
+    <Tappable
+      testID={`${half}-zone-${zone}`}
+      aria-label={label}
+      className={CELL}
+      style={frame}
+      onPress={() => onZone(half, zone)}
+    >
       {figures}
     </Tappable>
   ) : (

@@ -34,10 +34,20 @@ export function ZoneComparison({ first, second }: { first: Compared; second: Com
   const hands = keyed(HALVES, (half) => (left.hands[half] === right.hands[half] ? left.hands[half] : null));
   const isPair = first.profile.hasDoubles || second.profile.hasDoubles;
   const filterText = ({ filter, matches }: Profile): string =>
-    joined(...filterParts(wording, nameOf, filter, matches.map(({ match }) => match)).map(({ label }) => label));
+    joined(
+      ...filterParts(
+        wording,
+        nameOf,
+        filter,
+        matches.map(({ match }) => match),
+      ).map(({ label }) => label),
+    );
   return (
     <>
-      <Card title={underShot(t, t('zones.title'), left)} note={t('compare.note', { asPair: isPair ? t('finding.asPair') : '' })}>
+      <Card
+        title={underShot(t, t('zones.title'), left)}
+        note={t('compare.note', { asPair: isPair ? t('finding.asPair') : '' })}
+      >
         <View className="flex-row justify-around" style={{ gap: GAP }}>
           {[first, second].map(({ title, profile, zones }, at) => (
             <View key={at} testID={`compared-${at + 1}`} className="gap-1" style={{ width }}>

@@ -47,7 +47,8 @@ export function ZoneCourt({ zones, breadth, sideways = false, spots, onZone }: P
   });
   // One path for each colour, not for each zone.
   const paths = new Map<string, string>();
-  for (const { box, step } of cells) paths.set(step.fill, (paths.get(step.fill) ?? '') + boxPath(projection, box));
+  for (const { box, step } of cells)
+    paths.set(step.fill, (paths.get(step.fill) ?? '') + boxPath(projection, box));
   return (
     <Court
       plain

@@ -28,7 +28,10 @@ export function ZoneRateCard({ zones, playerId }: { zones: ZoneFigures; playerId
       <LineChart
         testID="zone-rates"
         summary={ZONES.map((zone) =>
-          joined(`${zoneName(t, 'attack', zone, hands)}: ${zoneRate(attack[zone])}`, othersRate(t, attack[zone])),
+          joined(
+            `${zoneName(t, 'attack', zone, hands)}: ${zoneRate(attack[zone])}`,
+            othersRate(t, attack[zone]),
+          ),
         ).join('. ')}
         series={[
           {
@@ -59,7 +62,10 @@ export function ZoneRateCard({ zones, playerId }: { zones: ZoneFigures; playerId
         yMax={100}
         yTicks={[0, WEAK_RATE * 100, STRONG_RATE * 100, 100]}
         underlay={({ x, top, bottom }) => (
-          <Path d={PLACES.map((zone, at) => (zone === null ? `M${x(at)} ${top}V${bottom + 40}` : '')).join('')} stroke={colors.line} />
+          <Path
+            d={PLACES.map((zone, at) => (zone === null ? `M${x(at)} ${top}V${bottom + 40}` : '')).join('')}
+            stroke={colors.line}
+          />
         )}
       />
     </Card>

@@ -46,7 +46,9 @@ export function ZoneSpots({ projection, format, groups }: Props): ReactElement {
           {...marks[kind]}
           projection={projection}
           radius={total > CROWDED ? 2 : 3}
-          spots={(groups[kind] ?? []).map((view) => drawnSpot(format, kind === 'conceded' ? 'defence' : 'attack', view))}
+          spots={(groups[kind] ?? []).map((view) =>
+            drawnSpot(format, kind === 'conceded' ? 'defence' : 'attack', view),
+          )}
         />
       ))}
     </G>

@@ -30,18 +30,34 @@ interface Props {
 function spotsOf(records: readonly MatchRecord[], zones: ZoneFigures): SpotGroups {
   const views = records.flatMap(viewsOf).filter(({ zone }) => zone !== null);
   const spotsIn = (half: Half): SpotGroups =>
-    spotGroups(half, ralliesBehind(views, { ...zones[half][0], cells: zones[half].flatMap(({ cells }) => cells) }));
+    spotGroups(
+      half,
+      ralliesBehind(views, { ...zones[half][0], cells: zones[half].flatMap(({ cells }) => cells) }),
+    );
   return { ...spotsIn('attack'), ...spotsIn('defence') };
 }
 
-export function ZonesView({ zones, playerId, records, onShot, onOpen, onZone, onCompare }: Props): ReactElement {
+export function ZonesView({
+  zones,
+  playerId,
+  records,
+  onShot,
+  onOpen,
+  onZone,
+  onCompare,
+}: Props): ReactElement {
   const { t } = useText();
   const [showsSpots, setShowsSpots] = useState(false);
   const { shot } = zones;
   return (
     <>
       <ShotFilter value={shot} onChange={onShot} />
-      <ZoneCard zones={zones} spots={showsSpots ? spotsOf(records, zones) : undefined} onZone={onZone} onOpen={onOpen}>
+      <ZoneCard
+        zones={zones}
+        spots={showsSpots ? spotsOf(records, zones) : undefined}
+        onZone={onZone}
+        onOpen={onOpen}
+      >
         <Choices
           label={t('zones.display')}
           value={showsSpots}
@@ -54,7 +70,15 @@ export function ZonesView({ zones, playerId, records, onShot, onOpen, onZone, on
       </ZoneCard>
       <Button testID="compare" look="tinted" icon="compare" label={t('compare.title')} onPress={onCompare} />
       <ZoneRateCard zones={zones} playerId={playerId} />
-      {shot && <Chip clears testID="clear-shot" label={t(`shot.${shot}`)} className="self-start" onPress={() => onShot(null)} />}
+      {shot && (
+        <Chip
+          clears
+          testID="clear-shot"
+          label={t(`shot.${shot}`)}
+          className="self-start"
+          onPress={() => onShot(null)}
+        />
+      )}
       <ZoneList kind="strong" zones={zones} onZone={onZone} />
       <ZoneList kind="weak" zones={zones} onZone={onZone} />
       <ZoneList kind="conceded" zones={zones} onZone={onZone} />
