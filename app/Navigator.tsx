@@ -9,7 +9,7 @@ import { type ComponentType, type ReactElement, useEffect, useState } from 'reac
 import { ScoringScreen } from '@/app/match/scoring/ScoringScreen';
 import { CrashBoundary } from '@/components/shared/CrashBoundary';
 import { guardLastTap } from '@/components/ui/TapShield';
-import { COLORS } from '@/constants/tokens';
+import { useColors } from '@/components/ui/theme';
 import { keepOffline } from '@/services/device/install';
 import { followInBrowser, stateBeforeReload } from './browser-history';
 import { GRAPH_SCREENS } from './match/graph/screens';
@@ -23,19 +23,24 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const SCREENS = { ...MATCH_SCREENS, ...GRAPH_SCREENS, ...PLAYER_SCREENS, ...ANALYSIS_SCREENS };
 
-const THEME: Theme = {
-  ...DefaultTheme,
-  colors: {
-    ...DefaultTheme.colors,
-    primary: COLORS.teal[600],
-    background: COLORS.page,
-    border: COLORS.line,
-    text: COLORS.ink,
-  },
-};
+function useNavigationTheme(): Theme {
+  const { accentInk, page, surface, line, ink } = useColors();
+  return {
+    ...DefaultTheme,
+    colors: {
+      ...DefaultTheme.colors,
+      primary: accentInk,
+      background: page,
+      card: surface,
+      border: line,
+      text: ink,
+    },
+  };
+}
 
 export function Navigator(): ReactElement {
   const navigation = useNavigationContainerRef<Routes>();
+  const theme = useNavigationTheme();
   const [initialState] = useState(stateBeforeReload);
   useEffect(() => followInBrowser(navigation), [navigation]);
   useEffect(keepOffline, []);
@@ -43,7 +48,7 @@ export function Navigator(): ReactElement {
     <NavigationContainer
       ref={navigation}
       initialState={initialState}
-      theme={THEME}
+      theme={theme}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { type History, historyOf, listMatches, openMatch } from '@/services/matches';
+import { listMatches, openMatch } from '@/services/matches';
 import { listPlayers } from '@/services/players';
 import {
   DEFAULT_SETTINGS,
@@ -13,7 +13,7 @@ import {
 import { listFaults, loadSettings } from '@/services/settings';
 import type { ListFault } from '@/services/storage/repository-types';
 import { useRepository } from './DataProvider';
-import { HISTORY_KEY, LIBRARY_KEY, recordKey } from './keys';
+import { LIBRARY_KEY, recordKey } from './keys';
 
 export interface Library {
   players: Player[];
@@ -57,16 +57,6 @@ export function useRecord(matchId: string): UseQueryResult<MatchRecord> {
   return useQuery({
     queryKey: recordKey(matchId),
     queryFn: () => openMatch(repository, matchId),
-    subscribed,
-  });
-}
-
-export function useHistory(playerId: string): UseQueryResult<History> {
-  const repository = useRepository();
-  const subscribed = useIsFocused();
-  return useQuery({
-    queryKey: [...HISTORY_KEY, playerId],
-    queryFn: () => historyOf(repository, playerId),
     subscribed,
   });
 }
