@@ -36,9 +36,3 @@
   max-width: 100%;
   overflow-wrap: break-word;
 }
-
-.whole {
-  overflow-wrap: normal;
-  word-break: keep-all;
-  text-overflow: ellipsis;
-}

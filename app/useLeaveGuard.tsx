@@ -1,7 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
-import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
-import { useText } from '@/hooks/useText';
+import { DiscardDialog } from '@/components/ui/Dialog';
 
 interface LeaveGuard {
   dialog: ReactElement | null;
@@ -11,7 +10,6 @@ interface LeaveGuard {
 
 /** Asks before unsaved input is left behind. */
 export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
-  const { t } = useText();
   const navigation = useNavigation();
   const isSaved = useRef(false);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -24,15 +22,12 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
       navigate();
     },
     dialog: leaving && (
-      <ConfirmDialog
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        onConfirm={() => {
+      <DiscardDialog
+        onDiscard={() => {
           setLeaving(null);
           navigation.dispatch(leaving);
         }}
-        onDismiss={() => setLeaving(null)}
+        onKeep={() => setLeaving(null)}
       />
     ),
   };

@@ -1,18 +1,21 @@
 import { type ReactElement, useState } from 'react';
+import { CsvSection } from '@/app/sharing/CsvSection';
 import { Card } from '@/components/layout/Card';
 import { Page, Section } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { GameLengthSelect } from '@/components/match/GameLengthSelect';
 import { EraseDialog } from '@/components/shared/EraseDialog';
-import { Button } from '@/components/ui/Button';
+import { Choices } from '@/components/ui/Choice';
+import { MenuItem } from '@/components/ui/MenuItem';
 import { Select } from '@/components/ui/Select';
+import { Text } from '@/components/ui/Text';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { showToast } from '@/hooks/useToast';
-import { useWrite } from '@/hooks/writes';
-import { LANGUAGES } from '@/services/rules/model';
-import { changeSettings, eraseEverything } from '@/services/settings';
+import { useSettingsSave, useWrite } from '@/hooks/writes';
+import { LANGUAGES, THEMES } from '@/services/rules/model';
+import { eraseEverything } from '@/services/settings';
 import { BackupSection } from './BackupSection';
 import { FaultWarnings } from './FaultWarnings';
 
@@ -22,7 +25,7 @@ const LANGUAGE_NAMES = { en: 'English', ja: '日本語' } as const;
 export function SettingsTab(): ReactElement {
   const { t, language } = useText();
   const { settings } = useLibrary();
-  const change = useWrite(changeSettings);
+  const change = useSettingsSave();
   const erase = useWrite<void, void>(eraseEverything);
   const [isErasing, setIsErasing] = useState(false);
   const onErased = (): void => {
@@ -38,24 +41,39 @@ export function SettingsTab(): ReactElement {
             testID="default-points"
             label={t('settings.defaultPoints')}
             value={settings.pointsPerGame}
-            onChange={(pointsPerGame) => void change.save({ pointsPerGame })}
+            onChange={(pointsPerGame) => void change({ pointsPerGame })}
           />
           <Select
             testID="language"
             label={t('settings.language')}
             options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
             value={language}
-            onChange={(chosen) => void change.save({ language: chosen })}
+            onChange={(chosen) => void change({ language: chosen })}
+          />
+          <Text className="mt-2">{t('settings.theme')}</Text>
+          <Choices
+            label={t('settings.theme')}
+            options={THEMES.map((value) => ({
+              value,
+              label: t(`settings.themes.${value}`),
+              testID: `theme-${value}`,
+            }))}
+            value={settings.theme}
+            onChange={(theme) => void change({ theme })}
           />
         </Card>
         <BackupSection />
+        <CsvSection />
         <Section title={t('settings.data')}>
-          <Button
-            testID="erase"
-            look="danger"
-            label={t('settings.erase')}
-            onPress={() => setIsErasing(true)}
-          />
+          <Card>
+            <MenuItem
+              danger
+              testID="erase"
+              icon="delete-outline"
+              label={t('settings.erase')}
+              onPress={() => setIsErasing(true)}
+            />
+          </Card>
         </Section>
       </Page>
       {isErasing && (

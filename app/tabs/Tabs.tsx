@@ -2,8 +2,9 @@ import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@reac
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/shared/CrashBoundary';
+import { fontFor } from '@/components/ui/fonts';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { COLORS, FONTS } from '@/constants/tokens';
+import { useColors } from '@/components/ui/theme';
 import { useText } from '@/hooks/useText';
 import { lightTap } from '@/services/device/haptics';
 import { MatchesTab } from './MatchesTab';
@@ -16,12 +17,13 @@ const BAR_HEIGHT = 56;
 
 export function Tabs(): ReactElement {
   const { t } = useText();
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const options = (tab: 'matches' | 'players' | 'settings', icon: IconName): BottomTabNavigationOptions => ({
     title: t(`tabs.${tab}`),
     tabBarAccessibilityLabel: t(`tabs.${tab}`),
     tabBarButtonTestID: `tab-${tab}`,
-    tabBarIcon: ({ color }) => <Icon name={icon} size={26} color={color} />,
+    tabBarIcon: ({ focused }) => <Icon name={icon} size={26} tone={focused ? 'accent' : 'muted'} />,
   });
   return (
     <Tab.Navigator
@@ -29,9 +31,14 @@ export function Tabs(): ReactElement {
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: COLORS.teal[600],
-        tabBarInactiveTintColor: COLORS.muted,
-        tabBarLabelStyle: { fontFamily: FONTS.bold, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+        tabBarActiveTintColor: colors.accentInk,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: {
+          fontFamily: fontFor(t('tabs.matches'), 'bold'),
+          fontWeight: 'normal',
+          fontSize: 12,
+          lineHeight: 16,
+        },
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}
     >

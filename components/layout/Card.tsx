@@ -70,7 +70,7 @@ export function CardRow({
     <Tappable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      className={`flex-row items-center gap-3 rounded-xl border px-4 py-3.5 ${selected ? 'border-teal-500 bg-teal-50' : 'border-line bg-surface'}`}
+      className={`flex-row items-center gap-3 rounded-xl border px-4 py-3.5 ${selected ? 'border-accent bg-accent-tint' : 'border-line bg-surface'}`}
       style={SOFT_SHADOW}
       {...props}
     >

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { View } from '@/components/ui/View';
 import { GUTTER } from '@/constants/tokens';
 import { paddingWith, usePagePadding } from './Page';
@@ -12,6 +12,7 @@ const NO_ANCHOR = { disabled: true };
 interface Props<Item> extends FlashListProps<Item> {
   /** For a list in a sheet or a column, which is narrower than the window. */
   inset?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 export function CardList<Item>({ inset, ...props }: Props<Item>): ReactElement {

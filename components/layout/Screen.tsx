@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Coverable } from '@/components/ui/Coverable';
+import { KeyboardClear } from '@/components/ui/KeyboardClear';
 import { View } from '@/components/ui/View';
 
 interface Props {
@@ -13,13 +13,13 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A fixed white header over a grey page, clear of the notch, the home bar and the keyboard. */
+/** A fixed header over a page, clear of the notch, the home bar and the keyboard. */
 export function Screen({ header, sheet, inTab, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardClear className="flex-1">
       <View className="relative flex-1 bg-page">
         <Coverable covered={Boolean(sheet)}>
           <View className="border-b border-line bg-surface" style={{ ...sides, paddingTop: insets.top }}>
@@ -31,6 +31,6 @@ export function Screen({ header, sheet, inTab, children }: Props): ReactElement 
         </Coverable>
         {sheet}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardClear>
   );
 }

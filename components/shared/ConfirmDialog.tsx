@@ -14,7 +14,7 @@ interface Props {
 export function ConfirmDialog({ message, confirmLabel, onConfirm, ...dialog }: Props): ReactElement {
   return (
     <Dialog {...dialog} action={{ label: confirmLabel, look: 'danger', onPress: onConfirm }}>
-      <Text>{message}</Text>
+      <Text tone="soft">{message}</Text>
     </Dialog>
   );
 }

@@ -1,4 +1,5 @@
-import { Component, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary, getErrorMessage } from 'react-error-boundary';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -7,11 +8,12 @@ import { EmptyState } from './EmptyState';
 
 interface Props {
   onBack?: () => void;
+  onCrash?: () => void;
   children: ReactNode;
 }
 
 interface FailureProps {
-  error: Error;
+  error: unknown;
   onBack?: () => void;
   onRetry: () => void;
 }
@@ -24,7 +26,7 @@ export function Failure({ error, onBack, onRetry }: FailureProps): ReactElement 
         <EmptyState
           icon="error-outline"
           title={t('crash.safe')}
-          hint={error.message}
+          hint={getErrorMessage(error)}
           action={{ label: t('crash.retry'), onPress: onRetry }}
         />
       </Page>
@@ -33,18 +35,15 @@ export function Failure({ error, onBack, onRetry }: FailureProps): ReactElement 
 }
 
 /** Confines a crash to its screen, and leaves a way back. */
-export class CrashBoundary extends Component<Props, { error: Error | null }> {
-  state: { error: Error | null } = { error: null };
-
-  static getDerivedStateFromError(error: Error): { error: Error } {
-    return { error };
-  }
-
-  render(): ReactNode {
-    const { error } = this.state;
-    if (!error) return this.props.children;
-    return (
-      <Failure error={error} onBack={this.props.onBack} onRetry={() => this.setState({ error: null })} />
-    );
-  }
+export function CrashBoundary({ onBack, onCrash, children }: Props): ReactElement {
+  return (
+    <ErrorBoundary
+      onError={onCrash}
+      fallbackRender={({ error, resetErrorBoundary }) => (
+        <Failure error={error} onBack={onBack} onRetry={resetErrorBoundary} />
+      )}
+    >
+      {children}
+    </ErrorBoundary>
+  );
 }

@@ -3,7 +3,6 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
-import { COLORS } from '@/constants/tokens';
 
 interface Props {
   icon: IconName;
@@ -15,8 +14,8 @@ interface Props {
 export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
   return (
     <View className="items-center gap-3 px-4 py-10">
-      <View className="rounded-full bg-teal-50 p-4">
-        <Icon name={icon} size={36} color={COLORS.teal[700]} />
+      <View className="rounded-full bg-accent-tint p-4">
+        <Icon name={icon} size={36} tone="accent" />
       </View>
       <Text kind="section" className="text-center">
         {title}

@@ -25,7 +25,7 @@ export function EraseDialog({ onConfirm, ...dialog }: Props): ReactElement {
         onPress: onConfirm,
       }}
     >
-      <Text>{t('settings.eraseWarning')}</Text>
+      <Text tone="soft">{t('settings.eraseWarning')}</Text>
       <TextField
         testID="erase-word"
         label={t('settings.eraseType', { word: ERASE_WORD })}

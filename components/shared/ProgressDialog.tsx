@@ -16,7 +16,7 @@ export function ProgressDialog({ title, shareDone }: { title: string; shareDone:
         aria-valuenow={percent}
         className="h-2 rounded-full bg-line"
       >
-        <View className="h-2 rounded-full bg-teal-600" style={{ width: `${percent}%` }} />
+        <View className="h-2 rounded-full bg-accent" style={{ width: `${percent}%` }} />
       </View>
       <Text kind="secondary" tone="soft">{`${percent}%`}</Text>
     </Dialog>

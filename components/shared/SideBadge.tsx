@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
+import { SIDE_CLASSES } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
 import type { Side } from '@/services/rules/model';
 
@@ -7,7 +8,7 @@ import type { Side } from '@/services/rules/model';
 export const SideBadge = memo(function SideBadge({ side }: { side: Side }): ReactElement {
   return (
     <View
-      className={`h-[22px] w-[22px] items-center justify-center ${side === 'A' ? 'rounded-full bg-teal-600' : 'rounded bg-orange-600'}`}
+      className={`h-[22px] w-[22px] items-center justify-center ${SIDE_CLASSES[side].solid} ${side === 'A' ? 'rounded-full' : 'rounded'}`}
     >
       <Text kind="tag" tone="onSolid" tight>
         {side}

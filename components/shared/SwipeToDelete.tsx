@@ -3,7 +3,6 @@ import { Animated } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Icon } from '@/components/ui/Icon';
 import { View } from '@/components/ui/View';
-import { COLORS } from '@/constants/tokens';
 
 interface Props {
   /** Asks for confirmation; the row slides back meanwhile. */
@@ -38,7 +37,7 @@ export function SwipeToDelete({ onSwiped, children }: Props): ReactElement {
       <View collapsable={false} className="relative web:![touch-action:pan-y]">
         {isSwiping && (
           <View className="absolute inset-y-1 right-1 w-20 items-center justify-center rounded-xl bg-danger">
-            <Icon name="delete" color={COLORS.white} />
+            <Icon name="delete" tone="onSolid" />
           </View>
         )}
         <Animated.View style={{ transform: [{ translateX: shift }] }}>{children}</Animated.View>

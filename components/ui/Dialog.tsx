@@ -1,19 +1,34 @@
 import { Overlay, OverlayProvider } from '@gluestack-ui/core/overlay/creator';
 import { FocusScope } from '@gluestack-ui/utils/aria';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useText } from '@/hooks/useText';
+import { tv } from 'tailwind-variants/lite';
+import { type Translate, useText } from '@/hooks/useText';
 import { Backdrop, TAKES_FOCUS } from './Backdrop';
 import { Button, type ButtonProps } from './Button';
 import { Coverable } from './Coverable';
+import { KeyboardClear } from './KeyboardClear';
+import { useLayer } from './layers';
+import { usePanelGuard } from './TapShield';
 import { Text } from './Text';
 import { View } from './View';
 
-// In a browser `box-none` works only from a style sheet, not from an inline style.
-const STYLES = StyleSheet.create({
-  centred: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
-  content: { gap: 16, padding: 24, paddingBottom: 8 },
+const SHORT_WINDOW = 420;
+
+const dialog = tv({
+  slots: {
+    panel: 'my-2 shrink rounded-2xl border border-line bg-surface web:outline-none',
+    content: '',
+    buttons: 'flex-row flex-wrap justify-end gap-2',
+  },
+  variants: {
+    wide: { true: { panel: 'w-full max-w-[360px]' }, false: { panel: 'w-4/5 min-w-[288px] max-w-[510px]' } },
+    isShort: {
+      true: { content: 'gap-2 px-4 pt-3', buttons: 'px-4 pb-3 pt-2' },
+      false: { content: 'gap-3 px-6 pb-2 pt-6', buttons: 'px-6 pb-6 pt-3' },
+    },
+  },
 });
 
 const CountDialog = createContext<(change: number) => void>(() => {});
@@ -42,10 +57,13 @@ interface Props {
   insists?: boolean;
   /** Nothing can be pressed or dismissed while saving. */
   locked?: boolean;
+  /** Takes a small phone's whole width. */
+  wide?: boolean;
   children?: ReactNode;
 }
 
-export function Dialog({
+function Frame({
+  wide,
   title,
   onDismiss,
   secondary,
@@ -56,6 +74,10 @@ export function Dialog({
 }: Props): ReactElement {
   const { t } = useText();
   const insets = useSafeAreaInsets();
+  const { panel, content, buttons } = dialog({
+    wide: Boolean(wide),
+    isShort: useWindowDimensions().height < SHORT_WINDOW,
+  });
   const count = use(CountDialog);
   useEffect(() => {
     count(1);
@@ -63,6 +85,8 @@ export function Dialog({
   }, [count]);
 
   const dismiss = (): void => void (locked || onDismiss());
+  useLayer(true, dismiss);
+  usePanelGuard(true);
   const other =
     secondary === undefined
       ? { label: t('common.cancel'), testID: 'dialog-cancel', onPress: onDismiss }
@@ -70,7 +94,11 @@ export function Dialog({
   return (
     <Overlay isOpen onRequestClose={dismiss}>
       <Backdrop onPress={() => insists || dismiss()} />
-      <KeyboardAvoidingView behavior="padding" style={[STYLES.centred, { paddingTop: insets.top }]}>
+      <KeyboardClear
+        pointerEvents="box-none"
+        className="relative flex-1 items-center justify-center"
+        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+      >
         <FocusScope contain autoFocus restoreFocus>
           <View
             role="dialog"
@@ -78,21 +106,57 @@ export function Dialog({
             {...TAKES_FOCUS}
             aria-label={title}
             onAccessibilityEscape={dismiss}
-            className="my-4 w-4/5 min-w-[288px] max-w-[510px] shrink rounded-xl bg-surface web:outline-none"
+            className={panel()}
           >
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={STYLES.content}>
-              <Text role="heading" kind="dialog">
-                {title}
-              </Text>
-              {children}
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <View className={content()}>
+                <Text role="heading" kind="dialog">
+                  {title}
+                </Text>
+                {children}
+              </View>
             </ScrollView>
-            <View className="flex-row flex-wrap justify-end gap-2 px-6 pb-6 pt-3">
-              {other && <Button look="tinted" {...other} disabled={locked || other.disabled} />}
+            <View className={buttons()}>
+              {other && <Button look="outline" {...other} disabled={locked || other.disabled} />}
               {action && <Button testID="dialog-confirm" {...action} disabled={locked || action.disabled} />}
             </View>
           </View>
         </FocusScope>
-      </KeyboardAvoidingView>
+      </KeyboardClear>
     </Overlay>
+  );
+}
+
+const discardQuestion = (t: Translate, onDiscard: () => void, onKeep: () => void): Props => ({
+  title: t('common.discardTitle'),
+  onDismiss: onKeep,
+  secondary: { label: t('common.keepEditing'), testID: 'dialog-cancel', onPress: onKeep },
+  action: { label: t('common.discard'), look: 'danger', onPress: onDiscard },
+});
+
+export function DiscardDialog({
+  onDiscard,
+  onKeep,
+}: Record<'onDiscard' | 'onKeep', () => void>): ReactElement {
+  const { t } = useText();
+  return (
+    <Frame {...discardQuestion(t, onDiscard, onKeep)}>
+      <Text tone="soft">{t('common.discardMessage')}</Text>
+    </Frame>
+  );
+}
+
+/** With `hasChanges` it asks before it is dismissed, and keeps what was typed meanwhile. */
+export function Dialog({ hasChanges, children, ...props }: Props & { hasChanges?: boolean }): ReactElement {
+  const { t } = useText();
+  const [isAsking, setIsAsking] = useState(false);
+  const frame = isAsking
+    ? discardQuestion(t, props.onDismiss, () => setIsAsking(false))
+    : { ...props, onDismiss: hasChanges ? () => setIsAsking(true) : props.onDismiss };
+  return (
+    <Frame {...frame}>
+      {isAsking && <Text tone="soft">{t('common.discardMessage')}</Text>}
+      <View className={isAsking ? 'hidden' : 'gap-3'}>{children}</View>
+    </Frame>
   );
 }

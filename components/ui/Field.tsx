@@ -1,6 +1,6 @@
 import { type ComponentRef, type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { FONTS } from '@/constants/tokens';
+import { fontFor } from './fonts';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { View } from './View';
@@ -27,7 +27,8 @@ export function Field({ label, error, children }: FieldProps): ReactElement {
   );
 }
 
-const TYPED = { minHeight: 44, minWidth: 0, fontFamily: FONTS.regular, fontSize: 16 };
+// Japanese may be typed at any moment, and the font must not change while it is being composed.
+const TYPED = { minHeight: 44, minWidth: 0, fontFamily: fontFor('あ', 'regular'), fontSize: 16 };
 const BOX = { ...TYPED, paddingHorizontal: 12, paddingVertical: 8, borderWidth: 1, borderRadius: 10 };
 
 const KINDS = {
@@ -35,7 +36,13 @@ const KINDS = {
   number: {
     inputMode: 'numeric',
     selectTextOnFocus: true,
-    style: { ...BOX, paddingHorizontal: 4, fontFamily: FONTS.bold, fontSize: 20, textAlign: 'center' },
+    style: {
+      ...BOX,
+      paddingHorizontal: 4,
+      fontFamily: fontFor('0', 'bold'),
+      fontSize: 20,
+      textAlign: 'center',
+    },
   },
   lines: { multiline: true, style: { ...BOX, height: 120, textAlignVertical: 'top' } },
   /** For a parent that draws the box. */

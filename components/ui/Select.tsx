@@ -1,50 +1,116 @@
-import { Picker } from '@react-native-picker/picker';
-import type { ReactElement } from 'react';
+import { Picker, type PickerProps } from '@react-native-picker/picker';
+import { type ReactElement, type Ref, useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import { COLORS, FONTS } from '@/constants/tokens';
-import type { Option } from './Choice';
-import { Field } from './Field';
+import type { OneOfProps } from './Choice';
+import { fontFor } from './fonts';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { useColors } from './theme';
 import { View } from './View';
+import { WheelDialog } from './WheelDialog';
 
-interface Props<Value> {
-  label: string;
-  options: readonly Option<Value>[];
+interface Props<Value> extends OneOfProps<Value> {
   value: Value;
-  onChange: (value: Value) => void;
   testID?: string;
 }
 
-const TEXT = { color: COLORS.ink, fontFamily: FONTS.regular, fontSize: 16 };
-const BOX =
-  Platform.OS === 'web'
-    ? { ...TEXT, minHeight: 44, borderWidth: 0, paddingHorizontal: 8, backgroundColor: COLORS.white }
-    : TEXT;
+const ROW = 'relative min-h-11 flex-row items-center gap-1';
 
-export function Select<Value extends string | number>({
+// It lies over the row, so that its list opens there. Below 16 px, Safari zooms in on it.
+const UNSEEN = { position: 'absolute', width: '100%', height: '100%', opacity: 0, fontSize: 16 } as const;
+
+function SystemPicker<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-  testID,
-}: Props<Value>): ReactElement {
+  ...props
+}: Props<Value> & Pick<PickerProps, 'style'> & { ref?: Ref<Picker<Value>> }): ReactElement {
+  const { ink, surface } = useColors();
+  const fontFamily = fontFor(options.map((option) => option.label).join(), 'regular');
   return (
-    <Field label={label}>
-      <View className="overflow-hidden rounded-lg border border-field bg-surface">
-        <Picker
-          testID={testID}
-          accessibilityLabel={label}
-          mode="dropdown"
-          selectedValue={value}
-          // The web gives the value back as a string, so go by its place.
-          onValueChange={(_, index) => onChange(options[index].value)}
-          style={BOX}
-          itemStyle={{ ...TEXT, height: 110 }}
-        >
-          {options.map((option) => (
-            <Picker.Item key={option.value} label={option.label} value={option.value} />
-          ))}
-        </Picker>
+    <Picker
+      accessibilityLabel={label}
+      mode="dropdown"
+      selectedValue={value}
+      // The web gives the value back as a string, so go by its place.
+      onValueChange={(_, index) => onChange(options[index].value)}
+      itemStyle={{ color: ink, fontFamily }}
+      {...props}
+    >
+      {options.map((option) => (
+        <Picker.Item
+          key={option.value}
+          label={option.label}
+          value={option.value}
+          style={{ color: ink, backgroundColor: surface, fontFamily }}
+        />
+      ))}
+    </Picker>
+  );
+}
+
+/** A row that shows its value and opens the system's picker. With one option it is only text. */
+export function Select<Value extends string | number>({ testID, ...choice }: Props<Value>): ReactElement {
+  const { label, options, value, onChange } = choice;
+  const dropdown = useRef<Picker<Value>>(null);
+  const [showsWheel, setShowsWheel] = useState(false);
+  const isFixed = options.length === 1;
+  const shown = options.find((option) => option.value === value)?.label ?? String(value);
+  const content = (
+    <>
+      <Text className="shrink grow pr-2">{label}</Text>
+      <Text
+        kind={isFixed ? 'body' : 'row'}
+        tone={isFixed ? 'soft' : 'accent'}
+        tight
+        whole
+        numberOfLines={2}
+        className="max-w-[60%] text-right"
+      >
+        {shown}
+      </Text>
+      {!isFixed && <Icon name="unfold-more" size={18} tone="accent" />}
+    </>
+  );
+
+  if (isFixed)
+    return (
+      <View testID={testID} className={`${ROW} pr-[22px]`}>
+        {content}
       </View>
-    </Field>
+    );
+  if (Platform.OS === 'web')
+    return (
+      <View className={`${ROW} web:active:opacity-60 web:has-[:focus-visible]:underline`}>
+        {content}
+        <SystemPicker {...choice} testID={testID} style={UNSEEN} />
+      </View>
+    );
+  const isAndroid = Platform.OS === 'android';
+  return (
+    <View>
+      {isAndroid && (
+        <View aria-hidden pointerEvents="none" className="absolute inset-0">
+          <SystemPicker {...choice} ref={dropdown} testID={`${testID}-picker`} style={UNSEEN} />
+        </View>
+      )}
+      <Tappable
+        testID={testID}
+        aria-label={`${label}: ${shown}`}
+        className={ROW}
+        onPress={() => (isAndroid ? dropdown.current?.focus() : setShowsWheel(true))}
+      >
+        {content}
+      </Tappable>
+      {showsWheel && (
+        <WheelDialog title={label} value={value} onChange={onChange} onClose={() => setShowsWheel(false)}>
+          {(turnedTo, turn) => (
+            <SystemPicker {...choice} testID={`${testID}-picker`} value={turnedTo} onChange={turn} />
+          )}
+        </WheelDialog>
+      )}
+    </View>
   );
 }

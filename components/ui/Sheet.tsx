@@ -1,11 +1,13 @@
 import { FocusScope, useKeyboardDismissable } from '@gluestack-ui/utils/aria';
 import { useIsFocused } from '@react-navigation/native';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { Fragment, type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '@/hooks/useText';
 import { Backdrop, TAKES_FOCUS } from './Backdrop';
 import { IconButton } from './Button';
+import { useLayer } from './layers';
+import { usePanelGuard } from './TapShield';
 import { Text } from './Text';
 import { View } from './View';
 
@@ -19,10 +21,11 @@ interface Props {
   children: ReactNode;
 }
 
-/** Takes Android's back button, but only while the sheet's own screen is in front. */
+/** Takes Android's or the browser's Back, but only while the sheet's own screen is in front. */
 function BackCatcher({ onBack }: { onBack: () => void }): null {
   const isFocused = useIsFocused();
   useKeyboardDismissable({ enabled: isFocused, callback: () => void (isFocused && onBack()) });
+  useLayer(isFocused, onBack);
   return null;
 }
 
@@ -37,6 +40,11 @@ function HeldFocus({ children }: { children: ReactNode }): ReactElement {
 export function Sheet({ title, onDismiss, open = true, kind = 'form', children }: Props): ReactElement {
   const { t } = useText();
   const insets = useSafeAreaInsets();
+  // A field that the sheet covers must not keep its keyboard up.
+  useEffect(() => {
+    if (open && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [open]);
+  usePanelGuard(open);
   const Focus = kind === 'bare' ? Fragment : HeldFocus;
   return (
     <View
@@ -62,7 +70,7 @@ export function Sheet({ title, onDismiss, open = true, kind = 'form', children }
           className={`relative w-full max-w-[760px] shrink rounded-t-3xl bg-surface web:outline-none ${kind === 'list' ? 'h-[680px]' : ''}`}
           style={{ paddingBottom: insets.bottom }}
         >
-          <View className="my-2 h-1 w-10 self-center rounded-full bg-grey" />
+          <View className="my-2 h-1 w-10 self-center rounded-full bg-line" />
           {kind !== 'bare' && (
             <View className="flex-row items-center pb-1 pl-4 pr-1">
               <Text role="heading" kind="section" tight className="flex-1">

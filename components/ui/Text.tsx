@@ -1,31 +1,33 @@
 import type { ReactElement } from 'react';
-import type { TextProps } from 'react-native';
+import { Platform, type TextProps } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 import { TIGHT_TEXT_SCALE } from '@/constants/tokens';
+import type { TextKind } from '@/constants/type';
 import { TextBox } from './TextBox';
 import { type Tone, TONES } from './tones';
+import { keptWhole, setForPhone } from './typesetting';
 
 const text = tv({
   variants: {
     kind: {
-      score: 'font-strong text-[34px] leading-[42px]',
-      title: 'font-strong text-[24px] leading-[30px]',
-      dialog: 'font-strong text-[20px] leading-[26px]',
-      section: 'font-strong text-[18px] leading-[24px]',
-      row: 'font-strong text-[16px] leading-[22px]',
-      body: 'font-regular text-[16px] leading-[23px]',
-      label: 'font-strong text-[14px] leading-[19px]',
-      secondary: 'font-regular text-[14px] leading-[20px]',
-      tag: 'font-strong text-[12px] leading-[16px]',
-      caption: 'font-regular text-[12px] leading-[16px]',
-      fine: 'font-regular text-[10px] leading-[13px]',
+      score: 'font-strong text-score',
+      title: 'font-strong text-title',
+      dialog: 'font-strong text-dialog',
+      section: 'font-strong text-section',
+      row: 'font-strong text-row',
+      body: 'font-regular text-body',
+      label: 'font-strong text-label',
+      secondary: 'font-regular text-secondary',
+      tag: 'font-strong text-tag',
+      caption: 'font-regular text-caption',
+      fine: 'font-regular text-fine',
     },
     tone: TONES,
+    whole: { true: 'web:text-ellipsis web:break-keep web:[overflow-wrap:normal]' },
   },
 });
 
-export type TextKind = keyof typeof text.variants.kind;
-export type { Tone };
+export type { TextKind, Tone };
 
 interface Props extends TextProps {
   numberOfLines?: 1 | 2;
@@ -41,20 +43,15 @@ export function Text({
   kind = 'body',
   tone = 'ink',
   tight,
-  whole,
+  whole = false,
   className,
-  ...props
+  ...rest
 }: Props): ReactElement {
-  return (
-    <TextBox
-      className={text({ kind, tone, className })}
-      maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : undefined}
-      {...props}
-      {...(whole && {
-        adjustsFontSizeToFit: true,
-        minimumFontScale: 0.75,
-        numberOfLines: /\s/.test(String(props.children)) ? (props.numberOfLines ?? 1) : 1,
-      })}
-    />
-  );
+  const props = {
+    className: text({ kind, tone, whole, className }),
+    maxFontSizeMultiplier: tight ? TIGHT_TEXT_SCALE : undefined,
+    ...rest,
+    ...(whole && keptWhole(String(rest.children), rest.numberOfLines)),
+  };
+  return <TextBox {...(Platform.OS === 'web' ? props : setForPhone(props, kind, whole))} />;
 }

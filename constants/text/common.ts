@@ -11,6 +11,7 @@ export const en = {
     clearSearch: 'Clear the search',
     clear: 'Clear: {{label}}',
     discard: 'Discard',
+    keepEditing: 'Keep editing',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered here has not been saved.',
   },
@@ -32,6 +33,8 @@ export const en = {
   settings: {
     defaultPoints: 'Default points per game',
     language: 'Language',
+    theme: 'Appearance',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
     data: 'Data',
     erase: 'Delete all data',
     eraseWarning: 'Every player, match and setting on this device is deleted. This cannot be undone.',
@@ -53,6 +56,7 @@ export const ja: typeof en = {
     clearSearch: '検索語を消去',
     clear: '「{{label}}」を解除',
     discard: '破棄',
+    keepEditing: '編集を続ける',
     discardTitle: '変更を破棄しますか？',
     discardMessage: '入力した内容はまだ保存されていません。',
   },
@@ -74,6 +78,8 @@ export const ja: typeof en = {
   settings: {
     defaultPoints: '1ゲームの点数（初期値）',
     language: '言語',
+    theme: '外観',
+    themes: { system: '自動', light: 'ライト', dark: 'ダーク' },
     data: 'データ',
     erase: 'すべてのデータを削除',
     eraseWarning: 'この端末の選手・試合・設定をすべて削除します。元に戻せません。',

@@ -1,0 +1,101 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { Appearance, DeviceEventEmitter, Keyboard, Platform, StyleSheet } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { JAPANESE_FONTS, LATIN_FONTS } from '@/constants/type';
+import { EVEN_HIDDEN, find, launch, press, start } from '@/testing/phone/app';
+import { boxOf } from '@/testing/phone/layout';
+import { settle, setWindow } from '@/testing/phone/window';
+import { USUAL_SIZE } from '@/testing/screens';
+
+const KEYBOARD = { endCoordinates: { screenX: 0, screenY: 480, width: 390, height: 364 } };
+
+async function withKeyboardUp(run) {
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', KEYBOARD));
+  try {
+    await run();
+  } finally {
+    await act(() => DeviceEventEmitter.emit('keyboardDidHide', KEYBOARD));
+  }
+}
+
+test('a dialog that opens while the keyboard is up stays above it', async () => {
+  await start();
+  await press('tab-settings');
+  await withKeyboardUp(async () => {
+    await press('erase');
+    const { y, height } = boxOf(await find('dialog-confirm'));
+    expect(y + height).toBeLessThan(KEYBOARD.endCoordinates.screenY);
+  });
+});
+
+test('a sheet puts away the keyboard of the form that it covers', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await start();
+  await press('new-match');
+  await withKeyboardUp(() => press('slot-A1'));
+  expect(dismiss).toHaveBeenCalled();
+  dismiss.mockRestore();
+});
+
+test('a picker opens from its row, and on iOS only Done changes the value', async () => {
+  async function turnToJapanese() {
+    const picker = screen.getByTestId('language-picker', EVEN_HIDDEN);
+    if (Platform.OS === 'ios')
+      await fireEvent(picker, 'change', { nativeEvent: { newIndex: 1, newValue: 'ja' } });
+    else await fireEvent(picker, 'select', { nativeEvent: { position: 1 } });
+    await settle();
+  }
+  await start();
+  await press('tab-settings');
+  expect(screen.queryByTestId('language-picker')).toBeNull();
+  await press('language');
+  await turnToJapanese();
+  if (Platform.OS === 'ios') {
+    await press('dialog-cancel');
+    expect(await find('language')).toHaveAccessibleName('Language: English');
+    await press('language');
+    await turnToJapanese();
+    await press('dialog-confirm');
+  }
+  expect(await find('language')).toHaveAccessibleName('言語: 日本語');
+});
+
+test('the chosen theme is imposed on the system’s controls, also after a restart', async () => {
+  const impose = jest.spyOn(Appearance, 'setColorScheme');
+  await start();
+  expect(impose).toHaveBeenLastCalledWith('auto');
+  await press('tab-settings', 'theme-dark');
+  await screen.unmount();
+  impose.mockClear();
+  await launch();
+  expect(impose).toHaveBeenLastCalledWith('dark');
+  expect(impose.mock.invocationCallOrder.at(-1)).toBeLessThan(hideSplash.mock.invocationCallOrder.at(-1));
+  impose.mockRestore();
+});
+
+test('Japanese takes the Japanese font, and the Latin within it the Latin font', async () => {
+  await render(
+    <>
+      <Text>𠮷</Text>
+      <Text kind="row">髙橋 21–15</Text>
+      <Text>Nguyễn</Text>
+    </>,
+  );
+  expect(screen.getByText('𠮷')).toHaveStyle({ fontFamily: JAPANESE_FONTS.regular });
+  expect(screen.getByText('髙橋 21–15')).toHaveStyle({ fontFamily: JAPANESE_FONTS.bold });
+  expect(screen.getByText('21–15')).toHaveStyle({ fontFamily: LATIN_FONTS.bold });
+  expect(screen.getByText('Nguyễn')).toHaveStyle({ fontFamily: LATIN_FONTS.regular, color: '#262627' });
+});
+
+test('the lines of tight text grow no further than its letters', async () => {
+  setWindow({ ...USUAL_SIZE, fontScale: 2 });
+  await render(
+    <Text tight kind="secondary">
+      21
+    </Text>,
+  );
+  const { style, allowFontScaling = true, maxFontSizeMultiplier } = screen.getByText('21').props;
+  const systemScale = Platform.OS === 'android' ? 2 : maxFontSizeMultiplier;
+  expect(StyleSheet.flatten(style).lineHeight * (allowFontScaling ? systemScale : 1)).toBe(26);
+});
