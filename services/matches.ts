@@ -1,15 +1,22 @@
-import { DEFAULT_SETTINGS, type Match, type MatchRecord } from './rules/model';
+import { editedMatch, editedRecord, type MatchEdit } from './rules/match-edit';
+import { DEFAULT_SETTINGS, type Match, type MatchRecord, type Score } from './rules/model';
 import { CAP_CHOICES } from './rules/play';
 import { newestFirst } from './rules/progress';
 import { Refusal, refuseIf } from './rules/refusal';
 import { factsOf, hasOutcome, replayMatch } from './rules/replay';
 import { everyoneIn, playsIn } from './rules/sides';
-import { detailsProblem, type MatchDetails, type MatchSetup, setupProblem } from './rules/validation';
+import { gamesOfResult, isWholeResult } from './rules/typed-result';
+import { capProblem, detailsProblem, type MatchSetup, noteProblem, setupProblem } from './rules/validation';
 import type { Repository, Tables } from './storage/repository-types';
 import { quietly } from './storage/values';
 
 /** The ids are made before saving, so that a second try finds the match instead of adding another. */
-export type NewMatch = MatchSetup & { id: string; firstGameId: string };
+export interface NewMatch extends MatchSetup {
+  id: string;
+  firstGameId: string;
+  /** For a match of which only the result is known: each game's score, and ids for its games and rallies. */
+  result?: { scores: Score[]; newId: () => string };
+}
 
 export interface History {
   records: MatchRecord[];
@@ -46,9 +53,10 @@ export const startMatch = (repository: Repository, request: NewMatch): Promise<M
     const { matches, records, settings } = tables;
     if (await matches.get(request.id)) return records.get(request.id);
     refuseIf(setupProblem(request));
+    if (request.result && !isWholeResult(request, request.result.scores)) throw new Refusal('badScore');
     await requirePlayers(tables, everyoneIn(request));
 
-    const { firstGameId, firstReceiverId, ...setup } = request;
+    const { firstGameId, firstReceiverId, result, ...setup } = request;
     const now = new Date().toISOString();
     const match: Match = {
       ...setup,
@@ -63,7 +71,10 @@ export const startMatch = (repository: Repository, request: NewMatch): Promise<M
       createdAt: now,
       updatedAt: now,
     };
-    const games = [{ id: firstGameId, firstServerId: match.firstServerId, firstReceiverId, rallies: [] }];
+    const opening = { firstServerId: match.firstServerId, firstReceiverId };
+    const games = result
+      ? gamesOfResult(match, opening, result.scores, result.newId)
+      : [{ id: firstGameId, ...opening, rallies: [] }];
     const saved = (await settings.get()) ?? DEFAULT_SETTINGS;
     await records.add({ players: [], matches: [{ match, games }] });
     if (CAP_CHOICES[match.pointsPerGame].length > 1) {
@@ -75,12 +86,12 @@ export const startMatch = (repository: Repository, request: NewMatch): Promise<M
 export const changeMatch = (
   repository: Repository,
   matchId: string,
-  change: Partial<Match>,
+  change: (before: MatchRecord) => Partial<Match>,
 ): Promise<MatchRecord> =>
   repository.write(async ({ matches, records }) => {
     const before = await records.get(matchId);
     const record = replayMatch(
-      { ...before.match, ...change, updatedAt: new Date().toISOString() },
+      { ...before.match, ...change(before), updatedAt: new Date().toISOString() },
       factsOf(before),
     );
     await matches.put(record.match);
@@ -88,49 +99,43 @@ export const changeMatch = (
   });
 
 export const abandonMatch = (repository: Repository, matchId: string): Promise<MatchRecord> =>
-  changeMatch(repository, matchId, { status: 'abandoned' });
+  changeMatch(repository, matchId, () => ({ status: 'abandoned' }));
 
+/** Takes back an abandonment or an ending. */
 export const resumeMatch = (repository: Repository, matchId: string): Promise<MatchRecord> =>
-  changeMatch(repository, matchId, { status: 'in_progress' });
+  changeMatch(repository, matchId, () => ({ status: 'in_progress', ending: null }));
 
 export const setEndsSwapped = (
   repository: Repository,
   request: Pick<Match, 'id' | 'endsSwapped'>,
-): Promise<MatchRecord> => changeMatch(repository, request.id, { endsSwapped: request.endsSwapped });
+): Promise<MatchRecord> => changeMatch(repository, request.id, () => ({ endsSwapped: request.endsSwapped }));
 
 export async function saveNote(
   repository: Repository,
   { id, note }: Pick<Match, 'id' | 'note'>,
 ): Promise<MatchRecord> {
-  return changeMatch(repository, id, { note: note.trim() });
+  refuseIf(noteProblem(note));
+  return changeMatch(repository, id, () => ({ note: note.trim() }));
 }
 
-/** A player put in another's place takes over that place's serves and shots. */
+/** Works on a match whose games are damaged too, so that a player can be taken out of it. */
 export const editMatch = (
   repository: Repository,
-  request: Omit<MatchDetails, 'format'> & { id: string },
+  { id, ...edit }: MatchEdit & { id: string },
 ): Promise<void> =>
   repository.write(async (tables) => {
-    const before = await tables.matches.get(request.id);
+    const before = await tables.matches.get(id);
     if (!before) throw new Refusal('gone');
-    const { title, date, sideA, sideB } = request;
-    const match: Match = {
-      ...before,
-      title: title.trim(),
-      date,
-      sideA,
-      sideB,
-      updatedAt: new Date().toISOString(),
-    };
-    refuseIf(detailsProblem(match));
-    const lineup = everyoneIn(match);
+    const match = editedMatch(before, edit);
+    refuseIf(detailsProblem(match) ?? capProblem(match));
     await requirePlayers(
       tables,
-      lineup.filter((id) => !playsIn(before, id)),
+      everyoneIn(match).filter((playerId) => !playsIn(before, playerId)),
     );
+    const [record] = (await tables.records.list([before])).records;
     await tables.matches.put({
-      ...match,
-      firstServerId: lineup[everyoneIn(before).indexOf(before.firstServerId)],
+      ...(record ? editedRecord(record, edit).match : match),
+      updatedAt: new Date().toISOString(),
     });
   });
 

@@ -1,20 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useUndo } from '@/app/match/scoring/useUndo';
+import { RemoveStepDialog } from '@/components/match/RemoveStepDialog';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { useMatchSave } from '@/hooks/writes';
 import { resumeMatch } from '@/services/matches';
 import type { GameRecord, MatchRecord } from '@/services/rules/model';
-import { acceptsRallies, gameToScore, lastCountedGame, undoableRally } from '@/services/rules/progress';
+import { acceptsRallies, gameToScore } from '@/services/rules/progress';
+import { undoableStep } from '@/services/rules/steps';
 import type { Navigation } from '../routes';
+import { useUndoRedo } from './scoring/useUndoRedo';
 
 interface Props {
   record: MatchRecord;
   shown: GameRecord;
-  /** Straight after match point, undo needs no confirmation. */
+  /** Straight after the match's end, taking it back needs no confirmation. */
   justFinished: boolean;
 }
 
@@ -23,57 +25,58 @@ export function MatchActions({ record, shown, justFinished }: Props): ReactEleme
   const { t } = useText();
   const navigation = useNavigation<Navigation>();
   const resume = useMatchSave(resumeMatch);
-  const undo = useUndo();
+  const { undo, canRedo, redo } = useUndoRedo(record, shown);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { id: matchId, status } = record.match;
-  const last = lastCountedGame(record);
+  const { id: matchId, status, ending } = record.match;
   const toScore = acceptsRallies(record, shown) ? shown : gameToScore(record);
+  const step = status === 'completed' && !ending ? undoableStep(shown) : undefined;
+  const undoLabel = t(step?.last.filled ? 'match.undoSetScore' : 'scoring.undoLast');
 
   const score = ({ game }: GameRecord): void => navigation.popTo('Scoring', { matchId, gameId: game.id });
-  const undoLast = (): void => undo(last, () => score(last));
-  const onResumed = (resumed: MatchRecord): void =>
-    void (resumed.match.status === 'in_progress' && score(gameToScore(resumed)));
+  function onResumed(resumed: MatchRecord): void {
+    if (resumed.match.status === 'in_progress') score(gameToScore(resumed));
+  }
+  function takeBack(): void {
+    setIsConfirming(false);
+    undo(ending ? onResumed : () => score(shown));
+  }
+  const askToTakeBack = justFinished ? takeBack : () => setIsConfirming(true);
+  const confirmation = { onConfirm: takeBack, onDismiss: () => setIsConfirming(false) };
+
+  const action = (
+    testID: string,
+    label: string,
+    look: ButtonProps['look'],
+    onPress: () => void,
+  ): ReactElement => (
+    <Button tight testID={testID} label={label} look={look} className="grow" onPress={onPress} />
+  );
   return (
     <View className="flex-row flex-wrap gap-2">
-      {status === 'abandoned' && (
-        <Button
-          testID="resume"
-          className="grow"
-          label={t('match.resume')}
-          onPress={() => void resume(matchId, onResumed)}
+      {status === 'abandoned' &&
+        action('resume', t('match.resume'), 'solid', () => void resume(matchId, onResumed))}
+      {ending && action('resume', t('match.resume'), 'tinted', askToTakeBack)}
+      {(status === 'in_progress' || acceptsRallies(record, toScore)) &&
+        action('continue', t('match.continue'), 'solid', () => score(toScore))}
+      {step && action('undo-last', undoLabel, 'tinted', askToTakeBack)}
+      {canRedo && action('redo', t('scoring.redo'), 'tinted', redo)}
+      {action('edit-match', t('matches.edit'), 'tinted', () => navigation.navigate('MatchEdit', { matchId }))}
+      {isConfirming && step && (
+        <RemoveStepDialog
+          {...confirmation}
+          record={record}
+          played={shown}
+          step={step}
+          title={undoLabel}
+          label={t('scoring.undo')}
         />
       )}
-      {(status === 'in_progress' || acceptsRallies(record, toScore)) && (
-        <Button
-          testID="continue"
-          className="grow"
-          label={t('match.continue')}
-          onPress={() => score(toScore)}
-        />
-      )}
-      {status === 'completed' && undoableRally(last) && (
-        <Button
-          testID="undo-last"
-          look="tinted"
-          className="grow"
-          label={t('scoring.undoLast')}
-          onPress={justFinished ? undoLast : () => setIsConfirming(true)}
-        />
-      )}
-      <Button
-        testID="edit-match"
-        look="tinted"
-        className="grow"
-        label={t('matches.edit')}
-        onPress={() => navigation.navigate('MatchEdit', { matchId })}
-      />
-      {isConfirming && (
+      {isConfirming && ending && (
         <ConfirmDialog
-          title={t('scoring.undoLast')}
-          message={t('edit.matchReopens')}
-          confirmLabel={t('scoring.undo')}
-          onConfirm={undoLast}
-          onDismiss={() => setIsConfirming(false)}
+          {...confirmation}
+          title={t('match.resumeTitle')}
+          message={t('match.resumeMessage', { ending: t(`endingKind.${ending.kind}`) })}
+          confirmLabel={t('match.resume')}
         />
       )}
     </View>

@@ -6,31 +6,95 @@ import { TitleBar } from '@/components/layout/TitleBar';
 import { MatchSummary } from '@/components/match/MatchSummary';
 import { PointPanel } from '@/components/match/PointPanel';
 import { RallyRow } from '@/components/match/RallyRow';
+import { ScoreSheet } from '@/components/match/sheet/ScoreSheet';
+import { Notice } from '@/components/shared/Notice';
+import { Choices } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import type { MatchRecord } from '@/services/rules/model';
-import { findGame } from '@/services/rules/progress';
+import { gamesInResult } from '@/services/rules/progress';
+import { stepsOf, stepWith } from '@/services/rules/steps';
 import { Loaded } from '../Loaded';
 import type { ScreenProps } from '../routes';
 import { MatchActions } from './MatchActions';
+import { MatchMenu } from './MatchMenu';
+import { NoteDialog } from './NoteDialog';
+import { ServiceDialog } from './scoring/ServiceDialog';
+import { useDropSpentScoring } from './useDropSpentScoring';
+
+/** A choice that starts as the route says, and follows whenever the route says otherwise. */
+function useChoiceFrom(param: string | undefined): [string | undefined, (chosen: string) => void] {
+  const [choice, setChoice] = useState({ param, chosen: param });
+  return [choice.param === param ? choice.chosen : param, (chosen) => setChoice({ param, chosen })];
+}
 
 function MatchDetail({
   record,
   navigation,
-  route,
+  route: { params },
 }: ScreenProps<'MatchDetail'> & { record: MatchRecord }): ReactElement {
   const { t, day } = useText();
   const { width, height } = useWindowDimensions();
-  const [gameId, setGameId] = useState(route.params.gameId);
-  const [rallyId, setRallyId] = useState(route.params.rallyId);
-  const [showsAll, setShowsAll] = useState(false);
+  const [chosenGameId, chooseGame] = useChoiceFrom(params.gameId);
+  const [rallyId, chooseRally] = useChoiceFrom(params.rallyId);
+  const [showsSheet, setShowsSheet] = useState(false);
+  const [open, setOpen] = useState<'menu' | 'note' | 'service' | null>(null);
+  const close = (): void => setOpen(null);
+  useDropSpentScoring(record);
 
   const { match } = record;
-  const played = findGame(record, gameId) ?? record.games[0];
-  const selected = played.rallies.find(({ id }) => id === rallyId);
-  const [firstShown] = useState(selected && selected.seq > 1 ? selected.seq - 2 : undefined);
+  const games = record.games.filter(
+    (each) => each.rallies.length > 0 || gamesInResult(record).includes(each),
+  );
+  // A match that ended between games names a game that was never begun.
+  const played =
+    games.find(({ game }) => game.id === chosenGameId) ?? games.at(chosenGameId ? -1 : 0) ?? record.games[0];
+  const shown = { matchId: match.id, gameId: played.game.id };
+  const steps = stepsOf(played.rallies);
+  const selected = rallyId ? stepWith(played, rallyId) : undefined;
+  const selectedId = selected?.last.id;
+  const [openedAt] = useState(() => steps.findIndex(({ last }) => last.id === selectedId));
+
+  const header = (
+    <View className="gap-2 pb-2">
+      {match.isGuessed && (
+        <Notice
+          testID="guessed"
+          icon="build"
+          text={t('matches.guessedHint')}
+          action={{
+            testID: 'check-match',
+            label: t('matches.check'),
+            onPress: () => navigation.navigate('MatchEdit', { matchId: match.id }),
+          }}
+        />
+      )}
+      <MatchSummary
+        record={record}
+        games={games}
+        gameId={shown.gameId}
+        onGame={chooseGame}
+        onNote={() => setOpen('note')}
+      />
+      <MatchActions
+        record={record}
+        shown={played}
+        justFinished={Boolean(params.justFinished) && chosenGameId === params.gameId}
+      />
+      <Choices
+        label={t('match.view')}
+        options={[
+          { value: false, label: t('scoring.pointList'), testID: 'view-points' },
+          // Once the sheet is open, it has this id itself.
+          { value: true, label: t('scoreSheet.title'), testID: showsSheet ? undefined : 'score-sheet' },
+        ]}
+        value={showsSheet}
+        onChange={setShowsSheet}
+      />
+    </View>
+  );
   return (
     <Screen
       header={
@@ -40,61 +104,59 @@ function MatchDetail({
           onBack={navigation.goBack}
           action={{
             testID: 'graph',
+            look: 'link',
             label: t('graph.short'),
-            onPress: () => navigation.push('MatchGraph', { matchId: match.id }),
+            onPress: () => navigation.push('MatchGraph', shown),
           }}
+          onMenu={() => setOpen('menu')}
         />
+      }
+      sheet={
+        open === 'menu' && <MatchMenu record={record} played={played} onOpen={setOpen} onDismiss={close} />
       }
     >
       <View className={`flex-1 ${width > height ? 'flex-row' : ''}`}>
         <View className="flex-1">
           <CardList
             inset
-            data={played.rallies}
-            keyExtractor={({ id }) => id}
-            initialScrollIndex={firstShown}
-            ListHeaderComponent={
-              <View className="gap-2 pb-2">
-                <MatchSummary record={record} gameId={played.game.id} onGame={setGameId} />
-                <MatchActions
-                  record={record}
-                  shown={played}
-                  justFinished={route.params.justFinished ?? false}
-                />
-                <Text role="heading" kind="section" className="mt-2">
-                  {t('scoring.pointList')}
+            data={showsSheet ? [] : steps}
+            keyExtractor={({ last }) => last.id}
+            initialScrollIndex={openedAt > 0 ? openedAt - 1 : undefined}
+            ItemSeparatorComponent={null}
+            ListHeaderComponent={header}
+            ListEmptyComponent={
+              showsSheet ? (
+                <ScoreSheet record={record} played={played} selectedId={selectedId} onSelect={chooseRally} />
+              ) : (
+                <Text tone="soft" className="py-6 text-center">
+                  {t(match.status === 'in_progress' ? 'match.noRallies' : 'match.notPlayed')}
                 </Text>
-              </View>
+              )
             }
-            ListEmptyComponent={<Text tone="soft">{t('match.noRallies')}</Text>}
-            renderItem={({ item }) => (
+            renderItem={({ item: { last, rallies } }) => (
               <RallyRow
-                testID={`rally-${item.seq}`}
+                testID={`rally-${last.seq}`}
                 match={match}
-                rally={item}
-                isCounted={item.seq <= played.countedRallies}
-                selected={item.id === rallyId}
-                onPress={() => setRallyId(item.id)}
+                rally={last}
+                filledCount={last.filled ? rallies.length : undefined}
+                isCounted={rallies[0].seq <= played.countedRallies}
+                selected={last.id === selectedId}
+                onPress={() => chooseRally(last.id)}
               />
             )}
           />
         </View>
-        <PointPanel
-          format={match.format}
-          played={played}
-          selected={selected}
-          showsAll={showsAll}
-          onShowAll={setShowsAll}
-          onEdit={() =>
-            selected &&
-            navigation.navigate('RallyEdit', {
-              matchId: match.id,
-              gameId: played.game.id,
-              rallyId: selected.id,
-            })
-          }
-        />
+        {steps.length > 0 && (
+          <PointPanel
+            format={match.format}
+            played={played}
+            selected={selected}
+            onEdit={({ last }) => navigation.navigate('RallyEdit', { ...shown, rallyId: last.id })}
+          />
+        )}
       </View>
+      {open === 'note' && <NoteDialog match={match} onDismiss={close} />}
+      {open === 'service' && <ServiceDialog record={record} played={played} onDismiss={close} />}
     </Screen>
   );
 }

@@ -1,39 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Card } from '@/components/layout/Card';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
+import { ConsequencesDialog } from '@/components/match/ConsequencesDialog';
 import { DetailsFields } from '@/components/match/DetailsFields';
 import { FormFooter } from '@/components/match/FormFooter';
 import { seatsOf } from '@/components/match/seats';
+import { SystemFields } from '@/components/match/SystemFields';
+import { Notice } from '@/components/shared/Notice';
 import { Button } from '@/components/ui/Button';
-import { useLibrary } from '@/hooks/reads';
+import { useLibrary, useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { useWrite } from '@/hooks/writes';
 import { editMatch } from '@/services/matches';
-import { everyoneIn } from '@/services/rules/sides';
+import { type Consequences, consequencesOf } from '@/services/rules/consequences';
+import { editBetween, editedRecord } from '@/services/rules/match-edit';
+import type { Match } from '@/services/rules/model';
 import { detailsProblem } from '@/services/rules/validation';
-import type { ScreenProps } from '../routes';
+import type { Navigation, ScreenProps } from '../routes';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { DeleteMatchDialog } from './DeleteMatchDialog';
+import { Gone } from './Gone';
 import { useLineupChoice } from './useLineupChoice';
 
-export function MatchEditScreen({ navigation, route }: ScreenProps<'MatchEdit'>): ReactElement {
+/** `opened` is the match as the form began. Only what differs from it is saved. */
+function MatchEdit({ opened }: { opened: Match }): ReactElement {
   const { t } = useText();
-  const { matches } = useLibrary();
-  const edit = useWrite(editMatch);
-  const [match] = useState(() => matches.find(({ id }) => id === route.params.matchId)!);
-  const [details, setDetails] = useState({ title: match.title, date: match.date });
-  const { lineup, slots, picker } = useLineupChoice(match.format, seatsOf(match));
+  const navigation = useNavigation<Navigation>();
+  const { settings } = useLibrary();
+  const { id, title, date, pointsPerGame, cap, bestOf } = opened;
+  const record = useRecord(id).data;
+  const write = useWrite(editMatch);
+  const [details, setDetails] = useState({ title, date });
+  const [system, setSystem] = useState({ pointsPerGame, cap, bestOf });
+  const { lineup, slots, picker } = useLineupChoice(opened.format, seatsOf(opened));
+  const [consequences, setConsequences] = useState<Consequences | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
 
-  const edited = { id: match.id, ...details, ...lineup };
-  const problem = detailsProblem(edited);
-  const guard = useLeaveGuard(
-    details.title !== match.title ||
-      details.date !== match.date ||
-      everyoneIn(edited).join() !== everyoneIn(match).join(),
-  );
+  const form = { ...details, ...system, ...lineup };
+  const problem = detailsProblem(form);
+  const edit = editBetween(opened, form);
+  const guard = useLeaveGuard(Object.keys(edit).length > 0);
+
+  const save = (): void =>
+    void write.save({ id, ...edit }, () => {
+      setConsequences(null);
+      guard.leave(navigation.goBack);
+    });
+  function announceOrSave(): void {
+    const found = record && consequencesOf(record, editedRecord(record, edit));
+    if (found) setConsequences(found);
+    else save();
+  }
 
   // The screens underneath may show the deleted match, unless it was reached from a player's list.
   const afterDelete = (): void =>
@@ -44,10 +64,14 @@ export function MatchEditScreen({ navigation, route }: ScreenProps<'MatchEdit'>)
   return (
     <Screen header={<TitleBar title={t('matches.edit')} onBack={navigation.goBack} />} sheet={picker}>
       <Page>
+        {opened.isGuessed && <Notice icon="build" text={t('matches.guessedHint')} />}
         <Card>
           <DetailsFields value={details} onChange={setDetails} />
         </Card>
         <Card note={t('matches.replaceHint')}>{slots}</Card>
+        <Card>
+          <SystemFields value={system} settings={settings} onChange={setSystem} />
+        </Card>
         <Button
           testID="delete-match"
           look="dangerLink"
@@ -58,14 +82,22 @@ export function MatchEditScreen({ navigation, route }: ScreenProps<'MatchEdit'>)
       </Page>
       <FormFooter
         testID="save"
-        label={t('common.save')}
+        label={t(opened.isGuessed ? 'matches.confirm' : 'common.save')}
         problem={problem && t(`problem.${problem}`)}
-        disabled={edit.isSaving}
-        onPress={() => void edit.save(edited, () => guard.leave(navigation.goBack))}
+        disabled={write.isSaving}
+        onPress={announceOrSave}
       />
+      {consequences && (
+        <ConsequencesDialog
+          consequences={consequences}
+          locked={write.isSaving}
+          onConfirm={save}
+          onDismiss={() => setConsequences(null)}
+        />
+      )}
       {isDeleting && (
         <DeleteMatchDialog
-          match={match}
+          match={opened}
           onDeleted={() => guard.leave(afterDelete)}
           onDismiss={() => setIsDeleting(false)}
         />
@@ -73,4 +105,11 @@ export function MatchEditScreen({ navigation, route }: ScreenProps<'MatchEdit'>)
       {guard.dialog}
     </Screen>
   );
+}
+
+export function MatchEditScreen({ route }: ScreenProps<'MatchEdit'>): ReactElement {
+  const { t } = useText();
+  const { matches } = useLibrary();
+  const [opened] = useState(() => matches.find(({ id }) => id === route.params.matchId));
+  return opened ? <MatchEdit opened={opened} /> : <Gone title={t('matches.edit')} />;
 }

@@ -5,7 +5,10 @@ import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { DetailsFields } from '@/components/match/DetailsFields';
 import { FormFooter } from '@/components/match/FormFooter';
+import { GameResultField } from '@/components/match/GameResultField';
+import { carriedOver } from '@/components/match/recent';
 import { OpeningPicker } from '@/components/match/scoring/OpeningPicker';
+import { readScore, type TypedScore } from '@/components/match/scoring/typed-score';
 import { SystemFields } from '@/components/match/SystemFields';
 import { Choices } from '@/components/ui/Choice';
 import { useLibrary } from '@/hooks/reads';
@@ -14,38 +17,61 @@ import { useMatchWrite } from '@/hooks/writes';
 import { newId } from '@/services/device/ids';
 import { startMatch } from '@/services/matches';
 import { localDay } from '@/services/rules/days';
-import { type Format, FORMATS, type Opening, type ScoringSystem } from '@/services/rules/model';
+import { FORMATS, MAX_GAMES, type Opening } from '@/services/rules/model';
 import { openingAmong, preferredCap } from '@/services/rules/play';
 import { everyoneIn } from '@/services/rules/sides';
+import { gamesNeeded, isWholeResult } from '@/services/rules/typed-result';
 import { lineupProblem, setupProblem } from '@/services/rules/validation';
 import type { ScreenProps } from '../routes';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useLineupChoice } from './useLineupChoice';
 
+const NOTHING_TYPED: TypedScore[] = Array.from({ length: MAX_GAMES }, () => ({ A: '', B: '' }));
+
 export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactElement {
   const { t } = useText();
-  const { settings } = useLibrary();
+  const { settings, matches } = useLibrary();
   const start = useMatchWrite(startMatch);
-  const [ids] = useState(() => ({ id: newId(), firstGameId: newId() }));
-  const [details, setDetails] = useState(() => ({ title: '', date: localDay(new Date()) }));
-  const [format, setFormat] = useState<Format>('singles');
-  const { lineup, slots, picker } = useLineupChoice(format, {});
-  const [wish, setWish] = useState<Partial<Opening>>({});
-  const [system, setSystem] = useState<ScoringSystem>({
-    pointsPerGame: settings.pointsPerGame,
-    cap: preferredCap(settings, settings.pointsPerGame),
-    bestOf: 3,
+  const [initial] = useState(() => {
+    const date = localDay(new Date());
+    const { title, format, bestOf } = carriedOver(matches, date);
+    const { pointsPerGame } = settings;
+    return {
+      ids: { id: newId(), firstGameId: newId() },
+      format,
+      details: { title, date },
+      system: { pointsPerGame, cap: preferredCap(settings, pointsPerGame), bestOf },
+    };
   });
-  const guard = useLeaveGuard(details.title.trim() !== '');
+  const [details, setDetails] = useState(initial.details);
+  const [system, setSystem] = useState(initial.system);
+  const { lineup, chooseFormat, slots, picker } = useLineupChoice(initial.format, {});
+  const [wish, setWish] = useState<Partial<Opening>>({});
+  const [isResultOnly, setIsResultOnly] = useState(false);
+  const [typed, setTyped] = useState(NOTHING_TYPED);
+  const guard = useLeaveGuard(
+    everyoneIn(lineup).length > 0 ||
+      details !== initial.details ||
+      system !== initial.system ||
+      typed !== NOTHING_TYPED,
+  );
 
   const opening = openingAmong(lineup, everyoneIn(lineup), wish);
-  const setup = { ...ids, ...details, ...lineup, ...system, ...opening };
+  const games = typed.slice(0, gamesNeeded(system, typed.map(readScore)));
+  const result = isResultOnly ? { scores: games.map(readScore), newId } : undefined;
+  const setup = { ...initial.ids, ...details, ...lineup, ...system, ...opening, result };
   const problem = setupProblem(setup);
-  const onStart = (): void =>
-    void start.save(setup, () => guard.leave(() => navigation.replace('Scoring', { matchId: ids.id })));
+  const lacksResult = result && !isWholeResult(system, result.scores);
+  const onSaved = (): void =>
+    guard.leave(() => navigation.replace(result ? 'MatchDetail' : 'Scoring', { matchId: setup.id }));
 
   return (
-    <Screen header={<TitleBar title={t('matches.new')} onBack={navigation.goBack} />} sheet={picker}>
+    <Screen
+      header={
+        <TitleBar title={t('matches.new')} subtitle={details.title.trim()} onBack={navigation.goBack} />
+      }
+      sheet={picker}
+    >
       <Page>
         <Card>
           <Choices
@@ -55,11 +81,32 @@ export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactEl
               label: t(`format.${value}`),
               testID: `format-${value}`,
             }))}
-            value={format}
-            onChange={setFormat}
+            value={lineup.format}
+            onChange={chooseFormat}
           />
           {slots}
-          {!lineupProblem(lineup) && (
+        </Card>
+        <Card>
+          <Choices
+            label={t('setup.entry')}
+            options={[
+              { value: false, label: t('setup.byRally'), testID: 'by-rally' },
+              { value: true, label: t('setup.resultOnly'), testID: 'result-only' },
+            ]}
+            value={isResultOnly}
+            onChange={setIsResultOnly}
+          />
+          {isResultOnly &&
+            games.map((value, at) => (
+              <GameResultField
+                key={at}
+                index={at + 1}
+                system={system}
+                value={value}
+                onChange={(changed) => setTyped(typed.map((old, game) => (game === at ? changed : old)))}
+              />
+            ))}
+          {!isResultOnly && !lineupProblem(lineup) && (
             <OpeningPicker
               lineup={lineup}
               servers={everyoneIn(lineup)}
@@ -77,10 +124,10 @@ export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactEl
       </Page>
       <FormFooter
         testID="start"
-        label={t('setup.start')}
-        problem={problem && t(`problem.${problem}`)}
+        label={t(isResultOnly ? 'setup.saveResult' : 'setup.start')}
+        problem={problem ? t(`problem.${problem}`) : lacksResult ? t('setup.needResult') : null}
         disabled={start.isSaving}
-        onPress={onStart}
+        onPress={() => void start.save(setup, onSaved)}
       />
       {guard.dialog}
     </Screen>

@@ -45,7 +45,7 @@ export function NoteDialog({ match, onDismiss }: { match: Match; onDismiss: () =
         placeholder={t('note.hint')}
         initialText={note}
         error={problem && t('note.tooLong', { length: codePoints(note.trim()), limit: MAX_NOTE_LENGTH })}
-        multiline
+        kind="lines"
         autoFocus
         onChangeText={setNote}
       />

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { Card } from '@/components/layout/Card';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -7,60 +9,65 @@ import { FormFooter } from '@/components/match/FormFooter';
 import { RallyForm } from '@/components/match/RallyForm';
 import { entryOfInput, inputOf } from '@/components/match/scoring/draft';
 import { joined, scoreLine } from '@/components/shared/wording';
-import { Button } from '@/components/ui/Button';
 import { useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { useMatchWrite } from '@/hooks/writes';
 import { newId } from '@/services/device/ids';
-import { addRally, deleteRally, editRally } from '@/services/rallies';
-import { consequencesOf, withoutRally, withRally } from '@/services/rules/corrections';
+import { addRally, editRally } from '@/services/rallies';
+import { type Consequences, consequencesOfRallies } from '@/services/rules/consequences';
+import { withRally } from '@/services/rules/corrections';
 import { judgeEdit, mayServe } from '@/services/rules/judge';
 import type { MatchRecord } from '@/services/rules/model';
 import { findGame, stateBefore } from '@/services/rules/progress';
+import { stepWith } from '@/services/rules/steps';
 import { Loaded } from '../Loaded';
-import type { ScreenProps } from '../routes';
+import type { Navigation, Routes, ScreenProps } from '../routes';
 import { useLeaveGuard } from '../useLeaveGuard';
+import { Gone } from './Gone';
+import { SetScoreEdit } from './SetScoreEdit';
+import { StepActions, type StepProps } from './StepActions';
 
-function RallyEdit({
-  record,
-  navigation,
-  route,
-}: ScreenProps<'RallyEdit'> & { record: MatchRecord }): ReactElement {
+function RallyEdit({ inserting, ...props }: StepProps & { inserting?: boolean }): ReactElement {
   const { t } = useText();
-  const { inserting, ...ref } = route.params;
+  const navigation = useNavigation<Navigation>();
+  const { record, played, step } = props;
   const { match } = record;
-  const played = findGame(record, ref.gameId)!;
-  // Held from the start, so that the form stands still while the screen closes after a delete.
-  const [anchor] = useState(() => played.rallies.find(({ id }) => id === ref.rallyId)!);
+  const [anchor] = step.rallies;
   const stored = inserting ? undefined : anchor;
   const [rallyId] = useState(() => stored?.id ?? newId());
   const [initial] = useState(() => inputOf(stored));
   const [input, setInput] = useState(initial);
-  const [asking, setAsking] = useState<'save' | 'delete' | null>(null);
+  const [consequences, setConsequences] = useState<Consequences | null>(null);
   const write = useMatchWrite(inserting ? addRally : editRally);
-  const remove = useMatchWrite(deleteRally);
   const guard = useLeaveGuard(input !== initial);
 
+  const target = { matchId: match.id, gameId: played.game.id, rallyId };
   const position = anchor.seq - 1;
   const before = stateBefore(played, position);
   const entry = entryOfInput(match, input);
   const judgement = entry && judgeEdit(match, before, stored, entry);
   const isWrongServer =
     judgement?.call.shotType === 'serve' && !mayServe(before, judgement.call.hitterId, stored);
-  const ifSaved =
-    judgement &&
-    consequencesOf(
-      record,
-      played.game,
-      withRally(played.rallies, { ...anchor, ...judgement.call, id: rallyId }, position),
-    );
 
-  const done = (): void => {
-    setAsking(null);
-    guard.leave(navigation.goBack);
-  };
-  const save = (): void =>
-    void (entry && write.save({ ...ref, rallyId, entry, ...(inserting && { beforeId: anchor.id }) }, done));
+  /** Back to the court, or to the point list with the saved rally selected. */
+  function showSaved(): void {
+    if (navigation.getState().routes.at(-2)?.name === 'MatchDetail') navigation.popTo('MatchDetail', target);
+    else navigation.goBack();
+  }
+  function save(): void {
+    if (!entry) return;
+    void write.save({ ...target, entry, ...(inserting && { beforeId: anchor.id }) }, () => {
+      setConsequences(null);
+      guard.leave(showSaved);
+    });
+  }
+  function announceOrSave(): void {
+    if (!judgement) return;
+    const rally = { ...judgement.call, id: rallyId, createdAt: anchor.createdAt };
+    const found = consequencesOfRallies(record, target.gameId, withRally(played.rallies, rally, position));
+    if (found) setConsequences(found);
+    else save();
+  }
   return (
     <Screen
       header={
@@ -85,41 +92,23 @@ function RallyEdit({
           onChange={setInput}
         />
         {!inserting && (
-          <>
-            <Button
-              testID="insert-rally"
-              look="tinted"
-              icon="add"
-              label={t('edit.insertBefore')}
-              onPress={() => navigation.replace('RallyEdit', { ...ref, inserting: true })}
-            />
-            <Button
-              testID="delete-rally"
-              look="dangerLink"
-              icon="delete"
-              label={t('edit.delete')}
-              onPress={() => setAsking('delete')}
-            />
-          </>
+          <Card>
+            <StepActions {...props} onDeleted={() => guard.leave(navigation.goBack)} />
+          </Card>
         )}
       </Page>
       <FormFooter
         testID="save"
         label={t('common.save')}
         problem={!entry ? t('edit.incomplete') : isWrongServer ? t('problem.notServer') : null}
-        onPress={ifSaved ? () => setAsking('save') : save}
+        onPress={announceOrSave}
       />
-      {asking && (
+      {consequences && (
         <ConsequencesDialog
-          isDeleting={asking === 'delete'}
-          consequences={
-            asking === 'save'
-              ? ifSaved
-              : consequencesOf(record, played.game, withoutRally(played.rallies, anchor.id))
-          }
-          locked={write.isSaving || remove.isSaving}
-          onConfirm={asking === 'save' ? save : () => void remove.save(ref, done)}
-          onDismiss={() => setAsking(null)}
+          consequences={consequences}
+          locked={write.isSaving}
+          onConfirm={save}
+          onDismiss={() => setConsequences(null)}
         />
       )}
       {guard.dialog}
@@ -127,11 +116,30 @@ function RallyEdit({
   );
 }
 
-export function RallyEditScreen(props: ScreenProps<'RallyEdit'>): ReactElement {
+function StepEdit({
+  record,
+  gameId,
+  rallyId,
+  inserting,
+}: Routes['RallyEdit'] & { record: MatchRecord }): ReactElement {
+  const { t } = useText();
+  const played = findGame(record, gameId);
+  // Held from the start, so that the form stands still while the screen closes after a delete.
+  const [step] = useState(() => played && stepWith(played, rallyId));
+  if (!played || !step) return <Gone title={t('edit.title')} />;
+  const props = { record, played, step };
+  return step.last.filled && !inserting ? (
+    <SetScoreEdit {...props} />
+  ) : (
+    <RallyEdit {...props} inserting={inserting} />
+  );
+}
+
+export function RallyEditScreen({ route: { params } }: ScreenProps<'RallyEdit'>): ReactElement {
   const { t } = useText();
   return (
-    <Loaded query={useRecord(props.route.params.matchId)} title={t('edit.title')}>
-      {(record) => <RallyEdit {...props} record={record} />}
+    <Loaded query={useRecord(params.matchId)} title={t('edit.title')}>
+      {(record) => <StepEdit {...params} record={record} />}
     </Loaded>
   );
 }

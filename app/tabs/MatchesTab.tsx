@@ -1,20 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { CardList } from '@/components/layout/CardList';
+import { usePagePadding } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { MatchRow } from '@/components/match/MatchRow';
+import { DayHeading } from '@/components/match/DayHeading';
+import { isDay, type ListEntry, underDays } from '@/components/match/match-days';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { type PlayerOf, usePlayerOf } from '@/components/shared/names';
 import { SwipeToDelete } from '@/components/shared/SwipeToDelete';
-import { useLibrary, useRecord } from '@/hooks/reads';
+import { useListFromTop } from '@/components/shared/useListFromTop';
+import { useSearch } from '@/components/shared/useSearch';
+import { IconButton } from '@/components/ui/Button';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { View } from '@/components/ui/View';
+import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import type { Match } from '@/services/rules/model';
-import { Refusal } from '@/services/rules/refusal';
+import { everyoneIn } from '@/services/rules/sides';
 import { DeleteMatchDialog } from '../match/DeleteMatchDialog';
+import { ListedMatch } from '../match/ListedMatch';
 import type { Navigation } from '../routes';
+import { useHandOut } from '../sharing/useHandOut';
 import { FaultWarnings } from './FaultWarnings';
+import { SafekeepingNotice } from './SafekeepingNotice';
 
-const ListedMatch = memo(function ListedMatch({
+const DeletableMatch = memo(function DeletableMatch({
   match,
   onDelete,
 }: {
@@ -22,55 +33,107 @@ const ListedMatch = memo(function ListedMatch({
   onDelete: (match: Match) => void;
 }): ReactElement {
   const { t } = useText();
-  const navigation = useNavigation<Navigation>();
-  const { data: record, error } = useRecord(match.id);
-  const fault =
-    error instanceof Refusal && (error.code === 'damaged' || error.code === 'newerData') ? error.code : null;
-  const status = fault ?? (record?.match ?? match).status;
   return (
     <SwipeToDelete onSwiped={() => onDelete(match)}>
-      <MatchRow
+      <ListedMatch
         match={match}
-        record={fault ? undefined : record}
-        status={status}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={() => onDelete(match)}
-        onPress={() =>
-          navigation.navigate(status === 'in_progress' ? 'Scoring' : 'MatchDetail', { matchId: match.id })
-        }
       />
     </SwipeToDelete>
   );
 });
 
+const NOTICES = (
+  <>
+    <FaultWarnings />
+    <SafekeepingNotice />
+  </>
+);
+
+const searchedTexts = (match: Match, playerOf: PlayerOf): string[] => [
+  match.title,
+  ...everyoneIn(match)
+    .flatMap((id) => playerOf(id) ?? [])
+    .flatMap(({ name, team }) => [name, team]),
+];
+
 export function MatchesTab(): ReactElement {
   const { t } = useText();
   const navigation = useNavigation<Navigation>();
+  const padding = usePagePadding();
+  const playerOf = usePlayerOf();
+  const { shareResults } = useHandOut();
   const { matches, faults } = useLibrary();
   const [deleting, setDeleting] = useState<Match | null>(null);
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const found = useSearch(matches, (match) => searchedTexts(match, playerOf), query, 'asGiven');
+  const list = useListFromTop<ListEntry>(query);
+
+  const isEmpty = matches.length === 0;
   const newMatch = {
     testID: 'new-match',
     label: t('matches.new'),
-    onPress: () => navigation.navigate('NewMatch'),
+    onPress() {
+      // A leftover search would hide the new match.
+      setTyped('');
+      navigation.navigate('NewMatch');
+    },
   };
-  const isEmpty = matches.length === 0;
+  const nothing = isEmpty ? (
+    <EmptyState
+      icon="scoreboard"
+      title={t('matches.empty')}
+      hint={t('matches.emptyHint')}
+      action={newMatch}
+    />
+  ) : (
+    <EmptyState icon="search-off" title={t('matches.noneFound')} hint={t('matches.noneFoundHint')} />
+  );
   return (
-    <Screen inTab header={<TitleBar title={t('tabs.matches')} action={isEmpty ? undefined : newMatch} />}>
+    <Screen
+      inTab
+      header={
+        <>
+          <TitleBar title={t('tabs.matches')} action={isEmpty ? undefined : newMatch} />
+          {!isEmpty && (
+            <View className="flex-row gap-1" style={{ ...padding, paddingTop: 0 }}>
+              <View className="flex-1">
+                <SearchBox
+                  testID="match-search"
+                  label={t('matches.search')}
+                  query={typed}
+                  onChange={setTyped}
+                />
+              </View>
+              <IconButton
+                testID="share-results"
+                icon="share"
+                tone="soft"
+                label={t('handOut.shareResults')}
+                disabled={found.length === 0}
+                onPress={() => void shareResults(found)}
+              />
+            </View>
+          )}
+        </>
+      }
+    >
       <CardList
-        data={matches}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ListedMatch match={item} onDelete={setDeleting} />}
-        ListHeaderComponent={FaultWarnings}
-        ListEmptyComponent={
-          faults.some(({ key }) => key === 'matches') ? null : (
-            <EmptyState
-              icon="scoreboard"
-              title={t('matches.empty')}
-              hint={t('matches.emptyHint')}
-              action={newMatch}
-            />
+        {...{ ref: list }}
+        data={underDays(found)}
+        keyExtractor={(entry) => (isDay(entry) ? entry.date : entry.id)}
+        getItemType={(entry) => (isDay(entry) ? 'day' : 'match')}
+        renderItem={({ item }) =>
+          isDay(item) ? (
+            <DayHeading day={item} onShare={() => void shareResults(item.matches)} />
+          ) : (
+            <DeletableMatch match={item} onDelete={setDeleting} />
           )
         }
+        ListHeaderComponent={NOTICES}
+        ListEmptyComponent={isEmpty && faults.some(({ key }) => key === 'matches') ? null : nothing}
       />
       {deleting && (
         <DeleteMatchDialog

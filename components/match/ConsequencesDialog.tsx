@@ -1,49 +1,56 @@
 import type { ReactElement } from 'react';
-import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { useNameOf } from '@/components/shared/names';
-import { type NameOf, scoreLine, sideNames } from '@/components/shared/wording';
-import { type Translate, useText } from '@/hooks/useText';
-import type { Consequences } from '@/services/rules/corrections';
+import { scoreAfter, scoreLine, sideNames } from '@/components/shared/wording';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+import { useText } from '@/hooks/useText';
+import type { Consequences } from '@/services/rules/consequences';
 
 interface Props {
-  isDeleting: boolean;
   consequences: Consequences | null;
-  locked: boolean;
+  /** For a change that takes something away: the question, what goes, and the button. */
+  removal?: { title: string; subject: string; label: string };
+  locked?: boolean;
   onConfirm: () => void;
   onDismiss: () => void;
 }
 
-function sentences(t: Translate, { game, match, uncounted }: Consequences, nameOf: NameOf): string[] {
-  const lines: string[] = [];
-  if (game) {
-    const { before, after } = game;
-    const figures = { index: after.index, before: scoreLine(before), after: scoreLine(after) };
-    if (!after.winnerSide) lines.push(t('edit.reopens', figures));
-    else if (after.winnerSide === before.winnerSide) lines.push(t('edit.endsAt', figures));
-    else lines.push(t('edit.goesTo', { ...figures, side: after.winnerSide }));
-  }
-  if (match) {
-    lines.push(
-      match.winnerSide
-        ? t('edit.matchGoesTo', { names: sideNames(match, match.winnerSide, nameOf) })
-        : t('edit.matchReopens'),
-    );
-  }
-  if (uncounted !== null)
-    lines.push(uncounted ? t('edit.uncounted', { count: uncounted }) : t('edit.allCounted'));
-  return lines;
+function Sentences({ games, setScores, lapsed, match, uncounted }: Consequences): ReactElement {
+  const { t } = useText();
+  const nameOf = useNameOf();
+  const sentences = [
+    ...setScores.map(({ before, after }) =>
+      t('edit.setScoreShifts', { before: scoreAfter(before), after: scoreAfter(after) }),
+    ),
+    ...games.map(({ before, after }) => {
+      const figures = { index: after.index, before: scoreLine(before), after: scoreLine(after) };
+      if (!after.winnerSide) return t('edit.reopens', figures);
+      if (after.winnerSide === before.winnerSide) return t('edit.endsAt', figures);
+      return t('edit.goesTo', { ...figures, side: after.winnerSide });
+    }),
+    match && lapsed && t('edit.retirementLapses', { names: sideNames(match, lapsed.side, nameOf) }),
+    match?.winnerSide && t('edit.matchGoesTo', { names: sideNames(match, match.winnerSide, nameOf) }),
+    match && !match.winnerSide && t('edit.matchReopens'),
+    uncounted === 0 ? t('edit.allCounted') : uncounted && t('edit.uncounted', { count: uncounted }),
+  ];
+  return <Text>{sentences.filter(Boolean).join('\n\n')}</Text>;
 }
 
 /** Says what a correction does to the results before it is saved. */
-export function ConsequencesDialog({ isDeleting, consequences, ...dialog }: Props): ReactElement {
+export function ConsequencesDialog({ consequences, removal, onConfirm, ...dialog }: Props): ReactElement {
   const { t } = useText();
-  const nameOf = useNameOf();
   return (
-    <ConfirmDialog
+    <Dialog
       {...dialog}
-      title={t(isDeleting ? 'edit.deleteTitle' : 'edit.resultChanges')}
-      message={consequences ? sentences(t, consequences, nameOf).join('\n\n') : t('edit.laterScores')}
-      confirmLabel={t(isDeleting ? 'common.delete' : 'common.save')}
-    />
+      title={removal?.title ?? t('edit.resultChanges')}
+      action={{
+        label: removal?.label ?? t('common.save'),
+        look: removal ? 'danger' : 'solid',
+        onPress: onConfirm,
+      }}
+    >
+      {removal && <Text kind="label">{removal.subject}</Text>}
+      {consequences ? <Sentences {...consequences} /> : <Text>{t('edit.laterScores')}</Text>}
+    </Dialog>
   );
 }

@@ -3,7 +3,7 @@ import { DateInput } from '@/components/ui/DateInput';
 import { Field, TextField } from '@/components/ui/Field';
 import { useText } from '@/hooks/useText';
 import type { Match } from '@/services/rules/model';
-import { titleProblem } from '@/services/rules/validation';
+import { dateProblem, titleProblem } from '@/services/rules/validation';
 
 export type TitleAndDate = Pick<Match, 'title' | 'date'>;
 
@@ -15,6 +15,7 @@ export function DetailsFields({
   onChange: (value: TitleAndDate) => void;
 }): ReactElement {
   const { t } = useText();
+  const badDate = dateProblem(value.date);
   return (
     <>
       <TextField
@@ -24,7 +25,7 @@ export function DetailsFields({
         error={titleProblem(value.title) && t('problem.titleTooLong')}
         onChangeText={(title) => onChange({ ...value, title })}
       />
-      <Field label={t('setup.date')}>
+      <Field label={t('setup.date')} error={badDate && t(`problem.${badDate}`)}>
         <DateInput
           testID="date"
           label={t('setup.date')}

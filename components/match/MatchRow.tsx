@@ -1,56 +1,64 @@
 import type { ReactElement } from 'react';
-import { CardRow } from '@/components/layout/Card';
-import { useNameOf } from '@/components/shared/names';
-import { joined, scoreLine, versus } from '@/components/shared/wording';
-import { Pill, type PillLook } from '@/components/ui/Pill';
-import type { TappableProps } from '@/components/ui/Tappable';
+import { joined } from '@/components/shared/wording';
+import { Pill } from '@/components/ui/Pill';
+import { Tappable, type TappableProps } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
+import { SOFT_SHADOW } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
-import type { Match, MatchRecord } from '@/services/rules/model';
-import { countedGames } from '@/services/rules/progress';
-
-const STATUS_LOOKS = {
-  in_progress: 'accent',
-  completed: 'won',
-  abandoned: 'grey',
-  damaged: 'lost',
-  newerData: 'lost',
-} as const satisfies Record<string, PillLook>;
-
-export type ShownStatus = keyof typeof STATUS_LOOKS;
-
-export function StatusBadge({ status }: { status: ShownStatus }): ReactElement {
-  const { t } = useText();
-  return <Pill label={t(`status.${status}`)} look={STATUS_LOOKS[status]} />;
-}
+import { type Match, type MatchRecord, SIDES } from '@/services/rules/model';
+import { gamesInResult } from '@/services/rules/progress';
+import { scoreOf } from '@/services/rules/sides';
+import { SideLine } from './SideLine';
+import { type MatchFault, StatusBadge } from './StatusBadge';
 
 interface Props extends TappableProps {
   match: Match;
   /** Gives the game scores, once it is read. */
   record?: MatchRecord;
-  status: ShownStatus;
+  fault?: MatchFault;
+  /** For a list that is not grouped by day. */
+  showsDate?: boolean;
+  status?: string;
 }
 
-export function MatchRow({ match, record, status, ...props }: Props): ReactElement {
+/** A match as a result: a line for each side, and a column for each game. */
+export function MatchRow({ match, record, fault, showsDate, status, ...props }: Props): ReactElement {
   const { t, day } = useText();
-  const nameOf = useNameOf();
+  const games = record ? gamesInResult(record) : [];
   return (
-    <CardRow
+    <Tappable
       testID={`match-${match.id}`}
-      title={versus(t, match, nameOf)}
-      subtitle={joined(day(match.date), match.title)}
+      className="gap-1.5 rounded-xl border border-line bg-surface px-4 pb-3 pt-2.5"
+      style={SOFT_SHADOW}
       {...props}
     >
-      <View className="flex-row items-center justify-between gap-2 pt-1">
-        <Text kind="label" className="shrink">
-          {record &&
-            countedGames(record)
-              .map(({ game }) => scoreLine(game))
-              .join(', ')}
+      <View className="flex-row items-center gap-2">
+        <Text kind="caption" tone="muted" numberOfLines={2} className="flex-1">
+          {joined(showsDate && day(match.date), match.title || t(`format.${match.format}`))}
         </Text>
-        <StatusBadge status={status} />
+        {match.isGuessed && !fault ? (
+          <Pill look="notice" label={t('matches.guessed')} />
+        ) : (
+          <StatusBadge match={match} fault={fault} />
+        )}
       </View>
-    </CardRow>
+      {SIDES.map((side) => (
+        <SideLine key={side} match={match} side={side}>
+          {games.map(({ game }) => (
+            <Text
+              key={game.index}
+              kind={game.winnerSide === side ? 'row' : 'body'}
+              tone={game.winnerSide === side ? 'ink' : 'muted'}
+              tight
+              whole
+              className="w-7 text-right"
+            >
+              {scoreOf(game, side)}
+            </Text>
+          ))}
+        </SideLine>
+      ))}
+    </Tappable>
   );
 }

@@ -20,42 +20,38 @@ export function SystemFields({ value, settings, onChange }: Props): ReactElement
     if (cap === value.pointsPerGame) return t('setup.capNoDeuce', { cap });
     return value.pointsPerGame === 15 && cap === 21 ? t('setup.capBwf', { cap }) : String(cap);
   };
+  // A restored match may have a cap that is not on offer.
+  const caps = [...new Set([...CAP_CHOICES[value.pointsPerGame], value.cap])];
+  const capField = {
+    label: t('setup.cap'),
+    options: caps.map((cap) => ({ value: cap, label: capLabel(cap), testID: `cap-${cap}` })),
+    value: value.cap,
+    onChange: (cap: number) => onChange({ ...value, cap }),
+  };
   return (
-    <>
-      <View className="flex-row flex-wrap items-end gap-2">
-        <View className="min-w-[140px] flex-1">
-          <GameLengthSelect
-            testID="game-length"
-            label={t('setup.points')}
-            value={value.pointsPerGame}
-            onChange={(pointsPerGame) =>
-              onChange({ ...value, pointsPerGame, cap: preferredCap(settings, pointsPerGame) })
-            }
-          />
-        </View>
-        <View className="min-w-[140px] flex-1">
-          <Select
-            testID="best-of"
-            label={t('setup.bestOf')}
-            options={MATCH_LENGTHS.map((games) => ({ value: games, label: t(`setup.bestOf${games}`) }))}
-            value={value.bestOf}
-            onChange={(bestOf) => onChange({ ...value, bestOf })}
-          />
-        </View>
-      </View>
-      <Field label={t('setup.cap')}>
-        <Choices
-          wraps
-          label={t('setup.cap')}
-          options={CAP_CHOICES[value.pointsPerGame].map((cap) => ({
-            value: cap,
-            label: capLabel(cap),
-            testID: `cap-${cap}`,
-          }))}
-          value={value.cap}
-          onChange={(cap) => onChange({ ...value, cap })}
-        />
-      </Field>
-    </>
+    <View>
+      <GameLengthSelect
+        testID="game-length"
+        label={t('setup.points')}
+        value={value.pointsPerGame}
+        onChange={(pointsPerGame) =>
+          onChange({ ...value, pointsPerGame, cap: preferredCap(settings, pointsPerGame) })
+        }
+      />
+      <Select
+        testID="best-of"
+        label={t('setup.bestOf')}
+        options={MATCH_LENGTHS.map((games) => ({ value: games, label: t(`setup.bestOf${games}`) }))}
+        value={value.bestOf}
+        onChange={(bestOf) => onChange({ ...value, bestOf })}
+      />
+      {caps.length > 1 ? (
+        <Field label={capField.label}>
+          <Choices {...capField} />
+        </Field>
+      ) : (
+        <Select testID="cap" {...capField} />
+      )}
+    </View>
   );
 }

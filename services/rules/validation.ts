@@ -1,4 +1,4 @@
-import { isCalendarDay } from './days';
+import { isCalendarDay, isFormDay } from './days';
 import type { Format, Lineup, Match, Opening, Player, ScoringSystem } from './model';
 import { codePoints, comparable, identityOf } from './names';
 import { CAP_CHOICES } from './play';
@@ -27,8 +27,13 @@ export function playerProblem(details: PlayerDetails, players: readonly Player[]
 export const titleProblem = (title: string): RefusalCode | null =>
   codePoints(title.trim()) > MAX_TITLE_LENGTH ? 'titleTooLong' : null;
 
-export const noteProblem = (note: string): 'noteTooLong' | null =>
+export const noteProblem = (note: string): RefusalCode | null =>
   codePoints(note.trim()) > MAX_NOTE_LENGTH ? 'noteTooLong' : null;
+
+export function dateProblem(date: string): RefusalCode | null {
+  if (!isCalendarDay(date)) return 'badDate';
+  return isFormDay(date) ? null : 'badYear';
+}
 
 export function lineupProblem(lineup: Lineup & { format: Format }): RefusalCode | null {
   const needed = playersPerSide(lineup.format);
@@ -39,7 +44,7 @@ export function lineupProblem(lineup: Lineup & { format: Format }): RefusalCode 
 }
 
 export const detailsProblem = (details: MatchDetails): RefusalCode | null =>
-  titleProblem(details.title) ?? (isCalendarDay(details.date) ? null : 'badDate') ?? lineupProblem(details);
+  titleProblem(details.title) ?? dateProblem(details.date) ?? lineupProblem(details);
 
 export const capProblem = ({ pointsPerGame, cap }: ScoringSystem): RefusalCode | null =>
   cap >= pointsPerGame && cap <= CAP_CHOICES[pointsPerGame][0] ? null : 'badCap';

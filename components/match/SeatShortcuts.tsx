@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useNameOf } from '@/components/shared/names';
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
+import { useText } from '@/hooks/useText';
+import type { Format } from '@/services/rules/model';
+import type { Pair } from './recent';
+import { allSeats, pairsFor, type Seats, type SlotName, withPair, withSeat } from './seats';
+
+interface Props {
+  slot: SlotName;
+  format: Format;
+  seats: Seats;
+  pairs: readonly Pair[];
+  onChange: (seats: Seats) => void;
+}
+
+const PAIRS_SHOWN = 4;
+
+/** One tap in place of two: a recent pair for an empty place, or a swap for a taken one. */
+export function SeatShortcuts({ slot, format, seats, pairs, onChange }: Props): ReactElement | null {
+  const { t } = useText();
+  const nameOf = useNameOf();
+  const isTaken = seats[slot] !== undefined;
+  const shortcuts = isTaken
+    ? allSeats(format).flatMap((other) => {
+        const id = other !== slot && seats[other];
+        return id ? { testID: `swap-${other}`, ids: [id], result: withSeat(seats, slot, id) } : [];
+      })
+    : pairsFor(format, seats, slot, pairs)
+        .slice(0, PAIRS_SHOWN)
+        .map((pair) => ({
+          testID: `pair-${pair.join('-')}`,
+          ids: pair,
+          result: withPair(seats, slot, pair),
+        }));
+  if (shortcuts.length === 0) return null;
+  return (
+    <View>
+      <Text kind="label" tone="soft">
+        {t(isTaken ? 'setup.swapWith' : 'setup.recentPairs')}
+      </Text>
+      <View className="flex-row flex-wrap gap-x-1.5">
+        {shortcuts.map(({ testID, ids, result }) => (
+          <Chip
+            key={testID}
+            testID={testID}
+            icon={isTaken ? 'swap-vert' : 'people'}
+            label={ids.map(nameOf).join(' / ')}
+            onPress={() => onChange(result)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
