@@ -26,7 +26,9 @@ const phone = (platform) => ({
     '<rootDir>/testing/phone/stand-ins.ts',
     '<rootDir>/testing/phone/file-stand-ins.ts',
   ],
-  setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.ts'],
+  // Reading a global through Jest's sandbox is slow.
+  sandboxInjectedGlobals: ['Math'],
+  setupFilesAfterEnv: ['<rootDir>/testing/phone/shortcuts.ts', '<rootDir>/testing/phone/setup.ts'],
   testEnvironment: '<rootDir>/testing/phone/environment.js',
   transform: {
     '\\.(mjs|[jt]sx?)$': ['<rootDir>/testing/phone/transformer.js', { platform }],

@@ -1,9 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { LANGUAGES, type Size, SIZES, TOURS, USUAL_SIZE } from '@/testing/screens';
+import { FaultList, layoutFaults } from '@/testing/screens/faults';
 import { type Step, storedFor } from '@/testing/screens/tour';
 import { type App, expect, test } from './app';
-import { layoutFaults } from './layout-faults';
+import { surveyPage } from './layout-survey';
 
 /** A folder for pictures of every stop, light and dark. */
 const { SHOTS } = process.env;
@@ -77,20 +78,20 @@ for (const language of LANGUAGES) {
 
     for (const tour of TOURS) {
       test(tour.title, async ({ app, page }) => {
-        const faults = new Set<string>();
+        const faults = new FaultList();
         await app.open(await storedFor(tour));
         for (const [stop, steps] of Object.entries(tour.stops)) {
           for (const step of steps) await take(app, step);
           for (const size of SIZES) {
             await resize(page, size);
-            const found = await page.evaluate(layoutFaults);
+            const found = layoutFaults(await page.evaluate(surveyPage));
             if (SHOTS) await photograph(page, `${tour.area}-${stop}-${size.name}-${language}`);
             else if (size === USUAL_SIZE && language === 'en') found.push(...(await accessFaults(page)));
-            for (const fault of found) faults.add(`${stop}, ${size.name}: ${fault}`);
+            faults.add(stop, size.name, found);
           }
           await resize(page, USUAL_SIZE);
         }
-        expect([...faults]).toEqual([]);
+        expect(faults.lines).toEqual([]);
       });
     }
   });

@@ -1,8 +1,9 @@
 import { Dimensions, StyleSheet } from 'react-native';
+import processTransform from 'react-native/Libraries/StyleSheet/processTransform';
 import type { TestInstance } from 'test-renderer';
 import type { Node } from 'yoga-layout';
 import type { Box } from '../screens/faults';
-import { glyphsOf, measureText, textOf } from './text';
+import { type Glyph, glyphsOf, measureText } from './text';
 import { applyStyle, newNode } from './yoga-style';
 
 /** A view's Yoga node, and what it was last built from. */
@@ -10,7 +11,9 @@ interface Twin {
   node: Node;
   props?: object;
   styleKey?: string;
-  textKey?: string;
+  fontScale?: number;
+  glyphs?: Glyph[];
+  frame?: Box;
   children: TestInstance[];
 }
 
@@ -45,16 +48,22 @@ function builtInStyle(view: TestInstance) {
   if (type === 'ActivityIndicator') return { minWidth: 20, minHeight: 20 };
 }
 
-export const styleOf = (view: TestInstance) => StyleSheet.flatten([builtInStyle(view), view.props.style]);
+const styles = new WeakMap<object, Record<string, any>>();
 
-function updateText(view: TestInstance, twin: Twin) {
-  const glyphs = glyphsOf(view);
+export function styleOf(view: TestInstance) {
+  const { props } = view;
+  if (!styles.has(props)) styles.set(props, StyleSheet.flatten([builtInStyle(view), props.style]));
+  return styles.get(props)!;
+}
+
+function restyle(view: TestInstance, twin: Twin) {
+  const styleKey = JSON.stringify(styleOf(view));
+  if (styleKey !== twin.styleKey) applyStyle(twin.node, styleOf(view));
+  twin.styleKey = styleKey;
+  if (!isText(view)) return;
+  const glyphs = (twin.glyphs = glyphsOf(view));
   const { multiline = view.type === 'Text', numberOfLines } = view.props;
   const maxLines = multiline ? numberOfLines || Infinity : 1;
-  const length = glyphs.reduce((sum, { width }) => sum + width, 0);
-  const textKey = `${textOf(glyphs)} ${length} ${glyphs[0]?.lineHeight} ${maxLines}`;
-  if (textKey === twin.textKey) return;
-  twin.textKey = textKey;
   twin.node.setMeasureFunc((width) => measureText(glyphs, Number.isNaN(width) ? Infinity : width, maxLines));
   twin.node.markDirty();
 }
@@ -67,19 +76,16 @@ function release(view: TestInstance) {
 }
 
 /** Touches only the nodes whose views changed, so that Yoga can keep the rest of its work. */
-function update(view: TestInstance): Node {
+function update(view: TestInstance, fontScale: number): Node {
   if (!twins.has(view)) twins.set(view, { node: newNode(), children: [] });
   const twin = twins.get(view)!;
-  if (twin.props !== view.props) {
-    const style = styleOf(view);
-    const styleKey = JSON.stringify(style);
-    if (styleKey !== twin.styleKey) applyStyle(twin.node, style);
-    Object.assign(twin, { props: view.props, styleKey });
-  }
-  if (isText(view)) updateText(view, twin);
+  if (twin.props !== view.props || twin.fontScale !== fontScale) restyle(view, twin);
+  twin.props = view.props;
+  twin.fontScale = fontScale;
+  twin.frame = undefined;
 
   const children = childViews(view);
-  const nodes = children.map(update);
+  const nodes = children.map((child) => update(child, fontScale));
   if (children.length !== twin.children.length || children.some((child, at) => child !== twin.children[at])) {
     for (const child of twin.children) {
       twin.node.removeChild(twins.get(child)!.node);
@@ -93,33 +99,60 @@ function update(view: TestInstance): Node {
 
 /** Lays out the whole window that holds this view. */
 export function layOut(view: TestInstance) {
-  const { width, height } = Dimensions.get('window');
-  update(lineageOf(view).at(-1)!).calculateLayout(width, height);
+  const { width, height, fontScale } = Dimensions.get('window');
+  update(lineageOf(view).at(-1)!, fontScale).calculateLayout(width, height);
 }
 
 /** A view's place in its parent, as of the last layout. */
 export function frameOf(view: TestInstance): Box {
-  const { left = 0, top = 0, width = 0, height = 0 } = twins.get(view)?.node.getComputedLayout() ?? {};
-  return { x: left, y: top, width: width || 0, height: height || 0 };
+  const twin = twins.get(view);
+  // A part of a text or of a drawing is given the place of the whole.
+  if (!twin) return { ...frameOf(view.parent!), x: 0, y: 0 };
+  const { node } = twin;
+  return (twin.frame ??= {
+    x: node.getComputedLeft(),
+    y: node.getComputedTop(),
+    width: node.getComputedWidth() || 0,
+    height: node.getComputedHeight() || 0,
+  });
+}
+
+/** Applies a view's shifts and quarter turns to a box inside it. */
+function transformed(box: Box, view: TestInstance): Box {
+  const { transform } = styleOf(view);
+  if (!transform) return box;
+  const frame = frameOf(view);
+  const points = (shift, whole) => (typeof shift === 'string' ? (parseFloat(shift) * whole) / 100 : shift);
+  const turned = ({ x, y, width, height }: Box) => ({
+    x: (frame.width + frame.height) / 2 - y - height,
+    y: (frame.height - frame.width) / 2 + x,
+    width: height,
+    height: width,
+  });
+  for (const step of processTransform(transform).toReversed()) {
+    const [across = 0, down = 0] = step.translate ?? [step.translateX, step.translateY];
+    for (let turns = (Math.round(parseFloat(step.rotate ?? 0) / 90) + 4) % 4; turns > 0; turns--) box = turned(box);
+    box = { ...box, x: box.x + points(across, frame.width), y: box.y + points(down, frame.height) };
+  }
+  return box;
 }
 
 /** A view's place in the window, with nothing scrolled. */
-export function boxOf(view: TestInstance, origin = view.parent ? boxOf(view.parent) : { x: 0, y: 0 }): Box {
-  const { x, y, width, height } = frameOf(view);
-  const { translateX = 0, translateY = 0 } = Object.assign({}, ...(styleOf(view).transform ?? []));
-  const points = (shift, whole) => (typeof shift === 'string' ? (parseFloat(shift) * whole) / 100 : shift);
-  return {
-    x: origin.x + x + points(translateX, width),
-    y: origin.y + y + points(translateY, height),
-    width,
-    height,
-  };
+export function boxOf(view: TestInstance): Box {
+  let box = { ...frameOf(view), x: 0, y: 0 };
+  for (let holder: TestInstance | null = view; holder; holder = holder.parent) {
+    const { x, y } = frameOf(holder);
+    box = transformed(box, holder);
+    box.x += x;
+    box.y += y;
+  }
+  return box;
 }
 
-/** The width that a text has for its lines. */
-export function contentWidthOf(view: TestInstance): number {
-  const { node } = twins.get(view)!;
+/** A text's characters, and the width that it has for its lines. */
+export function textLayoutOf(view: TestInstance) {
+  const { node, glyphs } = twins.get(view)!;
   const { Left, Right } = phoneTools.yoga.Edge;
   const taken = (edge) => node.getComputedPadding(edge) + node.getComputedBorder(edge);
-  return node.getComputedWidth() - taken(Left) - taken(Right);
+  return { glyphs: glyphs!, width: node.getComputedWidth() - taken(Left) - taken(Right) };
 }

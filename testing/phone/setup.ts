@@ -14,14 +14,17 @@ StyleSheet.registerCompiled(phoneTools.styles);
 
 // The preset's View cannot be measured. This one answers from Yoga, at once, as the real one does.
 const { render } = View.prototype;
+let isStale = true;
 function laidOut({ host }) {
-  layOut(host.current);
+  if (isStale) layOut(host.current);
+  isStale = false;
   return host.current;
 }
 Object.defineProperties(
   View.prototype,
   Object.getOwnPropertyDescriptors({
     render() {
+      isStale = true;
       return cloneElement(render.call(this), { ref: (this.host ??= createRef()) });
     },
     get offsetWidth() {

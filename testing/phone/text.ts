@@ -6,6 +6,7 @@ import { advanceOf, naturalLineHeight } from './fonts';
 export interface Glyph {
   character: string;
   family: string;
+  size: number;
   width: number;
   lineHeight: number;
 }
@@ -22,6 +23,7 @@ function typeset(text: string, { style, allowFontScaling = true, maxFontSizeMult
   return [...text].map((character) => ({
     character,
     family,
+    size: fontSize * scale,
     lineHeight,
     width: advanceOf(family, character, isTabular) * fontSize * scale + letterSpacing,
   }));

@@ -9,9 +9,9 @@ interface Point {
 }
 
 /** The deepest, topmost view that takes a touch at this point of the window. */
-function viewAt(point: Point, view = screen.container, origin?: Point): TestInstance | undefined {
+function viewAt(point: Point, view = screen.container): TestInstance | undefined {
   const { display, overflow = 'visible', pointerEvents = view.props.pointerEvents } = styleOf(view);
-  const box = boxOf(view, origin);
+  const box = boxOf(view);
   const isInside =
     point.x >= box.x && point.x <= box.x + box.width && point.y >= box.y && point.y <= box.y + box.height;
   if (display === 'none' || pointerEvents === 'none' || (!isInside && overflow !== 'visible')) return;
@@ -19,7 +19,7 @@ function viewAt(point: Point, view = screen.container, origin?: Point): TestInst
   for (const child of children
     .sort((a, b) => (styleOf(a).zIndex ?? 0) - (styleOf(b).zIndex ?? 0))
     .reverse()) {
-    const found = viewAt(point, child, box);
+    const found = viewAt(point, child);
     if (found) return found;
   }
   return isInside && pointerEvents !== 'box-none' ? view : undefined;

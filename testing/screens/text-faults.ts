@@ -31,7 +31,7 @@ export function textFaults(lines: string[], shownLines: number): string[] {
     const offset = lines.slice(0, line).join('').length;
     const unit = unitSplitAt(text, offset);
     if (unit)
-      faults.push(`breaks inside "${text.slice(unit.index, offset)}⏎${unit[0].slice(offset - unit.index)}"`);
+      faults.push(`breaks inside ${text.slice(unit.index, offset)}⏎${unit[0].slice(offset - unit.index)}`);
   }
   const isShort = text.length <= LONGEST_LABEL || !/\p{L}/u.test(text);
   if (lines.length > shownLines && isShort) faults.push('cut short');

@@ -1,0 +1,61 @@
+import { readFileSync } from 'node:fs';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
+import { launch, press, tapCourtBox, type } from '@/testing/phone/app';
+import { mountedProps, phoneFaults } from '@/testing/phone/faults';
+import { overlaySites } from '@/testing/phone/overlay-sites';
+import { resize, settle, wait } from '@/testing/phone/window';
+import { LANGUAGES, SIZES, TOURS, USUAL_SIZE } from '@/testing/screens';
+import { FaultList } from '@/testing/screens/faults';
+import { type Step, storedFor } from '@/testing/screens/tour';
+import { sourceFiles } from '@/testing/source-files';
+
+async function take(step: Step) {
+  if (typeof step === 'string') return press(step);
+  if ('type' in step) return type(step.into, step.type);
+  if ('court' in step) return tapCourtBox(...step.court);
+  const file = new File(Paths.cache, 'picked.json');
+  await file.write(step.file);
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: file.uri }] });
+  await press(step.via);
+}
+
+const routes = new Set<string>();
+const reached = new Set<string>();
+
+function noteWhatIsMounted() {
+  for (const { route, navigation, siteOfSheet, siteOfDialog, siteOfConfirmDialog, open } of mountedProps()) {
+    for (const name of navigation?.getState().routeNames ?? []) routes.add(name);
+    reached.add(route?.name).add(siteOfDialog).add(siteOfConfirmDialog);
+    if (open !== false) reached.add(siteOfSheet);
+  }
+}
+
+describe.each(LANGUAGES)('every screen fits in %s', (language) => {
+  for (const tour of TOURS) {
+    test(tour.title, async () => {
+      const faults = new FaultList();
+      getLocales.mockReturnValue([{ languageCode: language }]);
+      await launch(await storedFor(tour));
+      for (const [stop, steps] of Object.entries(tour.stops)) {
+        for (const step of steps) await take(step);
+        await wait(300);
+        await settle();
+        noteWhatIsMounted();
+        for (const size of SIZES) {
+          await resize(size);
+          faults.add(stop, size.name, phoneFaults());
+        }
+        await resize(USUAL_SIZE);
+      }
+      expect(faults.lines).toEqual([]);
+    });
+  }
+});
+
+(process.env.AREA ? test.skip : test)('the tours above reach every route, sheet and dialog', () => {
+  const overlays = sourceFiles('.tsx').flatMap((path) => overlaySites(readFileSync(path, 'utf8'), path));
+  expect(routes).toContain('Scoring');
+  expect([...routes, ...overlays].filter((name) => !reached.has(name))).toEqual([]);
+});
