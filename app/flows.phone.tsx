@@ -25,10 +25,13 @@ test('a match is set up, scored by tap, undone, and reopened after a restart', a
   await type('name-input', 'Guest');
   await press('dialog-confirm', 'first-server-B1');
   const day = new Date(2026, 2, 5, 0, 30);
+  await press('date');
   if (Platform.OS === 'android') {
-    await press('date');
     await act(async () => DateTimePickerAndroid.open.mock.calls[0][0].onValueChange({}, day));
-  } else await fireEvent(await find('date'), 'valueChange', {}, day);
+  } else {
+    await fireEvent(await find('date-picker'), 'valueChange', {}, day);
+    await press('dialog-confirm');
+  }
   await press('start');
   expect(await find('server')).toHaveTextContent('Guest');
   expect(useKeepAwake).toHaveBeenCalled();

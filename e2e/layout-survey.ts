@@ -4,9 +4,13 @@ import type { Part, Survey } from '@/testing/screens/faults';
 export function surveyPage(): Survey {
   const CONTROLS =
     'input, select, textarea, [role=button], [role=radio], [role=checkbox], [role=switch], [role=tab], [role=menuitem], [role=link]';
-  const front = [...document.querySelectorAll('[role=dialog]')].findLast((dialog) => dialog.checkVisibility());
+  const front = [...document.querySelectorAll('[role=dialog]')].findLast((dialog) =>
+    dialog.checkVisibility(),
+  );
   const shown = (selector: string) =>
-    [...(front ?? document).querySelectorAll<HTMLElement>(selector)].filter((element) => element.checkVisibility());
+    [...(front ?? document).querySelectorAll<HTMLElement>(selector)].filter((element) =>
+      element.checkVisibility(),
+    );
   const boxOf = (element: Element) => {
     const { x, y, width, height } = element.getBoundingClientRect();
     return { x, y, width, height };
@@ -17,7 +21,9 @@ export function surveyPage(): Survey {
 
   function partOf(element: HTMLElement): Part {
     const scrollsBy = (overflow: 'overflowX' | 'overflowY') =>
-      scrollers.some((scroller) => scroller.element.contains(element) && /auto|scroll/.test(scroller.style[overflow]));
+      scrollers.some(
+        (scroller) => scroller.element.contains(element) && /auto|scroll/.test(scroller.style[overflow]),
+      );
     return {
       name: element.dataset.testid ?? (element.ariaLabel ?? element.textContent!).slice(0, 24),
       box: boxOf(element),
@@ -49,7 +55,8 @@ export function surveyPage(): Survey {
     const { clientWidth, scrollWidth, scrollHeight, textContent } = element;
     const { fontSize, overflowX, webkitLineClamp } = getComputedStyle(element);
     // What an ellipsis hides counts as a second line.
-    if (overflowX === 'hidden' && scrollWidth > clientWidth) return { lines: [textContent!, ''], shownLines: 1 };
+    if (overflowX === 'hidden' && scrollWidth > clientWidth)
+      return { lines: [textContent!, ''], shownLines: 1 };
     const lines = scrollHeight < 2 * parseFloat(fontSize) ? [textContent!] : wrappedLines(element);
     return { lines, shownLines: Number(webkitLineClamp) || lines.length };
   }
@@ -58,7 +65,9 @@ export function surveyPage(): Survey {
     safeArea: boxOf(document.getElementById('root')!),
     controls: shown(CONTROLS).map(partOf),
     texts: shown(':not(span) > span[dir]')
-      .filter((element) => element.textContent!.trim() && !element.closest('[role=status], [aria-hidden=true]'))
+      .filter(
+        (element) => element.textContent!.trim() && !element.closest('[role=status], [aria-hidden=true]'),
+      )
       .map((element) => {
         const control = element.closest(CONTROLS);
         return {

@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { TEXT_KINDS } from '@/constants/type';
 import { LANGUAGES, type Size, SIZES, TOURS, USUAL_SIZE } from '@/testing/screens';
 import { FaultList, layoutFaults } from '@/testing/screens/faults';
 import { type Step, storedFor } from '@/testing/screens/tour';
@@ -25,18 +26,19 @@ async function take(app: App, step: Step) {
   });
 }
 
-/** Runs in the page. A browser has no system text size, so the type classes are enlarged as a phone would. */
-function scaleText(scale: number) {
-  const rules = [...document.querySelectorAll('[class*="text-["]')].flatMap(({ classList }) =>
-    [...classList].flatMap((name) => {
-      const [, kind, size] = /^(text|leading)-\[(\d+)px\]$/.exec(name) ?? [];
-      const property = kind === 'text' ? 'font-size' : 'line-height';
-      return kind ? `.${CSS.escape(name)} { ${property}: ${Number(size) * scale}px !important }` : [];
-    }),
-  );
+/** A browser has no system text size, so the type classes are enlarged as a phone would enlarge them. */
+const scaledType = (scale: number) =>
+  Object.entries(TEXT_KINDS)
+    .map(
+      ([kind, [size, line]]) =>
+        `span.text-${kind} { font-size: ${size * scale}px; line-height: ${line * scale}px }`,
+    )
+    .join('\n');
+
+function adoptStyles(css: string) {
   const sheet = new CSSStyleSheet();
-  sheet.replaceSync([...new Set(rules)].join('\n'));
-  document.adoptedStyleSheets = scale === 1 ? [] : [sheet];
+  sheet.replaceSync(css);
+  document.adoptedStyleSheets = css ? [sheet] : [];
 }
 
 /** Runs in the page. Waits for the fonts, and for three frames in which nothing changes. */
@@ -53,7 +55,7 @@ async function settle() {
 
 async function resize(page: Page, { width, height, fontScale }: Size) {
   await page.setViewportSize({ width, height });
-  await page.evaluate(scaleText, fontScale);
+  await page.evaluate(adoptStyles, fontScale === 1 ? '' : scaledType(fontScale));
   await page.evaluate(settle);
 }
 

@@ -27,7 +27,10 @@ export function mountedProps(): Record<string, any>[] {
 function compilesToNothing(className: string) {
   const [, platform = Platform.OS] = /\b(web|ios|android):/.exec(className) ?? [];
   const rule = phoneTools.styles.rules[className];
-  return platform === Platform.OS && (!rule || rule.warnings?.some(({ property }) => !/^-(webkit|moz)-/.test(property)));
+  return (
+    platform === Platform.OS &&
+    (!rule || rule.warnings?.some(({ property }) => !/^-(webkit|moz)-/.test(property)))
+  );
 }
 
 function classFaults() {
@@ -37,11 +40,14 @@ function classFaults() {
 
 /** It has something to show, and no room to show it in. */
 function isCollapsed({ view, box }: ShownView) {
-  if (box.width >= 1 && box.height >= 1 || styleOf(view).display === 'contents') return false;
+  if ((box.width >= 1 && box.height >= 1) || styleOf(view).display === 'contents') return false;
   if (view.type === 'Text') return view.children.length > 0;
   const measuresItself = view.props.onLayout && styleOf(view).flex > 0;
-  const needsRoom = (child) => styleOf(child).position !== 'absolute' && frameOf(child).width * frameOf(child).height >= 1;
-  return isScroller(view) || view.type === 'RNSVGSvgView' || measuresItself || childViews(view).some(needsRoom);
+  const needsRoom = (child) =>
+    styleOf(child).position !== 'absolute' && frameOf(child).width * frameOf(child).height >= 1;
+  return (
+    isScroller(view) || view.type === 'RNSVGSvgView' || measuresItself || childViews(view).some(needsRoom)
+  );
 }
 
 function viewFaults(shown: ShownView) {

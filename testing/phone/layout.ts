@@ -131,7 +131,8 @@ function transformed(box: Box, view: TestInstance): Box {
   });
   for (const step of processTransform(transform).toReversed()) {
     const [across = 0, down = 0] = step.translate ?? [step.translateX, step.translateY];
-    for (let turns = (Math.round(parseFloat(step.rotate ?? 0) / 90) + 4) % 4; turns > 0; turns--) box = turned(box);
+    for (let turns = (Math.round(parseFloat(step.rotate ?? 0) / 90) + 4) % 4; turns > 0; turns--)
+      box = turned(box);
     box = { ...box, x: box.x + points(across, frame.width), y: box.y + points(down, frame.height) };
   }
   return box;

@@ -1,15 +1,17 @@
-import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { cloneElement, createRef } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-css-interop';
-import 'react-native-css-interop/dist/runtime/components';
 import { USUAL_SIZE } from '../screens';
 import { boxOf, frameOf, layOut } from './layout';
+import { takeWarnings } from './warnings';
 import { setWindow } from './window';
 
+// Under Jest NativeWind leaves out this step. It names the deprecated ImageBackground, which the app never draws.
+jest.requireActual('react-native-css-interop/dist/runtime/components');
+takeWarnings();
 StyleSheet.registerCompiled(phoneTools.styles);
 
 // The preset's View cannot be measured. This one answers from Yoga, at once, as the real one does.
@@ -40,9 +42,6 @@ Object.defineProperties(
   }),
 );
 
-const warnings: string[] = [];
-console.warn = console.error = (...parts) => void warnings.push(format(...parts));
-
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   await AsyncStorage.clear();
@@ -54,5 +53,5 @@ beforeEach(async () => {
 afterEach(async () => {
   await cleanup();
   await act(() => jest.runOnlyPendingTimersAsync());
-  expect([...new Set(warnings.splice(0))]).toEqual([]);
+  expect(takeWarnings()).toEqual([]);
 });

@@ -8,5 +8,6 @@ for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(re
 }
 
 // React records a stack for each element that it makes, unless it has made very many of late.
-const { __CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE: internals } = jest.requireActual('react');
+const { __CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE: internals } =
+  jest.requireActual('react');
 Object.defineProperty(internals, 'recentlyCreatedOwnerStacks', { get: () => Infinity, set() {} });

@@ -41,7 +41,16 @@ function shownViews(): ShownView[] {
   function visit(view: TestInstance, { scrolls, control, layer }: Omit<ShownView, 'view' | 'name' | 'box'>) {
     if (isHidden(view)) return;
     const box = boxOf(view);
-    shown.push({ view, box, scrolls, control, layer, get name() { return nameOfView(view); } });
+    shown.push({
+      view,
+      box,
+      scrolls,
+      control,
+      layer,
+      get name() {
+        return nameOfView(view);
+      },
+    });
     const inside = {
       scrolls: isScroller(view) ? { ...scrolls, [view.props.horizontal ? 'across' : 'down']: true } : scrolls,
       control: isControl(view) ? box : control,

@@ -55,15 +55,18 @@ export function layoutFaults({ safeArea, controls, texts }: Survey): string[] {
 
   for (const { name, box, scrolls } of [...controls, ...texts]) {
     const { across, down } = overhang(box, safeArea);
-    if ((across > ROUNDING && !scrolls.across) || (down > ROUNDING && !scrolls.down)) faults.push(`off screen: ${name}`);
+    if ((across > ROUNDING && !scrolls.across) || (down > ROUNDING && !scrolls.down))
+      faults.push(`off screen: ${name}`);
   }
 
   for (const [at, { name, box, control, layer, lines, shownLines }] of texts.entries()) {
-    if (control && Math.max(...Object.values(overhang(box, control))) > TEXT_SLACK) faults.push(`spills: ${name}`);
+    if (control && Math.max(...Object.values(overhang(box, control))) > TEXT_SLACK)
+      faults.push(`spills: ${name}`);
     if (box.width < 40 && Math.min(lines.length, shownLines) > 2) faults.push(`squeezed: ${name}`);
     for (const fault of textFaults(lines, shownLines)) faults.push(`${fault}: ${name}`);
     for (const other of texts.slice(at + 1))
-      if (layer === other.layer && overlap(box, other.box) > TEXT_SLACK) faults.push(`overlap: ${name} / ${other.name}`);
+      if (layer === other.layer && overlap(box, other.box) > TEXT_SLACK)
+        faults.push(`overlap: ${name} / ${other.name}`);
   }
   return faults;
 }

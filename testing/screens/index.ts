@@ -31,10 +31,11 @@ export interface Size {
 
 /** The steps are taken at this size. */
 export const USUAL_SIZE: Size = { name: 'usual', width: 390, height: 844, fontScale: 1 };
+export const LANDSCAPE: Size = { name: 'landscape', width: 844, height: 390, fontScale: 1 };
 
 export const SIZES: Size[] = [
   USUAL_SIZE,
   { ...USUAL_SIZE, name: 'large-text', fontScale: 1.3 },
   { name: 'small', width: 320, height: 568, fontScale: 1 },
-  { name: 'landscape', width: 844, height: 390, fontScale: 1 },
+  LANDSCAPE,
 ].filter(({ name }) => isWanted('SIZE', name));
