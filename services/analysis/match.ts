@@ -1,13 +1,13 @@
 import type { GameRecord, Match, MatchRecord, Side } from '../rules/model';
 import { hasGamePoint } from '../rules/play';
-import { bySide, everyoneIn, otherSide, scoreOf } from '../rules/sides';
+import { bySide, otherSide, scoreOf } from '../rules/sides';
 import { type Step, stepsOf } from '../rules/steps';
-import { addPoints, emptyPoints, type Points } from './points';
-import { emptyTally, type RallyView, type Tally, viewsOfGame } from './views';
+import { type Counted, countedAlone } from './figures';
+import { type RallyView, viewsOfGame } from './views';
 
 export const MARKED_RUN = 4;
 
-/** Rallies `start + 1` to `start + length` of a game, all won by `side`. */
+/** Rallies `start + 1` to `start + length` of a game, all won by `side` and none filled. */
 export interface Run {
   side: Side;
   start: number;
@@ -24,22 +24,19 @@ export interface Progression {
   intervalAt: number | null;
 }
 
-export interface SideFigures {
-  points: Points;
+export interface SideFigures extends Counted {
   longestRun: number;
   largestLead: number;
-  /** Rallies played with a game point in hand; those lost are the ones that the other side saved. */
-  gamePoints: Tally;
+  /** Won, of the rallies played with a game point in hand. The other side saved the rest. */
+  gamePoints: { count: number; of: number };
 }
 
 export interface MatchAnalysis {
   games: Progression[];
-  rallyCount: number;
+  views: RallyView[];
   /** Rallies added by Set score, which count in nothing that needs an order. */
   filledCount: number;
   sides: Record<Side, SideFigures>;
-  /** Each player's winners and errors. */
-  players: Map<string, Tally>;
 }
 
 function progressionOf(match: Match, played: GameRecord): Progression {
@@ -57,24 +54,19 @@ function progressionOf(match: Match, played: GameRecord): Progression {
 }
 
 function figuresOf(games: Progression[], views: RallyView[], side: Side): SideFigures {
-  const gamePoints = emptyTally();
-  for (const view of views) {
-    if (!view.rally.filled && hasGamePoint(view.match, view.before, side))
-      gamePoints[view.rally.pointTo === side ? 'won' : 'lost'].push(view);
-  }
+  const chances = views.filter(
+    ({ match, rally, before }) => !rally.filled && hasGamePoint(match, before, side),
+  );
   const runs = games.flatMap((game) => game.runs).filter((run) => run.side === side);
-  // A lead is largest where a run starts or ends, and no run holds a filled rally.
-  const states = games.flatMap((game) =>
+  // A lead is largest where a run starts or ends.
+  const turns = games.flatMap((game) =>
     game.runs.flatMap(({ start, length }) => [game.played.states[start], game.played.states[start + length]]),
   );
   return {
-    points: addPoints(emptyPoints(), views, side, null),
+    ...countedAlone(views, { playerId: null, side }),
     longestRun: Math.max(0, ...runs.map((run) => run.length)),
-    largestLead: Math.max(
-      0,
-      ...states.map((state) => scoreOf(state, side) - scoreOf(state, otherSide(side))),
-    ),
-    gamePoints,
+    largestLead: Math.max(0, ...turns.map((state) => scoreOf(state, side) - scoreOf(state, otherSide(side)))),
+    gamePoints: { count: chances.filter(({ rally }) => rally.pointTo === side).length, of: chances.length },
   };
 }
 
@@ -87,16 +79,10 @@ export function analyseMatch(record: MatchRecord, gameId: string | null): MatchA
     .filter(({ game }) => gameId === null || game.id === gameId)
     .map((played) => progressionOf(record.match, played));
   const views = games.flatMap((game) => game.views);
-  const players = new Map(everyoneIn(record.match).map((id) => [id, emptyTally()]));
-  for (const view of views) {
-    if (view.rally.hitterId !== null)
-      players.get(view.rally.hitterId)![view.error ? 'lost' : 'won'].push(view);
-  }
   return {
     games,
-    rallyCount: views.length,
+    views,
     filledCount: views.filter(({ rally }) => rally.filled).length,
     sides: bySide((side) => figuresOf(games, views, side)),
-    players,
   };
 }

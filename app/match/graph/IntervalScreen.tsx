@@ -8,6 +8,7 @@ import { TitleBar } from '@/components/layout/TitleBar';
 import { GameSpots } from '@/components/match/graph/interval/GameSpots';
 import { LastRallies } from '@/components/match/graph/interval/LastRallies';
 import { OutcomeColumn } from '@/components/match/graph/interval/OutcomeColumn';
+import { Countdown } from '@/components/match/scoring/Countdown';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { useNameOf } from '@/components/shared/names';
 import { sideNames } from '@/components/shared/wording';
@@ -16,16 +17,20 @@ import { Choices } from '@/components/ui/Choice';
 import { View } from '@/components/ui/View';
 import { useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
-import { briefOn } from '@/services/analysis/interval';
+import { analyseMatch } from '@/services/analysis/match';
 import { OUTCOMES } from '@/services/analysis/views';
-import { type GameRecord, type Match, type Side, SIDES } from '@/services/rules/model';
+import { type MatchRecord, type Side, SIDES } from '@/services/rules/model';
+import { pauseIn } from '@/services/rules/pauses';
 import { findGame } from '@/services/rules/progress';
 
-function SideBrief({ match, played }: { match: Match; played: GameRecord }): ReactElement {
+function SideBrief({ record, gameId }: { record: MatchRecord; gameId: string }): ReactElement {
   const { t } = useText();
   const nameOf = useNameOf();
   const [side, setSide] = useState<Side>('A');
-  const brief = briefOn(match, played, side);
+  const { match } = record;
+  const analysis = analyseMatch(record, gameId);
+  if (analysis.views.length === 0)
+    return <EmptyState icon="timer" title={t('graph.empty')} hint={t('graph.emptyHint')} />;
   return (
     <>
       <Choices
@@ -41,12 +46,12 @@ function SideBrief({ match, played }: { match: Match; played: GameRecord }): Rea
       <Card>
         <View className="flex-row gap-4">
           {OUTCOMES.map((outcome) => (
-            <OutcomeColumn key={outcome} brief={brief} outcome={outcome} />
+            <OutcomeColumn key={outcome} counted={analysis.sides[side]} outcome={outcome} />
           ))}
         </View>
-        <GameSpots format={match.format} side={side} sources={brief.points.sources} />
+        <GameSpots format={match.format} side={side} analysis={analysis} />
       </Card>
-      <LastRallies format={match.format} side={side} steps={brief.recent} />
+      <LastRallies format={match.format} side={side} steps={analysis.games[0].steps} />
     </>
   );
 }
@@ -59,15 +64,22 @@ export function IntervalScreen({ navigation, route }: ScreenProps<'Interval'>): 
     <Loaded query={useRecord(matchId)} title={t('interval.title')}>
       {(record) => {
         const played = findGame(record, gameId);
+        const pause = played && pauseIn(record, played);
         const title = played ? t('interval.game', { index: played.game.index }) : t('interval.title');
         return (
-          <Screen header={<TitleBar title={title} onBack={navigation.goBack} />}>
+          <Screen
+            header={
+              <TitleBar title={title} onBack={navigation.goBack}>
+                {pause && (
+                  <View className="pr-3">
+                    <Countdown endsAt={pause.endsAt} kind="score" />
+                  </View>
+                )}
+              </TitleBar>
+            }
+          >
             <Page>
-              {played?.countedRallies ? (
-                <SideBrief match={record.match} played={played} />
-              ) : (
-                <EmptyState icon="timer" title={t('graph.empty')} hint={t('graph.emptyHint')} />
-              )}
+              <SideBrief record={record} gameId={gameId} />
               <Button
                 testID="interval-done"
                 label={t('interval.toCourt')}

@@ -1,11 +1,11 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { Loaded } from '@/app/Loaded';
 import { rallyRoute, type ScreenProps } from '@/app/routes';
-import { useRallyList } from '@/app/useRallyList';
-import { RallyListSheet } from '@/components/charts/RallyListSheet';
+import { FigureSheet, type OpenedFigure } from '@/components/charts/FigureSheet';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
+import { EndingNotice } from '@/components/match/graph/EndingNotice';
 import { MatchFigures } from '@/components/match/graph/MatchFigures';
 import { PointSources } from '@/components/match/graph/PointSources';
 import { ProgressionCard } from '@/components/match/graph/ProgressionCard';
@@ -33,7 +33,7 @@ function MatchGraph({
   const analysis = useMemo(() => analyseMatch(record, gameId), [record, gameId]);
   // What lies below the first screenful follows a frame later.
   const below = useDeferredValue<typeof analysis | null>(analysis, null);
-  const { list, open, close } = useRallyList(record);
+  const [opened, open] = useState<OpenedFigure | null>(null);
 
   const openRally = (view: RallyView): void => navigation.push('MatchDetail', rallyRoute(view));
   const chart = (progression: Progression): ReactElement => (
@@ -53,14 +53,24 @@ function MatchGraph({
           onBack={navigation.goBack}
         />
       }
-      sheet={list && <RallyListSheet {...list} onOpen={openRally} onDismiss={close} />}
+      sheet={
+        opened && (
+          <FigureSheet {...opened} views={analysis.views} onOpen={openRally} onDismiss={() => open(null)} />
+        )
+      }
     >
       {games.length === 0 ? (
         <Page>
-          <EmptyState icon="show-chart" title={t('graph.empty')} hint={t('graph.emptyHint')} />
+          <EndingNotice match={match} />
+          <EmptyState
+            icon="show-chart"
+            title={t('graph.empty')}
+            hint={match.status === 'in_progress' ? t('graph.emptyHint') : undefined}
+          />
         </Page>
       ) : (
         <Page>
+          <EndingNotice match={match} />
           {games.length > 1 && (
             <Choices
               label={t('match.games')}
@@ -84,7 +94,9 @@ function MatchGraph({
           />
           {chart(analysis.games[0])}
           {below?.games.slice(1).map(chart)}
-          {below && <MatchFigures match={match} analysis={below} onOpen={open} />}
+          {below && below.views.length > below.filledCount && (
+            <MatchFigures match={match} analysis={below} onOpen={open} />
+          )}
         </Page>
       )}
     </Screen>

@@ -1,40 +1,52 @@
 import type { ReactElement } from 'react';
-import { type BarRow, BarTable } from '@/components/charts/BarTable';
+import { BarCard, type BarRow } from '@/components/charts/BarCard';
 import { useNameOf } from '@/components/shared/names';
 import { useColors } from '@/components/ui/theme';
 import { useText } from '@/hooks/useText';
-import { ERROR_KINDS } from '@/services/analysis/views';
-import { SHOT_TYPES } from '@/services/rules/model';
-import { sideOf } from '@/services/rules/sides';
+import { CELLS, TURNS } from '@/services/analysis/cells';
+import { countedAlone, figureOf, winRateOf } from '@/services/analysis/figures';
+import { ERROR_KINDS, type Outcome, OUTCOMES } from '@/services/analysis/views';
+import { SHOT_TYPES, SIDES } from '@/services/rules/model';
+import { everyoneIn, sideOf } from '@/services/rules/sides';
 import { MomentumCard } from './MomentumCard';
 import { type FigureProps, sideRow, useSideColumns } from './side-table';
 
 /** The graphs below the score progression. */
-export function MatchFigures(props: FigureProps): ReactElement {
+export function MatchFigures({ match, analysis, onOpen }: FigureProps): ReactElement {
   const { t } = useText();
   const nameOf = useNameOf();
-  const { match, analysis, onOpen } = props;
   const colors = useColors();
-  const { rallyCount, filledCount } = analysis;
-  const orderNote = filledCount ? t('graph.filledLeftOut', { count: filledCount }) : undefined;
+  const { views, sides, filledCount } = analysis;
   const table = { columns: useSideColumns(match), onOpen };
-  const byShot = (outcome: 'won' | 'lost'): BarRow[] =>
-    SHOT_TYPES.map((shot) =>
-      sideRow(analysis, shot, t(`shot.${shot}`), ({ shots }) => ({ rallies: shots[shot][outcome] })),
-    );
+  const orderNote = filledCount ? t('graph.filledLeftOut', { count: filledCount }) : undefined;
+
+  function byShot(outcome: Outcome): { rows: BarRow[]; note?: string } {
+    const [a, b] = SIDES.map((side) => figureOf(sides[side], CELLS.shots.skipped[outcome]).count);
+    return {
+      rows: SHOT_TYPES.map((shot) => sideRow(analysis, shot, t(`shot.${shot}`), CELLS.shots[shot][outcome])),
+      note: a + b ? t('graph.skipped', { count: a + b }) : undefined,
+    };
+  }
+
+  function playerRow(playerId: string): BarRow {
+    const counted = countedAlone(views, { playerId });
+    const bars = OUTCOMES.map((outcome) => figureOf(counted, CELLS.sources.own[outcome]));
+    return { key: playerId, label: nameOf(playerId), note: sideOf(match, playerId), bars };
+  }
+
   return (
     <>
-      <BarTable
+      <BarCard
         {...table}
         testID="endings"
         title={t('graph.winnersAndErrors')}
         rows={[
-          sideRow(analysis, 'winners', t('points.winners'), ({ sources }) => ({ rallies: sources.own.won })),
-          sideRow(analysis, 'errors', t('points.errors'), ({ sources }) => ({ rallies: sources.own.lost })),
+          sideRow(analysis, 'winners', t('points.winners'), CELLS.sources.own.won),
+          sideRow(analysis, 'errors', t('points.errors'), CELLS.sources.own.lost),
         ]}
       />
       {match.format === 'doubles' && (
-        <BarTable
+        <BarCard
           testID="by-player"
           title={t('graph.byPlayer')}
           onOpen={onOpen}
@@ -42,51 +54,45 @@ export function MatchFigures(props: FigureProps): ReactElement {
             { label: t('points.winners'), color: colors.won },
             { label: t('points.errors'), color: colors.lost },
           ]}
-          rows={[...analysis.players].map(([id, { won, lost }]) => ({
-            key: id,
-            label: nameOf(id),
-            note: sideOf(match, id),
-            bars: [{ rallies: won }, { rallies: lost }],
-          }))}
+          rows={everyoneIn(match).map(playerRow)}
         />
       )}
-      <BarTable
+      <BarCard
         {...table}
         testID="error-kinds"
         title={t('points.errorsByKind')}
         whyEmpty={t('points.noErrors')}
         rows={ERROR_KINDS.map((kind) =>
-          sideRow(analysis, kind, t(`errorKind.${kind}`), ({ errors }) => ({ rallies: errors[kind] })),
+          sideRow(analysis, kind, t(`errorKind.${kind}`), CELLS.shots.all.errors[kind]),
         )}
       />
-      <BarTable
+      <BarCard
         {...table}
+        {...byShot('won')}
         testID="shot-winners"
         title={t('graph.winnersByShot')}
         whyEmpty={t('points.noShotWinners')}
-        rows={byShot('won')}
       />
-      <BarTable
+      <BarCard
         {...table}
+        {...byShot('lost')}
         testID="shot-errors"
         title={t('points.errorsByShot')}
         whyEmpty={t('points.noShotErrors')}
-        rows={byShot('lost')}
       />
-      {filledCount < rallyCount && (
-        <>
-          <BarTable
-            {...table}
-            testID="serve-rates"
-            note={orderNote}
-            title={t('graph.serveRates')}
-            rows={(['serving', 'receiving'] as const).map((key) =>
-              sideRow(analysis, key, t(`situation.${key}`), ({ situations }) => ({ rate: situations[key] })),
-            )}
-          />
-          <MomentumCard sides={analysis.sides} note={orderNote} />
-        </>
-      )}
+      <BarCard
+        {...table}
+        testID="serve-rates"
+        title={t('graph.serveRates')}
+        note={orderNote}
+        rows={TURNS.map((turn) => ({
+          key: turn,
+          label: t(`situation.${turn}`),
+          isRate: true,
+          bars: SIDES.map((side) => winRateOf(sides[side], CELLS.situations[turn])),
+        }))}
+      />
+      <MomentumCard sides={sides} note={orderNote} />
     </>
   );
 }

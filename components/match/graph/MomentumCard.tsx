@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { wonOf } from '@/components/charts/wording';
 import { Card } from '@/components/layout/Card';
 import { SideBadge } from '@/components/shared/SideBadge';
-import { wonOf } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
@@ -18,10 +18,7 @@ export function MomentumCard({
     [t('graph.longestRun'), (own) => own.longestRun],
     [t('graph.largestLead'), (own) => own.largestLead],
     [t('graph.gamePointsWon'), (own) => wonOf(own.gamePoints)],
-    [
-      t('graph.gamePointsSaved'),
-      (_, { gamePoints }) => wonOf({ won: gamePoints.lost, lost: gamePoints.won }),
-    ],
+    [t('graph.gamePointsSaved'), (_, { gamePoints: { count, of } }) => wonOf({ count: of - count, of })],
   ];
   return (
     <Card testID="momentum" title={t('graph.momentum')} note={note}>

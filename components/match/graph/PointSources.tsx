@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { BarTable } from '@/components/charts/BarTable';
+import { BarCard } from '@/components/charts/BarCard';
 import { useNameOf } from '@/components/shared/names';
 import { Tappable } from '@/components/ui/Tappable';
 import { useText } from '@/hooks/useText';
+import { CELLS } from '@/services/analysis/cells';
+import { figureOf } from '@/services/analysis/figures';
 import { type Side, SIDES } from '@/services/rules/model';
 import { playersOn, slotName } from '@/services/rules/sides';
 import { type FigureProps, SideHeading, sideRow, useSideColumns } from './side-table';
@@ -28,9 +30,9 @@ export function PointSources({
         <SideHeading isLink side={side} text={nameOf(id)} />
       </Tappable>
     ));
-  const [a, b] = SIDES.map((side) => analysis.sides[side].points.total.won.length);
+  const [a, b] = SIDES.map((side) => figureOf(analysis.sides[side], CELLS.total.won).count);
   return (
-    <BarTable
+    <BarCard
       testID="sources"
       title={t('graph.sources', { score: `${a}–${b}` })}
       columns={columns.map((column, at) => ({
@@ -40,9 +42,7 @@ export function PointSources({
       whyEmpty={t('graph.empty')}
       onOpen={props.onOpen}
       rows={(['own', 'opponent', 'unrecorded'] as const).map((source) =>
-        sideRow(analysis, source, t(`source.won.${source}`), ({ sources }) => ({
-          rallies: sources[source].won,
-        })),
+        sideRow(analysis, source, t(`source.won.${source}`), CELLS.sources[source].won),
       )}
     />
   );

@@ -35,7 +35,10 @@ export function ProgressionCard({ match, progression, onOpen }: Props): ReactEle
   const selected = position < 0 ? undefined : views[steps[position].last.seq - 1];
   const select = (at: number): void => setSelectedId(steps[at].last.id);
 
-  const title = t('graph.progression', { index: played.game.index, score: scoreLine(played.game) });
+  const title = joined(
+    t('graph.progression', { index: played.game.index, score: scoreLine(played.game) }),
+    !played.game.winnerSide && match.ending && t(`endingKind.${match.ending.kind}`),
+  );
   const runs = progression.runs.filter(({ length }) => length >= MARKED_RUN);
   const notes = [
     runs.length > 0 && t('graph.runsNote'),

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import type { Bar, BarColumn, BarRow, OpenRallies } from '@/components/charts/BarTable';
+import type { BarColumn, BarRow } from '@/components/charts/BarCard';
+import type { OpenFigure } from '@/components/charts/FigureSheet';
 import { useNameOf } from '@/components/shared/names';
 import { SideBadge } from '@/components/shared/SideBadge';
 import { sideNames } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
+import type { Cell } from '@/services/analysis/cells';
+import { figureOf } from '@/services/analysis/figures';
 import type { MatchAnalysis } from '@/services/analysis/match';
-import type { Points } from '@/services/analysis/points';
 import { type Match, type Side, SIDES } from '@/services/rules/model';
 
 // The parts of a bar table that has a column for each side.
@@ -15,7 +17,7 @@ import { type Match, type Side, SIDES } from '@/services/rules/model';
 export interface FigureProps {
   match: Match;
   analysis: MatchAnalysis;
-  onOpen: OpenRallies;
+  onOpen: OpenFigure;
 }
 
 export function SideHeading({
@@ -53,13 +55,8 @@ export function useSideColumns(match: Match): BarColumn[] {
   });
 }
 
-export const sideRow = (
-  { sides }: MatchAnalysis,
-  key: string,
-  label: string,
-  barOf: (points: Points) => Bar,
-): BarRow => ({
+export const sideRow = ({ sides }: MatchAnalysis, key: string, label: string, cell: Cell): BarRow => ({
   key,
   label,
-  bars: SIDES.map((side) => barOf(sides[side].points)),
+  bars: SIDES.map((side) => figureOf(sides[side], cell)),
 });

@@ -8,14 +8,17 @@ import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
-import type { Points } from '@/services/analysis/points';
-import { OUTCOMES, type RallyView } from '@/services/analysis/views';
+import { CELLS } from '@/services/analysis/cells';
+import { figureOf, ralliesBehind } from '@/services/analysis/figures';
+import type { MatchAnalysis } from '@/services/analysis/match';
+import { OUTCOMES } from '@/services/analysis/views';
 import { spotOf } from '@/services/rules/court';
 import type { Format, Side } from '@/services/rules/model';
 import { otherSide } from '@/services/rules/sides';
 import { HITTERS, sourceMark } from './source-marks';
 
-interface Props extends Pick<Points, 'sources'> {
+interface Props {
+  analysis: MatchAnalysis;
   format: Format;
   /** Drawn at the left. */
   side: Side;
@@ -24,19 +27,20 @@ interface Props extends Pick<Points, 'sources'> {
 const BADGES_WIDTH = 48;
 const MAX_WIDTH = 300;
 
-const netted = (views: RallyView[]): number => views.filter(({ error }) => error === 'net').length;
-
-export function GameSpots({ format, side, sources }: Props): ReactElement {
+export function GameSpots({ format, side, analysis: { views, sides } }: Props): ReactElement {
   const { t } = useText();
   const colors = useColors();
   const width = Math.min(useCardWidth() - BADGES_WIDTH, MAX_WIDTH);
   const projection = projectCourt({ width, height: width / courtAspect(), nearSide: side, sideways: true });
+  const nettedBy = (hitter: Side): number => figureOf(sides[hitter], CELLS.shots.all.errors.net).count;
   const marks = HITTERS.flatMap((hitter) =>
     OUTCOMES.map((outcome) => (
       <Spots
         key={hitter + outcome}
         projection={projection}
-        spots={sources[hitter][outcome].flatMap(({ rally }) => spotOf(rally) ?? [])}
+        spots={ralliesBehind(views, figureOf(sides[side], CELLS.sources[hitter][outcome])).flatMap(
+          ({ rally }) => spotOf(rally) ?? [],
+        )}
         radius={4}
         {...sourceMark(colors, hitter, outcome)}
       />
@@ -50,7 +54,7 @@ export function GameSpots({ format, side, sources }: Props): ReactElement {
         <SideBadge side={otherSide(side)} />
       </View>
       <Text kind="caption" tone="soft" tight className="text-center">
-        {t('interval.netNote', { own: netted(sources.own.lost), opponent: netted(sources.opponent.won) })}
+        {t('interval.netNote', { own: nettedBy(side), opponent: nettedBy(otherSide(side)) })}
       </Text>
     </View>
   );

@@ -15,6 +15,8 @@ interface Props {
   steps: readonly Step[];
 }
 
+const SHOWN = 5;
+
 export function LastRallies({ format, side, steps }: Props): ReactElement {
   const { t } = useText();
   const nameOf = useNameOf();
@@ -24,36 +26,39 @@ export function LastRallies({ format, side, steps }: Props): ReactElement {
         <Text role="heading" kind="caption" tone="muted" tight>
           {t('interval.lastRallies')}
         </Text>
-        {steps.map(({ rallies, last }) => {
-          const outcome = last.pointTo === side ? 'won' : 'lost';
-          const scores = [last.scoreAAfter, last.scoreBAfter];
-          return (
-            <View key={last.id} testID="interval-rally" accessible className="flex-row items-center gap-2">
-              <Text kind="label" tight className="min-w-11">
-                {(side === 'A' ? scores : scores.reverse()).join('–')}
-              </Text>
-              {!last.filled && (
-                <Text kind="tag" tone={outcome} tight className="min-w-7">
-                  {t(`interval.${outcome}`)}
+        {steps
+          .slice(-SHOWN)
+          .reverse()
+          .map(({ rallies, last }) => {
+            const outcome = last.pointTo === side ? 'won' : 'lost';
+            const scores = [last.scoreAAfter, last.scoreBAfter];
+            return (
+              <View key={last.id} testID="interval-rally" accessible className="flex-row items-center gap-2">
+                <Text kind="label" tight className="min-w-11">
+                  {(side === 'A' ? scores : scores.reverse()).join('–')}
                 </Text>
-              )}
-              <Text kind="caption" tight whole className="shrink">
-                {last.filled ? t('graph.filled', { count: rallies.length }) : rallyEnding(t, format, last)}
-              </Text>
-              {last.hitterId && (
-                <Text
-                  kind="caption"
-                  tone="muted"
-                  tight
-                  numberOfLines={1}
-                  className="min-w-10 flex-1 text-right"
-                >
-                  {nameOf(last.hitterId)}
+                {!last.filled && (
+                  <Text kind="tag" tone={outcome} tight className="min-w-7">
+                    {t(`interval.${outcome}`)}
+                  </Text>
+                )}
+                <Text kind="caption" tight whole className="shrink">
+                  {last.filled ? t('graph.filled', { count: rallies.length }) : rallyEnding(t, format, last)}
                 </Text>
-              )}
-            </View>
-          );
-        })}
+                {last.hitterId && (
+                  <Text
+                    kind="caption"
+                    tone="muted"
+                    tight
+                    numberOfLines={1}
+                    className="min-w-10 flex-1 text-right"
+                  >
+                    {nameOf(last.hitterId)}
+                  </Text>
+                )}
+              </View>
+            );
+          })}
       </View>
     </Card>
   );

@@ -5,20 +5,21 @@ import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
-import type { GameBrief } from '@/services/analysis/interval';
-import type { Source } from '@/services/analysis/points';
-import { sizeOf, type Tally } from '@/services/analysis/views';
+import { type Cell, CELLS, type Source } from '@/services/analysis/cells';
+import { type Counted, figureOf, leadersOf, winRateOf } from '@/services/analysis/figures';
+import type { Outcome } from '@/services/analysis/views';
+import { SHOT_TYPES } from '@/services/rules/model';
 import { HITTERS, sourceMark } from './source-marks';
 
 const MOST_SHOTS_NAMED = 3;
 const MARK_CENTRE = [{ x: 5, y: 5 }];
 
 /** How a side's points were won, or how they were lost, and by which of its own shots most. */
-export function OutcomeColumn({ brief, outcome }: { brief: GameBrief; outcome: keyof Tally }): ReactElement {
+export function OutcomeColumn({ counted, outcome }: { counted: Counted; outcome: Outcome }): ReactElement {
   const { t } = useText();
   const colors = useColors();
-  const { total, sources } = brief.points;
-  const { shots, count } = brief.leading[outcome];
+  const countOf = (cell: Cell): number => figureOf(counted, cell).count;
+  const { keys: shots, count } = leadersOf(SHOT_TYPES, (shot) => countOf(CELLS.shots[shot][outcome]));
   const names =
     count === 0
       ? [t('interval.noShot')]
@@ -34,7 +35,7 @@ export function OutcomeColumn({ brief, outcome }: { brief: GameBrief; outcome: k
         {t(`source.${outcome}.${source}`)}
       </Text>
       <Text testID={`interval-${outcome}-${source}`} kind="label" tight>
-        {sources[source][outcome].length}
+        {countOf(CELLS.sources[source][outcome])}
       </Text>
     </View>
   );
@@ -45,11 +46,11 @@ export function OutcomeColumn({ brief, outcome }: { brief: GameBrief; outcome: k
           {t(`points.${outcome}`)}
         </Text>
         <Text testID={`interval-${outcome}`} kind="title" tone={outcome} tight>
-          {total[outcome].length}
+          {countOf(CELLS.total[outcome])}
         </Text>
       </View>
       {HITTERS.map((hitter) => row(hitter, sourceMark(colors, hitter, outcome)))}
-      {sizeOf(sources.unrecorded) > 0 && row('unrecorded')}
+      {winRateOf(counted, CELLS.sources.unrecorded).of > 0 && row('unrecorded')}
       <View testID={`interval-${outcome}-shot`} accessible className="mt-1 border-t border-line pt-1.5">
         <Text kind="caption" tone="muted" tight whole>
           {t(outcome === 'won' ? 'interval.earnedMost' : 'interval.costMost')}
