@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { useNameOf } from '@/components/shared/names';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
-import { useWrite } from '@/hooks/writes';
+import { useListWrite } from '@/hooks/writes';
 import { deletePlayer } from '@/services/players';
 import type { Player } from '@/services/rules/model';
 import { playsIn } from '@/services/rules/sides';
@@ -20,16 +21,17 @@ interface Props {
 
 export function DeletePlayerDialog({ player, onDone, onDismiss }: Props): ReactElement {
   const { t } = useText();
+  const nameOf = useNameOf();
   const navigation = useNavigation<Navigation>();
-  const { save, isSaving } = useWrite(deletePlayer);
+  const { save, isSaving } = useListWrite(deletePlayer);
   const count = useLibrary().matches.filter((match) => playsIn(match, player.id)).length;
   const showMatches = (): void => {
     onDone();
-    navigation.navigate('PlayerMatches', { playerId: player.id });
+    navigation.navigate('PlayerMatches', { playerId: player.id, opens: 'editor' });
   };
   return count ? (
     <Dialog
-      title={t('players.cannotDelete', { name: player.name })}
+      title={t('players.cannotDelete', { name: nameOf(player.id) })}
       onDismiss={onDismiss}
       action={{ label: t('players.editMatches'), onPress: showMatches }}
     >
@@ -38,7 +40,7 @@ export function DeletePlayerDialog({ player, onDone, onDismiss }: Props): ReactE
   ) : (
     <ConfirmDialog
       title={t('players.delete')}
-      message={t('players.deleteMessage', { name: player.name })}
+      message={t('players.deleteMessage', { name: nameOf(player.id) })}
       confirmLabel={t('common.delete')}
       locked={isSaving}
       onConfirm={() => void save(player.id, onDone)}

@@ -1,67 +1,76 @@
-import { type ReactElement, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
 import { PlayerFields } from '@/components/player/PlayerFields';
-import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { Text } from '@/components/ui/Text';
+import { MenuItem } from '@/components/ui/MenuItem';
+import { View } from '@/components/ui/View';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
-import { useWrite } from '@/hooks/writes';
-import { savePlayer } from '@/services/players';
+import { teamsOf } from '@/services/roster/teams';
 import type { Player } from '@/services/rules/model';
-import { playerProblem } from '@/services/rules/validation';
+import type { Navigation } from '../routes';
 import { DeletePlayerDialog } from './DeletePlayerDialog';
+import { usePlayerEdit } from './usePlayerEdit';
 
-export function EditPlayerDialog({
-  player,
-  onDismiss,
-}: {
+interface Props {
+  /** As stored now. */
   player: Player;
   onDismiss: () => void;
-}): ReactElement {
+}
+
+export function EditPlayerDialog({ player, onDismiss }: Props): ReactElement | null {
   const { t } = useText();
+  const navigation = useNavigation<Navigation>();
+  const isInFront = useIsFocused();
   const { players } = useLibrary();
-  const whole = useWrite(savePlayer);
-  const teamOnly = useWrite(savePlayer);
-  const [details, setDetails] = useState({ id: player.id, name: player.name, team: player.team });
+  const teams = useMemo(() => teamsOf(players.filter(({ id }) => id !== player.id)), [players, player.id]);
+  const edit = usePlayerEdit(player, players, onDismiss);
   const [isDeleting, setIsDeleting] = useState(false);
-  const problem = playerProblem(details, players);
 
-  function changeTeam(team: string): void {
-    setDetails((now) => ({ ...now, team }));
-    // A team that cannot be saved leaves the old one, not the half that was typed on the way.
-    const typed = { ...player, team };
-    void teamOnly.save(playerProblem(typed, players) ? player : typed);
+  function openMerge(): void {
+    // A form with unsaved text waits, hidden, for the way back.
+    if (!edit.hasChanges) onDismiss();
+    navigation.navigate('MergePlayer', { playerId: player.id });
   }
-  const submit = (): void => void (problem || whole.save(details, onDismiss));
 
+  if (!isInFront) return null;
   if (isDeleting)
     return <DeletePlayerDialog player={player} onDone={onDismiss} onDismiss={() => setIsDeleting(false)} />;
   return (
     <Dialog
       insists
       title={t('players.edit')}
-      locked={whole.isSaving}
+      locked={edit.isSaving}
+      hasChanges={edit.hasChanges}
       onDismiss={onDismiss}
-      secondary={{ testID: 'dialog-cancel', label: t('common.close'), onPress: onDismiss }}
-      action={{ label: t('common.save'), disabled: problem !== null, onPress: submit }}
+      secondary={
+        edit.hasChanges
+          ? undefined
+          : { testID: 'dialog-cancel', label: t('common.close'), onPress: onDismiss }
+      }
+      action={{ label: t('common.save'), disabled: edit.problem !== null, onPress: edit.submit }}
     >
       <PlayerFields
-        details={details}
-        problem={problem}
-        onName={(name) => setDetails((now) => ({ ...now, name }))}
-        onTeam={changeTeam}
-        onSubmit={submit}
+        form={edit.form}
+        start={edit.start}
+        problem={edit.problem}
+        teams={teams}
+        teamLabel={t('players.teamSaved')}
+        onChange={edit.change}
+        onSubmit={edit.submit}
       />
-      <Text kind="caption" tone="muted">
-        {t('players.teamSaved')}
-      </Text>
-      <Button
-        testID="delete-player"
-        look="dangerLink"
-        icon="delete"
-        label={t('players.delete')}
-        onPress={() => setIsDeleting(true)}
-      />
+      <View className="border-t border-line pt-1">
+        {players.length > 1 && (
+          <MenuItem testID="merge-player" icon="merge" label={t('merge.open')} onPress={openMerge} />
+        )}
+        <MenuItem
+          testID="delete-player"
+          danger
+          icon="delete"
+          label={t('players.delete')}
+          onPress={() => setIsDeleting(true)}
+        />
+      </View>
     </Dialog>
   );
 }

@@ -3,9 +3,10 @@ import { PlayerFields } from '@/components/player/PlayerFields';
 import { Dialog } from '@/components/ui/Dialog';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
-import { useWrite } from '@/hooks/writes';
+import { useListWrite } from '@/hooks/writes';
 import { newId } from '@/services/device/ids';
-import { savePlayer } from '@/services/players';
+import { addPlayers, type PlayerDraft } from '@/services/players';
+import { teamsOf } from '@/services/roster/teams';
 import type { Player } from '@/services/rules/model';
 import { playerProblem } from '@/services/rules/validation';
 
@@ -18,25 +19,29 @@ interface Props {
 export function NewPlayerDialog({ name = '', onSaved, onDismiss }: Props): ReactElement {
   const { t } = useText();
   const { players } = useLibrary();
-  const { save, isSaving } = useWrite(savePlayer);
-  const [details, setDetails] = useState(() => ({ id: newId(), name, team: '' }));
+  const { save, isSaving } = useListWrite(addPlayers);
+  const [start] = useState((): PlayerDraft => ({ id: newId(), name, team: '', hand: null }));
+  const [draft, setDraft] = useState(start);
   const [hasTried, setHasTried] = useState(false);
-  const problem = playerProblem(details, players);
-  const submit = (): void => (problem ? setHasTried(true) : void save(details, onSaved));
+  const problem = playerProblem(draft, players);
+  const submit = (): void => (problem ? setHasTried(true) : void save([draft], ([added]) => onSaved(added)));
   return (
     <Dialog
       insists
       title={t('players.add')}
       locked={isSaving}
+      hasChanges={draft.name !== start.name || draft.team !== start.team}
       onDismiss={onDismiss}
       action={{ label: t('common.save'), onPress: submit }}
     >
       <PlayerFields
         autoFocus
-        details={details}
+        form={draft}
+        start={start}
         problem={problem === 'nameMissing' && !hasTried ? null : problem}
-        onName={(typed) => setDetails((now) => ({ ...now, name: typed }))}
-        onTeam={(team) => setDetails((now) => ({ ...now, team }))}
+        teams={teamsOf(players)}
+        teamLabel={t('players.team')}
+        onChange={(change) => setDraft((now) => ({ ...now, ...change }))}
         onSubmit={submit}
       />
     </Dialog>

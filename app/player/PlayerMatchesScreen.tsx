@@ -2,20 +2,29 @@ import type { ReactElement } from 'react';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { MatchRow } from '@/components/match/MatchRow';
 import { EmptyState } from '@/components/shared/EmptyState';
-import { useNameOf } from '@/components/shared/names';
+import { useNameOf, usePlayerOf } from '@/components/shared/names';
+import { Text } from '@/components/ui/Text';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { playsIn } from '@/services/rules/sides';
+import { ListedMatch } from '../match/ListedMatch';
 import type { ScreenProps } from '../routes';
 
-/** The matches that keep a player from being deleted. Each opens in the match editor. */
 export function PlayerMatchesScreen({ navigation, route }: ScreenProps<'PlayerMatches'>): ReactElement {
   const { t } = useText();
   const nameOf = useNameOf();
+  const playerOf = usePlayerOf();
   const { playerId } = route.params;
+  const isEditing = route.params.opens === 'editor';
   const matches = useLibrary().matches.filter((match) => playsIn(match, playerId));
+  const nothing = !playerOf(playerId) ? (
+    <EmptyState icon="person-off" title={t('players.gone')} />
+  ) : isEditing ? (
+    <EmptyState icon="check" title={t('players.noMatchesLeft')} />
+  ) : (
+    <EmptyState icon="scoreboard" title={t('players.noMatches')} hint={t('players.noMatchesHint')} />
+  );
   return (
     <Screen
       header={
@@ -29,13 +38,22 @@ export function PlayerMatchesScreen({ navigation, route }: ScreenProps<'PlayerMa
       <CardList
         data={matches}
         keyExtractor={({ id }) => id}
-        ListEmptyComponent={<EmptyState icon="check" title={t('players.noMatchesLeft')} />}
+        ListHeaderComponent={
+          isEditing && matches.length > 0 ? (
+            <Text kind="secondary" tone="soft" className="pb-3">
+              {t('players.editHint')}
+            </Text>
+          ) : null
+        }
+        ListEmptyComponent={nothing}
         renderItem={({ item }) => (
-          <MatchRow
-            testID={`used-in-${item.id}`}
+          <ListedMatch
+            showsDate
             match={item}
-            status={item.status}
-            onPress={() => navigation.navigate('MatchEdit', { matchId: item.id })}
+            {...(isEditing && {
+              testID: `used-in-${item.id}`,
+              onPress: () => navigation.navigate('MatchEdit', { matchId: item.id }),
+            })}
           />
         )}
       />

@@ -1,93 +1,118 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useState } from 'react';
-import { CardRow } from '@/components/layout/Card';
+import { type ReactElement, useState } from 'react';
 import { CardList } from '@/components/layout/CardList';
 import { usePagePadding } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { usePlayerSearch } from '@/components/player/usePlayerSearch';
 import { EmptyState } from '@/components/shared/EmptyState';
-import { IconButton } from '@/components/ui/Button';
-import { Input } from '@/components/ui/Field';
+import { useListFromTop } from '@/components/shared/useListFromTop';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { SearchBox } from '@/components/ui/SearchBox';
 import { View } from '@/components/ui/View';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import type { Player } from '@/services/rules/model';
 import { EditPlayerDialog } from '../player/EditPlayerDialog';
+import { ListedPlayer } from '../player/ListedPlayer';
 import { NewPlayerDialog } from '../player/NewPlayerDialog';
+import { useShownPlayers } from '../player/useShownPlayers';
+import { useTeamFilter } from '../player/useTeamFilter';
 import type { Navigation } from '../routes';
 import { FaultWarnings } from './FaultWarnings';
 
-const ListedPlayer = memo(function ListedPlayer({
-  player,
-  onEdit,
-}: {
-  player: Player;
-  onEdit: (player: Player) => void;
-}): ReactElement {
+export function PlayersTab(): ReactElement {
   const { t } = useText();
   const navigation = useNavigation<Navigation>();
-  return (
-    <View className="relative justify-center">
-      <CardRow
-        testID={`player-${player.id}`}
-        title={player.name}
-        subtitle={player.team}
-        trailing={<View className="w-7" />}
-        onPress={() => navigation.navigate('PlayerAnalysis', { playerId: player.id })}
-      />
-      {/* Beside the row, not in it: a button inside a button is out of a screen reader's reach. */}
-      <View className="absolute right-1">
-        <IconButton
-          testID={`edit-player-${player.id}`}
-          icon="edit"
-          label={t('players.editNamed', { name: player.name })}
-          onPress={() => onEdit(player)}
+  const { players } = useLibrary();
+  const { paddingLeft, paddingRight } = usePagePadding();
+  const { team, choose, chip, sheet } = useTeamFilter();
+  const { query, setQuery, found, newIds } = useShownPlayers(players, team);
+  const list = useListFromTop<Player>([query, team?.name, newIds[0]].join());
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedId, setEditedId] = useState<string | null>(null);
+  const edited = players.find(({ id }) => id === editedId);
+  const isEmpty = players.length === 0;
+
+  const add: ButtonProps = {
+    testID: 'add-player',
+    label: t('players.add'),
+    onPress: () => setIsAdding(true),
+  };
+  const searchAll: ButtonProps = {
+    testID: 'search-all-teams',
+    look: 'tinted',
+    label: t('teams.searchAll'),
+    onPress: () => choose(null),
+  };
+  const addSeveral = (
+    <Button
+      testID="add-several"
+      look="link"
+      tight
+      label={t('several.title')}
+      onPress={() => navigation.navigate('AddPlayers')}
+    />
+  );
+  const tools = (
+    <View className="-mt-2 flex-row flex-wrap items-center justify-between pb-1">
+      {chip}
+      <View className="-mx-3 flex-row">
+        <Button
+          testID="team-table"
+          look="link"
+          tight
+          label={t('teams.table')}
+          onPress={() => navigation.navigate('TeamTable')}
         />
+        {addSeveral}
       </View>
     </View>
   );
-});
+  const nobody = isEmpty ? (
+    <View className="items-center">
+      <EmptyState icon="person-add" title={t('players.empty')} action={add} />
+      <View className="-mt-8">{addSeveral}</View>
+    </View>
+  ) : team ? (
+    <EmptyState icon="search" title={t('teams.noMemberFound', { team: team.name })} action={searchAll} />
+  ) : (
+    <EmptyState icon="search" title={t('players.noneFound')} hint={t('players.noneFoundHint')} />
+  );
 
-export function PlayersTab(): ReactElement {
-  const { t } = useText();
-  const { players } = useLibrary();
-  const { paddingLeft, paddingRight } = usePagePadding();
-  const [query, setQuery] = useState('');
-  const [editing, setEditing] = useState<Player | 'new' | null>(null);
-  const found = usePlayerSearch(players, query);
-  const close = (): void => setEditing(null);
-  const add = { testID: 'add-player', label: t('players.add'), onPress: () => setEditing('new') };
-  const isEmpty = players.length === 0;
   return (
-    <Screen inTab header={<TitleBar title={t('tabs.players')} action={isEmpty ? undefined : add} />}>
+    <Screen
+      inTab
+      header={<TitleBar title={t('tabs.players')} action={isEmpty ? undefined : add} />}
+      sheet={sheet}
+    >
       {!isEmpty && (
         <View className="pt-3" style={{ paddingLeft, paddingRight }}>
-          <Input
-            testID="player-search"
-            label={t('players.search')}
-            placeholder={t('players.search')}
-            returnKeyType="search"
-            initialText={query}
-            onChangeText={setQuery}
-          />
+          <SearchBox testID="player-search" label={t('players.search')} query={query} onChange={setQuery} />
         </View>
       )}
       <CardList
+        ref={list}
         data={found}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ListedPlayer player={item} onEdit={setEditing} />}
-        ListHeaderComponent={FaultWarnings}
-        ListEmptyComponent={
-          isEmpty ? (
-            <EmptyState icon="person-add" title={t('players.empty')} action={add} />
-          ) : (
-            <EmptyState icon="search" title={t('players.noneFound')} />
-          )
+        renderItem={({ item }) => (
+          <ListedPlayer player={item} isNew={newIds.includes(item.id)} onEdit={setEditedId} />
+        )}
+        ListHeaderComponent={
+          <>
+            {!isEmpty && tools}
+            <FaultWarnings />
+          </>
         }
+        ListEmptyComponent={nobody}
       />
-      {editing === 'new' && <NewPlayerDialog onSaved={close} onDismiss={close} />}
-      {editing && editing !== 'new' && <EditPlayerDialog player={editing} onDismiss={close} />}
+      {isAdding && (
+        <NewPlayerDialog
+          name={found.length ? '' : query}
+          onSaved={() => setIsAdding(false)}
+          onDismiss={() => setIsAdding(false)}
+        />
+      )}
+      {edited && <EditPlayerDialog player={edited} onDismiss={() => setEditedId(null)} />}
     </Screen>
   );
 }
