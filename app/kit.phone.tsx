@@ -3,7 +3,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { Appearance, DeviceEventEmitter, Keyboard, Platform, StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { JAPANESE_FONTS, LATIN_FONTS } from '@/constants/type';
-import { EVEN_HIDDEN, find, launch, press, start } from '@/testing/phone/app';
+import { find, launch, press, start } from '@/testing/phone/app';
 import { boxOf } from '@/testing/phone/layout';
 import { settle, setWindow } from '@/testing/phone/window';
 import { USUAL_SIZE } from '@/testing/screens';
@@ -39,26 +39,20 @@ test('a sheet puts away the keyboard of the form that it covers', async () => {
 });
 
 test('a picker opens from its row, and on iOS only Done changes the value', async () => {
-  async function turnToJapanese() {
-    const picker = screen.getByTestId('language-picker', EVEN_HIDDEN);
-    if (Platform.OS === 'ios')
-      await fireEvent(picker, 'change', { nativeEvent: { newIndex: 1, newValue: 'ja' } });
-    else await fireEvent(picker, 'select', { nativeEvent: { position: 1 } });
-    await settle();
-  }
+  const japanese = { nativeEvent: { newIndex: 1, newValue: 'ja' } };
   await start();
   await press('tab-settings');
-  expect(screen.queryByTestId('language-picker')).toBeNull();
-  await press('language');
-  await turnToJapanese();
-  if (Platform.OS === 'ios') {
-    await press('dialog-cancel');
-    expect(await find('language')).toHaveAccessibleName('Language: English');
-    await press('language');
-    await turnToJapanese();
-    await press('dialog-confirm');
-  }
-  expect(await find('language')).toHaveAccessibleName('言語: 日本語');
+  if (Platform.OS === 'ios')
+    for (const wayOut of ['dialog-cancel', 'dialog-confirm']) {
+      expect(await find('language')).toHaveAccessibleName('Language: English');
+      expect(screen.queryByTestId('language-picker')).toBeNull();
+      await press('language');
+      await fireEvent(await find('language-picker'), 'change', japanese);
+      await press(wayOut);
+    }
+  else await fireEvent(await find('language'), 'valueChange', 'ja', 1);
+  await settle();
+  expect(await find('language')).toHaveAccessibleName(/^言語/);
 });
 
 test('the chosen theme is imposed on the system’s controls, also after a restart', async () => {

@@ -1,5 +1,5 @@
 import { Picker, type PickerProps } from '@react-native-picker/picker';
-import { type ReactElement, type Ref, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 import type { OneOfProps } from './Choice';
 import { fontFor } from './fonts';
@@ -17,8 +17,8 @@ interface Props<Value> extends OneOfProps<Value> {
 
 const ROW = 'relative min-h-11 flex-row items-center gap-1';
 
-// It lies over the row, so that its list opens there. Below 16 px, Safari zooms in on it.
-const UNSEEN = { position: 'absolute', width: '100%', height: '100%', opacity: 0, fontSize: 16 } as const;
+// It lies over the row and takes the touch. TalkBack skips what is wholly clear, and Safari zooms below 16 px.
+const UNSEEN = { position: 'absolute', width: '100%', height: '100%', opacity: 0.004, fontSize: 16 } as const;
 
 function SystemPicker<Value extends string | number>({
   label,
@@ -26,7 +26,7 @@ function SystemPicker<Value extends string | number>({
   value,
   onChange,
   ...props
-}: Props<Value> & Pick<PickerProps, 'style'> & { ref?: Ref<Picker<Value>> }): ReactElement {
+}: Props<Value> & Pick<PickerProps, 'style'>): ReactElement {
   const { ink, surface } = useColors();
   const fontFamily = fontFor(options.map((option) => option.label).join(), 'regular');
   return (
@@ -54,7 +54,6 @@ function SystemPicker<Value extends string | number>({
 /** A row that shows its value and opens the system's picker. With one option it is only text. */
 export function Select<Value extends string | number>({ testID, ...choice }: Props<Value>): ReactElement {
   const { label, options, value, onChange } = choice;
-  const dropdown = useRef<Picker<Value>>(null);
   const [showsWheel, setShowsWheel] = useState(false);
   const isFixed = options.length === 1;
   const shown = options.find((option) => option.value === value)?.label ?? String(value);
@@ -81,26 +80,20 @@ export function Select<Value extends string | number>({ testID, ...choice }: Pro
         {content}
       </View>
     );
-  if (Platform.OS === 'web')
+  if (Platform.OS !== 'ios')
     return (
       <View className={`${ROW} web:active:opacity-60 web:has-[:focus-visible]:underline`}>
         {content}
         <SystemPicker {...choice} testID={testID} style={UNSEEN} />
       </View>
     );
-  const isAndroid = Platform.OS === 'android';
   return (
-    <View>
-      {isAndroid && (
-        <View aria-hidden pointerEvents="none" className="absolute inset-0">
-          <SystemPicker {...choice} ref={dropdown} testID={`${testID}-picker`} style={UNSEEN} />
-        </View>
-      )}
+    <>
       <Tappable
         testID={testID}
         aria-label={`${label}: ${shown}`}
         className={ROW}
-        onPress={() => (isAndroid ? dropdown.current?.focus() : setShowsWheel(true))}
+        onPress={() => setShowsWheel(true)}
       >
         {content}
       </Tappable>
@@ -111,6 +104,6 @@ export function Select<Value extends string | number>({ testID, ...choice }: Pro
           )}
         </WheelDialog>
       )}
-    </View>
+    </>
   );
 }
