@@ -31,9 +31,20 @@ async function collect<Item>(
 ): Promise<Collected<Item>> {
   const matches = (await listMatches(repository)).filter(includes);
   const items = new Map<string, Item>();
+  function cached<Data>(key: string[]): Data | undefined {
+    const state = client.getQueryState<Data>(key);
+    return state?.isInvalidated ? undefined : state?.data;
+  }
+  function keep(record: MatchRecord): void {
+    const { id } = record.match;
+    items.set(id, itemOf(record));
+    client.setQueryData(keyOf(id), items.get(id));
+  }
   for (const { id } of matches) {
-    const state = client.getQueryState<Item>(keyOf(id));
-    if (state?.data && !state.isInvalidated) items.set(id, state.data);
+    const item = cached<Item>(keyOf(id));
+    const record = item ? undefined : cached<MatchRecord>(recordKey(id));
+    if (item) items.set(id, item);
+    if (record) keep(record);
   }
   const isMissing = ({ id }: Match): boolean => !items.has(id);
   const missing = matches.filter(isMissing);
@@ -42,11 +53,7 @@ async function collect<Item>(
     const step = missing.slice(at, at + matchesPerStep);
     const { records } = await repository.read((tables) => tables.records.list(step));
     if (signal.aborted) throw new Error('The matches have changed, or no screen waits for them');
-    for (const record of records) {
-      const { id } = record.match;
-      items.set(id, itemOf(record));
-      client.setQueryData(keyOf(id), items.get(id));
-    }
+    records.forEach(keep);
   }
   return {
     items: matches.map(({ id }) => items.get(id)).filter((item) => item !== undefined),

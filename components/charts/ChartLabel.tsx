@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as SvgText } from 'react-native-svg';
-import { COLORS, FONTS } from '@/constants/tokens';
+import { fontFor } from '@/components/ui/fonts';
+import { useColors } from '@/components/ui/theme';
 
 interface Props {
   x: number;
@@ -11,22 +12,16 @@ interface Props {
   children: string;
 }
 
-export function ChartLabel({
-  x,
-  y,
-  anchor = 'middle',
-  color = COLORS.soft,
-  bold,
-  children,
-}: Props): ReactElement {
+export function ChartLabel({ x, y, anchor = 'middle', color, bold, children }: Props): ReactElement {
+  const { soft } = useColors();
   return (
     <SvgText
       x={x}
       y={y}
       textAnchor={anchor}
-      fill={color}
+      fill={color ?? soft}
       fontSize={10}
-      fontFamily={bold ? FONTS.bold : FONTS.regular}
+      fontFamily={fontFor(children, bold ? 'bold' : 'regular')}
     >
       {children}
     </SvgText>

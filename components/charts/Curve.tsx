@@ -14,8 +14,6 @@ export interface Series extends LegendItem {
   dotAt: (position: number) => 'solid' | 'hollow' | null;
   /** The text printed beside a dot. */
   textAt: (position: number) => string | null;
-  /** Stretches whose course is unknown, each drawn as one faint dashed line from its first position to its last. */
-  unknown?: readonly { from: number; to: number }[];
 }
 
 export interface Plot {
@@ -28,7 +26,7 @@ export interface Plot {
 }
 
 // The width of a printed digit, and the height of a printed value.
-const DIGIT = 7.5;
+const DIGIT = 6;
 const VALUE_HEIGHT = 10;
 
 const pointsOf = ({ values }: Series, plot: Plot): (Point & { position: number; value: number })[] =>
@@ -38,32 +36,23 @@ const pointsOf = ({ values }: Series, plot: Plot): (Point & { position: number; 
 
 /** One line of a graph, with its dots. */
 export function Curve({ series, plot }: { series: Series; plot: Plot }): ReactElement {
-  const { shape, color, values, unknown = [] } = series;
-  const draw = line<number>(plot.x, (position) => plot.y(values[position] ?? 0));
-  const pathThrough = (positions: number[]): string | null =>
-    draw.defined((position) => values[position] !== null)(positions);
-  const known = [{ to: 0 }, ...unknown].map(({ to }, at) =>
-    [...values.keys()].slice(to, (unknown[at]?.from ?? values.length) + 1),
-  );
+  const { shape, color } = series;
+  const path = line<number | null>()
+    .defined((value) => value !== null)
+    .x((_, position) => plot.x(position))
+    .y((value) => plot.y(value ?? 0))(series.values);
   const dots = (kind: 'solid' | 'hollow'): Point[] =>
     pointsOf(series, plot).filter(({ position }) => series.dotAt(position) === kind);
   return (
     <>
-      <Path
-        d={series.line ? known.map(pathThrough).join('') : ''}
-        fill="none"
-        stroke={color}
-        strokeWidth={2}
-        strokeLinejoin="round"
-        strokeDasharray={series.line === 'dashed' ? DASHES : undefined}
-      />
-      {unknown.length > 0 && (
+      {series.line && (
         <Path
-          testID="unknown-stretch"
-          d={unknown.map(({ from, to }) => pathThrough([from, to])).join('')}
+          d={path ?? ''}
           fill="none"
           stroke={color}
-          strokeDasharray="3 4"
+          strokeWidth={2}
+          strokeLinejoin="round"
+          strokeDasharray={series.line === 'dashed' ? DASHES : undefined}
         />
       )}
       <Marks shape={shape} color={color} points={dots('solid')} radius={4} />

@@ -34,12 +34,13 @@ export function FigureSheet({ title, figure, views, header, onOpen, onDismiss }:
   return (
     <Sheet
       kind="list"
-      title={joined(title, t('count.rallies', { count: rallies.length }))}
+      title={joined(title, t('count.rallies', { count: rallies.length }).replace(' ', '\u00A0'))}
       onDismiss={onDismiss}
     >
       <CardList
         inset
         data={rallies}
+        ItemSeparatorComponent={null}
         keyExtractor={({ rally }) => rally.id}
         ListHeaderComponent={header?.(rallies)}
         renderItem={({ item, index }) => {

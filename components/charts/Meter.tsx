@@ -50,5 +50,8 @@ export function Meter({
 export function CountMeter({ figure, most, ...look }: Look & { figure: Figure; most: number }): ReactElement {
   const { count, of, others } = figure;
   const scale = most * HEADROOM;
-  return <Meter {...look} share={count / scale} others={others === null ? null : (others * of) / scale} />;
+  const expected = (others ?? 0) * of;
+  // A tick on an empty bar, where the others have none either, would only clutter.
+  const isMarked = others !== null && count + Math.round(expected) > 0;
+  return <Meter {...look} share={count / scale} others={isMarked ? expected / scale : null} />;
 }

@@ -2,7 +2,12 @@ export const en = {
   finding: {
     strength: 'Strength',
     weakness: 'Work on',
-    sentence: '{{claim}} ({{part}} of {{of}}). For the others, {{others}}.',
+    sentence: '{{claim}} ({{part}} of {{of}}). For the others, {{others}}.{{caveat}}',
+    caveat: {
+      won: ' The shot also won {{part}} points.',
+      lost: ' The shot also cost {{part}} points.',
+      out: ' Another {{part}} went out.',
+    },
     asPair: ' as a pair',
     title: {
       winners: 'Winning with {{shots}}',
@@ -12,10 +17,10 @@ export const en = {
       defence: 'Covering the court',
       net: 'Clearing the net',
       long: 'Judging length',
-      wide: 'Keeping inside the sidelines',
+      wide: 'Judging width',
       serve: 'Serving into the box',
-      won: 'Scoring from the {{court}}',
-      lost: 'Shots from the {{court}}',
+      won: '{{row}}-court attack',
+      lost: '{{row}}-court control',
     },
     claim: {
       winners: '{{shots}} are {{share}} of their winners',
@@ -65,6 +70,7 @@ export const en = {
     alike: 'The others do about the same: {{value}}',
     unsure: 'The others: {{value}}; the gap may be chance',
     above: 'Higher than the others’ {{value}}',
+    tooFew: 'The others have too few shots to compare',
     below: 'Lower than the others’ {{value}}',
   },
   summary: {
@@ -95,7 +101,10 @@ export const en = {
     weak: '{{shots}}: {{part}} of {{of}} misses',
     conceded: '{{shots}}: {{part}} of {{of}} points',
     each: '{{part}} each',
-    netted: '{{shots}}; {{part}} into the net overall',
+    netted_zero: '{{shots}}; no net errors',
+    netted_one: '{{shots}}; {{count}} net error in all',
+    netted_other: '{{shots}}; {{count}} net errors in all',
+    noLeader: 'No one shot leads',
     mostly: { long: 'Mostly long', wide: 'Mostly wide', serve: 'Mostly serves' },
   },
   zone: {
@@ -234,7 +243,7 @@ export const en = {
     nothing: 'No zone has 5 or more last shots on both courts.',
     period: { first: 'First period', second: 'Second period' },
     matches: { first: 'Earlier matches', second: 'Later matches' },
-    note: 'Opponent half, above: winners, of winners and out shots; ▲ is strong and ▼ weak. Own half: winners conceded{{asPair}}. Darker is more.',
+    note: 'Opponent half, above: winners, of winners and out shots; a triangle points up on a strong zone and down on a weak one. Own half: winners conceded{{asPair}}. Darker is more.',
     tooFew: 'Two periods need two matches',
     tooFewHint: 'Clear a filter, score another match, or compare two players.',
   },
@@ -244,7 +253,12 @@ export const ja: typeof en = {
   finding: {
     strength: '強み',
     weakness: '課題',
-    sentence: '{{claim}}（{{of}}本中{{part}}本）。他の選手は{{others}}です。',
+    sentence: '{{claim}}（{{of}}本中{{part}}本）。他の選手は{{others}}です。{{caveat}}',
+    caveat: {
+      won: '一方でエースも{{part}}本あります。',
+      lost: 'ただしミスも{{part}}本あります。',
+      out: 'ただしアウトも{{part}}本あります。',
+    },
     asPair: 'ペアとして',
     title: {
       winners: '{{shots}}の決定力',
@@ -256,8 +270,8 @@ export const ja: typeof en = {
       long: 'バックアウトを減らす',
       wide: 'サイドアウトを減らす',
       serve: 'サービスの精度',
-      won: '{{court}}からの決定力',
-      lost: '{{court}}からのショット',
+      won: '{{row}}での決定力',
+      lost: '{{row}}での安定感',
     },
     claim: {
       winners: 'エースの{{share}}が{{shots}}です',
@@ -284,7 +298,7 @@ export const ja: typeof en = {
   },
   views: { label: '表示', summary: 'まとめ', points: '得点・失点', zones: 'ゾーン' },
   handed: { right: '右利き', left: '左利き' },
-  errorKindShort: { net: 'ネット', long: 'バック', wide: 'サイド', serve: 'サーブ' },
+  errorKindShort: { net: 'ネット', long: 'バック', wide: 'サイド', serve: 'サービス' },
   pairs: {
     title: 'ペア',
     record: 'ペアの戦績：{{record}}',
@@ -307,6 +321,7 @@ export const ja: typeof en = {
     alike: '他の選手も同じくらい（{{value}}）',
     unsure: '他の選手は{{value}}（差は偶然の範囲）',
     above: '他の選手（{{value}}）より高め',
+    tooFew: '他の選手は本数が少なく比較できません',
     below: '他の選手（{{value}}）より低め',
   },
   summary: {
@@ -337,7 +352,10 @@ export const ja: typeof en = {
     weak: '{{shots}}：アウト{{of}}本中{{part}}本',
     conceded: '{{shots}}：{{of}}失点中{{part}}本',
     each: '各{{part}}',
-    netted: '{{shots}}、ネットは全体で{{part}}本',
+    netted_zero: '{{shots}}、ネットミスなし',
+    netted_one: '{{shots}}、ネットミス計{{count}}本',
+    netted_other: '{{shots}}、ネットミス計{{count}}本',
+    noLeader: 'ショットの偏りなし',
     mostly: { long: '主にバックアウト', wide: '主にサイドアウト', serve: '主にサービスのアウト' },
   },
   zone: {
@@ -356,7 +374,7 @@ export const ja: typeof en = {
     period: '期間',
     from: '開始日',
     to: '終了日',
-    range: '{{from}}〜{{to}}',
+    range: '{{from}} 〜 {{to}}',
     since: '{{from}}以降',
     until: '{{to}}まで',
     with: '{{name}}とのペア',

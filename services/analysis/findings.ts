@@ -32,6 +32,8 @@ export interface Finding extends Omit<Candidate, 'cell'> {
   format: Format;
   figure: Figure;
   chance: number;
+  /** The shot's or zone's rallies that went the other way, if they are more. Left unsaid, they would belie it. */
+  outweighedBy: number | null;
 }
 
 const shotFamily = (
@@ -75,10 +77,16 @@ const FAMILIES: Candidate[][] = [
   ),
 ];
 
+function oppositeOf(topic: Topic): Cell | null {
+  if (topic.kind === 'zone' && topic.half === 'attack') return CELLS.shots.all.zones[topic.zone].lost;
+  if (topic.kind !== 'shot' || topic.family === 'conceded') return null;
+  return CELLS.shots[topic.shot][topic.family === 'winners' ? 'lost' : 'won'];
+}
+
 export const hasEnoughOthers = ({ otherIds }: FormatSample): boolean => otherIds.length >= MIN_OTHERS;
 
 function findingsIn({ viewer }: Profile, sample: FormatSample): Finding[] {
-  const { format, others } = sample;
+  const { format, own, others } = sample;
   if (!others || !hasEnoughOthers(sample)) return [];
   return FAMILIES.flatMap((family) => {
     const whole = family.map(({ cell }) => cell);
@@ -90,7 +98,10 @@ function findingsIn({ viewer }: Profile, sample: FormatSample): Finding[] {
       const { count, of } = figure;
       if (count < MIN_RALLIES || figure.others === null || count / of <= figure.others) return [];
       const chance = chanceOfAtLeast(count, of, others[cell], countIn(others, whole));
-      return chance <= MAX_CHANCE ? [{ ...candidate, format, figure: { ...figure, format }, chance }] : [];
+      if (chance > MAX_CHANCE) return [];
+      const opposite = oppositeOf(topic);
+      const outweighedBy = opposite !== null && own[opposite] > count ? own[opposite] : null;
+      return [{ ...candidate, format, figure: { ...figure, format }, chance, outweighedBy }];
     });
   });
 }

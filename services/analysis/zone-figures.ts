@@ -15,13 +15,19 @@ export type Hands = Record<Half, Hand | null>;
 // 95% of what chance does lies within this many standard errors.
 const Z = 1.96;
 const ALIKE_WITHIN_PERCENT = 10;
+// One stray shot is no difference, even from others who never missed.
+const TELLING_SHOTS = 2;
 const MOST_CONCEDED = 3;
+
+type Standing = 'alike' | 'unsure' | 'above' | 'below' | 'tooFew';
 
 export interface ListedZone {
   kind: Verdict | 'conceded';
   half: Half;
   zone: Zone;
   figure: Figure;
+  /** Null until the others are counted. */
+  standing: Standing | null;
   /** The shots behind most of the zone's `of` winners, misses or points conceded. */
   shots: Leaders<ShotType> & { of: number };
   /** How often the player put those shots into the net, which no zone shows. Null in the own half. */
@@ -91,12 +97,14 @@ export const rateChange = (first: Figure, second: Figure): number | null =>
     : null;
 
 /** How a rate stands to the others'. It is `unsure` where the gap is wide, but the shots too few to trust it. */
-export function standingOf({ count, of, others }: Figure): 'alike' | 'unsure' | 'above' | 'below' | null {
-  if (others === null) return null;
+export function standingOf({ count, of, others }: Figure): Standing {
+  if (others === null) return 'tooFew';
+  if (Math.abs(count - others * of) >= TELLING_SHOTS) {
+    if (others < wilsonLowerBound(count, of)) return 'above';
+    if (others > 1 - wilsonLowerBound(of - count, of)) return 'below';
+  }
   const gap = Math.round((count * 100) / of) - Math.round(others * 100);
-  if (Math.abs(gap) < ALIKE_WITHIN_PERCENT) return 'alike';
-  const [lowest, highest] = [wilsonLowerBound(count, of), 1 - wilsonLowerBound(of - count, of)];
-  return others < lowest ? 'above' : others > highest ? 'below' : 'unsure';
+  return Math.abs(gap) < ALIKE_WITHIN_PERCENT ? 'alike' : 'unsure';
 }
 
 /** The lower end of the 95% Wilson interval for a rate of `hits` in `size`. */
@@ -120,6 +128,11 @@ export function zoneFiguresOf(
     of,
   });
 
+  const compared = (figure: Figure): Pick<ListedZone, 'figure' | 'standing'> => ({
+    figure,
+    standing: profile.others && standingOf(figure),
+  });
+
   function surestFirst(kind: Verdict): ListedZone[] {
     const outcome = kind === 'strong' ? 'won' : 'lost';
     const hits = (zone: Zone): number => countOf(own.zones[zone][outcome]);
@@ -130,7 +143,7 @@ export function zoneFiguresOf(
         const shots = leadingShots(hits(zone), (each) => CELLS.shots[each].zones[zone][outcome]);
         const netErrors = shots.keys.reduce((sum, each) => sum + countOf(CELLS.shots[each].errors.net), 0);
         const miss = kind === 'weak' ? leadersOf(OUT_KINDS, (way) => countOf(own.outs[zone][way])) : null;
-        return { kind, half: 'attack', zone, figure: attack[zone], shots, netErrors, miss };
+        return { kind, half: 'attack', zone, ...compared(attack[zone]), shots, netErrors, miss };
       });
   }
 
@@ -150,7 +163,7 @@ export function zoneFiguresOf(
         kind: 'conceded',
         half: 'defence',
         zone,
-        figure: defence[zone],
+        ...compared(defence[zone]),
         shots: leadingShots(defence[zone].count, (each) => CELLS.conceded[each].zones[zone]),
         netErrors: null,
         miss: null,

@@ -77,7 +77,9 @@ test.each([
   [5, 6, 0.6, 'unsure'],
   [50, 60, 0.6, 'above'],
   [10, 60, 0.4, 'below'],
-  [10, 60, null, null],
+  [20, 200, 0.03, 'above'],
+  [5, 6, 1, 'unsure'],
+  [10, 60, null, 'tooFew'],
 ])("%i of %i beside the others' %s is %s", (count, of, others, standing) => {
   expect(standingOf({ count, of, others })).toBe(standing);
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import type { OpenFigure } from '@/components/charts/FigureSheet';
-import { Meter } from '@/components/charts/Meter';
+import { CountMeter } from '@/components/charts/Meter';
 import { useCardWidth } from '@/components/layout/Page';
 import { useNameOf } from '@/components/shared/names';
 import { joined } from '@/components/shared/wording';
@@ -51,20 +51,24 @@ function FindingCard({ summary, at, width, onOpen }: Props & { at: number; width
     >
       <View className="flex-row items-center gap-2">
         <Pill look={outcome} label={mark} />
-        <Text kind="row" tight whole numberOfLines={2} className="flex-1">
+        <Text kind="row" tight whole className="flex-1">
           {title}
         </Text>
       </View>
       <View className="grow flex-row items-center gap-3">
         <FindingPicture finding={finding} />
-        <View className="flex-1 gap-2">
-          <Text kind="secondary">{sentence}</Text>
-          <Meter share={figure.count / figure.of} others={figure.others} color={colors[outcome]} />
-        </View>
+        <Text kind="secondary" className="flex-1">
+          {sentence}
+        </Text>
       </View>
-      <Text kind="caption" tone="muted" numberOfLines={1}>
-        {joined(findings.length > 1 && t('finding.place', { place: at + 1, of: findings.length }), scope)}
-      </Text>
+      <View className="flex-row items-center gap-3">
+        <View className="w-[72px]">
+          <CountMeter figure={figure} most={figure.count} color={colors[outcome]} />
+        </View>
+        <Text kind="caption" tone="muted" numberOfLines={1} className="flex-1">
+          {joined(findings.length > 1 && t('finding.place', { place: at + 1, of: findings.length }), scope)}
+        </Text>
+      </View>
     </Tappable>
   );
 }
@@ -76,7 +80,7 @@ export function Findings(props: Props): ReactElement {
   const room = useCardWidth() + 2 * (CARD_PADDING + 1);
   const { fontScale } = useWindowDimensions();
   // Larger text needs more lines, and taller ones.
-  const minHeight = 98 + (room < NARROW ? 140 : 80) * fontScale ** 2;
+  const minHeight = 82 + (room < NARROW ? 140 : 100) * fontScale ** 2;
   if (findings.length === 0) {
     return (
       <View testID="no-findings" className={`justify-center ${CARD}`} style={{ minHeight }}>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
 import { CountMeter, Meter } from '@/components/charts/Meter';
 import { othersRate, rateWithCount, wonOf } from '@/components/charts/wording';
 import type { Frame } from '@/components/court/projection';
 import { joined } from '@/components/shared/wording';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import {
@@ -20,8 +22,8 @@ import { zoneName, zoneRate } from './wording';
 export type OpenZone = (half: Half, zone: Zone) => void;
 
 const BADGES = {
-  strong: { sign: '▲', tone: 'won', ground: 'bg-won-tint' },
-  weak: { sign: '▼', tone: 'lost', ground: 'bg-lost-tint' },
+  strong: { arrow: 'M0 7h7L3.5 0z', tone: 'won', ground: 'bg-won-tint' },
+  weak: { arrow: 'M0 0h7L3.5 7z', tone: 'lost', ground: 'bg-lost-tint' },
 } as const;
 
 export function VerdictBadge({
@@ -33,11 +35,15 @@ export function VerdictBadge({
   text: string;
   isSmall?: boolean;
 }): ReactElement {
-  const { sign, tone, ground } = BADGES[verdict];
+  const colors = useColors();
+  const { arrow, tone, ground } = BADGES[verdict];
   return (
-    <View className={`max-w-full rounded px-0.5 ${ground}`}>
-      <Text kind={isSmall ? 'fine' : 'tag'} tone={tone} tight whole>
-        {sign + text}
+    <View className={`max-w-full flex-row items-center gap-px rounded px-0.5 ${ground}`}>
+      <Svg aria-hidden width={7} height={7} style={{ flexShrink: 0 }}>
+        <Path d={arrow} fill={colors[`${tone}Ink`]} />
+      </Svg>
+      <Text kind={isSmall ? 'fine' : 'tag'} tone={tone} tight whole className="shrink">
+        {text}
       </Text>
     </View>
   );
@@ -57,7 +63,7 @@ interface Props {
 }
 
 const CELL = 'absolute items-center justify-center';
-const SMALL_BELOW = 56;
+const SMALL_BELOW = 48;
 
 /** One zone's figures, laid over the court. */
 export function ZoneCell({ zones, half, zone, frame, ink, isBare, onZone }: Props): ReactElement {

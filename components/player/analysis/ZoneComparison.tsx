@@ -3,7 +3,6 @@ import { signed } from '@/components/charts/wording';
 import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/Page';
 import { useNameOf } from '@/components/shared/names';
-import { joined } from '@/components/shared/wording';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
@@ -12,7 +11,7 @@ import type { Profile } from '@/services/analysis/profile';
 import { keyed } from '@/services/analysis/views';
 import { rateChange, type ZoneFigures } from '@/services/analysis/zone-figures';
 import { HALVES, ZONES } from '@/services/analysis/zones';
-import { basisText, filterParts, underShot, zoneName, zoneRate } from './wording';
+import { basisText, type FilterPart, filterParts, underShot, zoneName, zoneRate } from './wording';
 import { ZoneCourt } from './ZoneCourt';
 
 export interface Compared {
@@ -33,14 +32,12 @@ export function ZoneComparison({ first, second }: { first: Compared; second: Com
   const changes = ZONES.map((zone) => rateChange(left.attack[zone], right.attack[zone]));
   const hands = keyed(HALVES, (half) => (left.hands[half] === right.hands[half] ? left.hands[half] : null));
   const isPair = first.profile.hasDoubles || second.profile.hasDoubles;
-  const filterText = ({ filter, matches }: Profile): string =>
-    joined(
-      ...filterParts(
-        wording,
-        nameOf,
-        filter,
-        matches.map(({ match }) => match),
-      ).map(({ label }) => label),
+  const partsOf = ({ filter, matches }: Profile): FilterPart[] =>
+    filterParts(
+      wording,
+      nameOf,
+      filter,
+      matches.map(({ match }) => match),
     );
   return (
     <>
@@ -56,9 +53,11 @@ export function ZoneComparison({ first, second }: { first: Compared; second: Com
                 <Text kind="caption" tone="soft">
                   {basisText(t, profile)}
                 </Text>
-                <Text kind="caption" tone="soft">
-                  {filterText(profile)}
-                </Text>
+                {partsOf(profile).map(({ key, label }) => (
+                  <Text key={key} kind="caption" tone="soft" tight whole numberOfLines={2}>
+                    {label}
+                  </Text>
+                ))}
               </View>
               <ZoneCourt zones={zones} breadth={width} />
               <Text kind="caption" tone="soft" className="text-center">

@@ -12,7 +12,6 @@ import {
   type Hands,
   isJudged,
   type ListedZone,
-  standingOf,
   strokeAt,
   type ZoneFigures,
   zonePercent,
@@ -45,21 +44,21 @@ export interface ZoneWords {
 
 function shotsBehind(t: Translate, { kind, shots, netErrors }: ListedZone): string {
   if (shots.keys.length === 0) return t('zones.shotsSkipped');
+  if (shots.keys.length > 2) return t('zoneList.noLeader');
   const leading = t(`zoneList.${kind}`, {
     shots: shots.keys.map((shot) => t(`shots.${shot}`)).join(t('summary.listJoin')),
     part: shots.keys.length > 1 ? t('zoneList.each', { part: shots.count }) : shots.count,
     of: shots.of,
   });
-  return netErrors === null ? leading : t('zoneList.netted', { shots: leading, part: netErrors });
+  return netErrors === null ? leading : t('zoneList.netted', { shots: leading, count: netErrors });
 }
 
 export function zoneWords(t: Translate, listed: ListedZone, hands: Hands): ZoneWords {
-  const { half, zone, figure, miss } = listed;
-  const standing = standingOf(figure);
+  const { half, zone, figure, miss, standing } = listed;
   return {
     name: zoneName(t, half, zone, hands),
     rate: half === 'attack' ? zoneRate(figure) : rateWithCount(figure),
-    standing: standing ? t(`others.${standing}`, { value: percent(figure.others!) }) : '',
+    standing: standing ? t(`others.${standing}`, { value: percent(figure.others ?? 0) }) : '',
     shots: joined(miss?.keys.length === 1 && t(`zoneList.mostly.${miss.keys[0]}`), shotsBehind(t, listed)),
   };
 }
@@ -83,7 +82,7 @@ export function findingWords(
   hands: Hands,
   opponent?: string | null,
 ): FindingWords {
-  const { topic, figure, format } = finding;
+  const { topic, figure, format, outweighedBy } = finding;
   const key =
     topic.kind === 'shot'
       ? topic.family
@@ -99,8 +98,16 @@ export function findingWords(
   const claim = t(`finding.claim.${key}`, { shots, court, zone, asPair, share: percentOf(figure) });
   return {
     mark: t(finding.isStrength ? 'finding.strength' : 'finding.weakness'),
-    title: t(`finding.title.${key}`, { shots: shots.toLowerCase(), court }),
+    title: t(`finding.title.${key}`, {
+      shots: shots.toLowerCase(),
+      row: topic.kind === 'from' && t(`zoneRow.${topic.row}`),
+    }),
     sentence: t('finding.sentence', {
+      caveat: outweighedBy
+        ? t(`finding.caveat.${finding.isStrength ? (topic.kind === 'zone' ? 'out' : 'lost') : 'won'}`, {
+            part: outweighedBy,
+          })
+        : '',
       claim,
       part: figure.count,
       of: figure.of,
