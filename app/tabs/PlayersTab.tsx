@@ -56,7 +56,7 @@ export function PlayersTab(): ReactElement {
   const tools = (
     <View className="-mt-2 flex-row flex-wrap items-center justify-between pb-1">
       {chip}
-      <View className="-mx-3 flex-row">
+      <View className="flex-row gap-1">
         <Button
           testID="team-table"
           look="link"

@@ -8,14 +8,14 @@ import { type Translate, useText } from '@/hooks/useText';
 import type { MemberLine } from '@/services/analysis/team';
 import { findingWords } from './analysis/wording';
 
-const CELL = 'w-[54px] text-right';
+const CELL = 'w-[54px] text-center';
 
 const headings = (t: Translate): string[] => [t('teams.record'), t('points.winners'), t('points.errors')];
 
 export function TeamHeadings(): ReactElement {
   const { t } = useText();
   return (
-    <View aria-hidden className="flex-row border-x border-transparent px-3 pb-1">
+    <View aria-hidden className="flex-row border-x border-transparent pb-1 pl-3 pr-1.5">
       <Text kind="tag" tone="soft" tight whole className="flex-1">
         {t('teams.player')}
       </Text>
@@ -46,7 +46,7 @@ export function MemberRow({ line, onPress }: { line: MemberLine; onPress: () => 
     <Tappable
       testID={`member-${playerId}`}
       aria-label={joined(nameOf(playerId), ...spoken, basis, words?.mark, words?.sentence)}
-      className="gap-0.5 rounded-xl border border-line bg-surface px-3 py-2.5"
+      className="gap-0.5 rounded-xl border border-line bg-surface py-2.5 pl-3 pr-1.5"
       onPress={onPress}
     >
       <View className="flex-row items-center">

@@ -5,6 +5,7 @@ import { SIDE_SHAPES } from '@/components/charts/shapes';
 import { Stepper } from '@/components/charts/Stepper';
 import { ReviewCourt } from '@/components/court/ReviewCourt';
 import { Card } from '@/components/layout/Card';
+import { useCardWidth } from '@/components/layout/Page';
 import { useNameOf } from '@/components/shared/names';
 import { joined, rallyEnding, scoreAfter, scoreLine, sideNames } from '@/components/shared/wording';
 import { Tappable } from '@/components/ui/Tappable';
@@ -23,11 +24,12 @@ interface Props {
   onOpen: (view: RallyView) => void;
 }
 
-const COURT_WIDTH = 240;
+const COURT_WIDTH = 288;
 
 export function ProgressionCard({ match, progression, onOpen }: Props): ReactElement {
   const { t } = useText();
   const nameOf = useNameOf();
+  const cardWidth = useCardWidth();
   const colors = useColors();
   const { played, views, steps, intervalAt } = progression;
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -116,7 +118,7 @@ export function ProgressionCard({ match, progression, onOpen }: Props): ReactEle
       </Stepper>
       {selected?.rally.landing && (
         <ReviewCourt
-          width={COURT_WIDTH}
+          width={Math.min(COURT_WIDTH, cardWidth)}
           format={match.format}
           label={caption ?? ''}
           selected={selected.rally}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Court } from '@/components/court/Court';
 import { Spots } from '@/components/court/Markers';
 import { courtAspect, projectCourt } from '@/components/court/projection';
+import { BADGES_WIDTH } from '@/components/court/ReviewCourt';
 import { useCardWidth } from '@/components/layout/Page';
 import { SideBadge } from '@/components/shared/SideBadge';
 import { Text } from '@/components/ui/Text';
@@ -24,7 +25,6 @@ interface Props {
   side: Side;
 }
 
-const BADGES_WIDTH = 48;
 const MAX_WIDTH = 300;
 
 export function GameSpots({ format, side, analysis: { views, sides } }: Props): ReactElement {
