@@ -1,4 +1,6 @@
-import { clubOf, matchOf, sampleClub, scripted, storedValues } from '@/testing/samples';
+import { changeSettings } from '@/services/settings';
+import { backupText, deviceWith, launch } from '@/testing/device';
+import { clubOf, matchOf, player, sampleClub, scripted, SLOT_PLAYERS, storedValues } from '@/testing/samples';
 import { expect, test } from './app';
 
 test('players: duplicates are blocked, search is forgiving, a team saves as it is typed, and text stays text', async ({
@@ -56,6 +58,8 @@ test('backup, delete all and restore give back equal data, even from full storag
   await app.open(sampleClub(2, 12));
   const before = await app.stored();
   await app.fillStorage();
+  await page.reload();
+  await expect(app.id('storage-full')).toContainText('100% full');
   const backup = await app.saveBackup();
   await app.tap('erase');
   await expect(app.id('dialog-confirm')).toBeDisabled();
@@ -69,9 +73,9 @@ test('backup, delete all and restore give back equal data, even from full storag
   await expect(app.id('backup-notice')).toContainText('cut short');
   await app.tap('dialog-confirm');
   await app.chooseBackup(Buffer.concat([Buffer.from('\uFEFF'), backup]));
-  await expect(app.id('restore-plan')).toContainText('12 matches and 40 players');
+  await expect(app.id('restore-plan')).toContainText(/Add 12 matches.*Add 40 players/s);
   await app.tap('restore-confirm');
-  await expect(app.id('toast')).toHaveText('Added 12 matches and 40 players');
+  await expect(app.id('toast')).toHaveText('Restored 12 matches');
   expect(await app.stored()).toEqual(before);
   await app.chooseBackup(backup);
   await expect(app.id('restore-plan')).toContainText('already has every match');
@@ -82,7 +86,7 @@ test('with damaged values the app opens, says so, and the rest works', async ({ 
     clubOf(...['sound', 'hurt', 'newer'].map((id) => scripted(matchOf('singles', { id }), 'AB*4'))),
   );
   values.set('rallies:hurt-g1', values.get('rallies:hurt-g1')!.slice(0, -9));
-  values.set('games:newer', '{"v":2}');
+  values.set('games:newer', '{"v":3}');
   values.set('settings', '[1]');
   await app.open(values);
   await expect(app.id('faults')).toContainText('The settings entry is damaged');
@@ -97,9 +101,55 @@ test('with damaged values the app opens, says so, and the rest works', async ({ 
   await expect(app.text('2 matches cannot be read')).toBeVisible();
   await expect(app.id('points-won')).toHaveText('5');
   await app.tap('back');
-  expect(JSON.parse((await app.saveBackup()).toString()).matches).toHaveLength(1);
-  await expect(app.id('backup-notice')).toContainText('2 matches cannot be read');
+  expect(JSON.parse((await app.saveBackup()).toString()).matches).toHaveLength(2);
+  await expect(app.id('left-out')).toContainText(/The settings entry.*Player A1.*Player A1/s);
   const after = await app.stored();
   for (const key of ['rallies:hurt-g1', 'games:newer', 'settings'])
     expect(after.get(key)).toBe(values.get(key));
+
+  await app.tap('left-out-repair', 'dialog-confirm');
+  await expect(app.id('toast')).toHaveText('Repaired. Check the marked match.');
+  await expect(app.id('faults')).toHaveCount(0);
+});
+
+test('with the match list gone, Repair brings the matches back and a backup gives them their players', async ({
+  app,
+}) => {
+  const values = await storedValues(clubOf(scripted(matchOf('singles', { id: 'lost' }), 'A*21', 'A*21')));
+  const good = Buffer.from(await backupText(launch(values)));
+  values.delete('matches');
+  await app.open(values);
+  await expect(app.id('faults')).toContainText('1 match is missing from the list');
+  await app.tap('repair', 'dialog-confirm');
+  await expect(app.id('match-lost')).toContainText('Unknown player');
+  await expect(app.id('faults')).toHaveCount(0);
+  await app.chooseBackup(good);
+  await expect(app.id('plan-repair')).toContainText(/Repair 1 match.*Player A1.*21–0, 21–0/s);
+  await app.tap('restore-confirm', 'tab-matches');
+  await expect(app.id('match-lost')).toContainText('Player A1');
+});
+
+test('restore shows its plan, asks what it cannot know, and does just that', async ({ app }) => {
+  const match = (id: string, script: string) => scripted(matchOf('singles', { id }), script);
+  const other = await deviceWith({
+    players: [...SLOT_PLAYERS, player('twin', 'Player A1', 'North')],
+    matches: [match('further', 'A*3 B*4'), match('differs', 'B*2')],
+  });
+  await changeSettings(other.repository, { language: 'ja' });
+  await app.open(clubOf(match('further', 'A*3 B*2'), match('differs', 'A*2')));
+  await app.chooseBackup(Buffer.from(await backupText(other.repository)));
+  await expect(app.id('plan-update')).toContainText('3–2 → 3–4');
+  await expect(app.id('plan-ask')).toContainText(/This device.*2–0.*The file.*0–2/s);
+  for (const id of ['different-people-twin', 'keep-device-differs', 'keep-settings'])
+    await expect(app.id(id)).toBeChecked();
+  await app.tap('same-person-twin', 'keep-file-differs');
+  await expect(app.id('plan-players-joined')).toContainText('Merge 1 player');
+  await app.tap('restore-confirm');
+  await expect(app.id('toast')).toHaveText('Restored 2 matches');
+
+  await expect(app.id('last-backup')).toContainText('No backup');
+  const { players, games } = JSON.parse((await app.saveBackup()).toString());
+  expect(players).toMatchObject([{ id: 'A1', team: '', formerIds: ['twin'] }, {}, {}, {}]);
+  expect(games).toMatchObject([{ scoreB: 4 }, { scoreB: 2 }]);
+  await expect(app.id('last-backup')).toContainText('Last backup');
 });

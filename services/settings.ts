@@ -10,6 +10,10 @@ export const changeSettings = (repository: Repository, change: Partial<Settings>
     settings.put({ ...((await settings.get()) ?? DEFAULT_SETTINGS), ...change }),
   );
 
+/** The backup is saved by now, so a full or damaged store must not make it look failed. */
+export const recordBackup = (repository: Repository, lastBackupAt: string): Promise<void> =>
+  quietly(changeSettings(repository, { lastBackupAt }));
+
 export const eraseEverything = (repository: Repository): Promise<void> =>
   repository.write((tables) => tables.eraseAll());
 

@@ -28,7 +28,7 @@ export function faultyStore(values: Map<string, string>, trouble?: Trouble) {
   return { store: faulty, written };
 }
 
-const sizeOf = (values: Map<string, string>) =>
+export const sizeOf = (values: Map<string, string>) =>
   [...values].reduce((sum, [key, value]) => sum + key.length + value.length, 0);
 
 /** A store with room for `spare` more characters. */

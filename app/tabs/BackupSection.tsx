@@ -1,20 +1,40 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Page';
-import { ProgressDialog } from '@/components/shared/ProgressDialog';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
+import { useLibrary } from '@/hooks/reads';
 import { useBackup } from '@/hooks/useBackup';
 import { useText } from '@/hooks/useText';
+import { localDay } from '@/services/rules/days';
+import { LeftOutDialog } from '../backup/LeftOutDialog';
+import { RestoreDialog } from '../backup/RestoreDialog';
+import { TaskDialog } from '../backup/TaskDialog';
+import { useRepair } from '../backup/useRepair';
+import { useDestination } from '../sharing/useDestination';
 
 export function BackupSection(): ReactElement {
-  const { t } = useText();
-  const { step, save, pick, restore, dismiss } = useBackup();
+  const { t, day } = useText();
+  const { task, outcome, save, pick, restore, dismiss } = useBackup();
+  const destination = useDestination();
+  const repair = useRepair();
+  const { lastBackupAt } = useLibrary().settings;
+  const last = lastBackupAt && new Date(lastBackupAt);
   return (
     <Section title={t('backup.title')}>
       <Card note={t('backup.hint')}>
-        <Button testID="save-backup" icon="save-alt" label={t('backup.save')} onPress={save} />
+        <Text testID="last-backup" kind="secondary" tone="soft">
+          {last
+            ? t('backup.last', { day: day(localDay(last)), time: lightFormat(last, 'HH:mm') })
+            : t('backup.never')}
+        </Text>
+        <Button
+          testID="save-backup"
+          icon="save-alt"
+          label={t('backup.save')}
+          onPress={() => destination.ask(save)}
+        />
         <Button
           testID="restore-backup"
           icon="restore"
@@ -23,39 +43,26 @@ export function BackupSection(): ReactElement {
           onPress={pick}
         />
       </Card>
-      {step?.kind === 'working' && (
-        <ProgressDialog title={t(`backup.${step.task}`)} shareDone={step.shareDone} />
-      )}
-      {step?.kind === 'confirm' && (
-        <Dialog
-          title={t('backup.confirmTitle')}
-          onDismiss={dismiss}
-          action={{
-            testID: 'restore-confirm',
-            label: t('backup.restore'),
-            onPress: () => restore(step.plan),
-          }}
-        >
-          <Text testID="restore-plan">
-            {step.plan.matches + step.plan.players === 0
-              ? t('backup.nothingNew')
-              : t('backup.willAdd', {
-                  matches: t('count.matches', { count: step.plan.matches }),
-                  players: t('count.players', { count: step.plan.players }),
-                })}
-          </Text>
-        </Dialog>
-      )}
-      {step?.kind === 'notice' && (
-        <Dialog
-          title={step.title}
-          onDismiss={dismiss}
-          secondary={null}
-          action={{ label: t('common.close'), onPress: dismiss }}
-        >
-          <Text testID="backup-notice">{step.message}</Text>
-        </Dialog>
-      )}
+      {destination.dialog}
+      {repair.dialog}
+      <TaskDialog task={task} />
+      {outcome &&
+        ('leftOut' in outcome ? (
+          <LeftOutDialog
+            leftOut={outcome.leftOut}
+            onRepair={() => {
+              dismiss();
+              repair.button.onPress();
+            }}
+            onDismiss={dismiss}
+          />
+        ) : (
+          <RestoreDialog
+            comparison={outcome.comparison}
+            onConfirm={(answers) => restore(outcome.comparison, answers)}
+            onDismiss={dismiss}
+          />
+        ))}
     </Section>
   );
 }

@@ -1,8 +1,16 @@
+import { latestOf } from '../rules/days';
+import { DEFAULT_SETTINGS, type Match, type MatchFacts } from '../rules/model';
 import { Refusal } from '../rules/refusal';
-import type { Progress, Repository, Tables } from '../storage/repository-types';
-import { quietly } from '../storage/values';
-import { type Additions, additionsFrom } from './merge';
-import { type Backup, readBackup } from './reader';
+import { type Substitute, withPlayers } from '../rules/substitution';
+import { upsert } from '../storage/lists';
+import type { Progress, Repository } from '../storage/repository-types';
+import type { Rewrite } from '../storage/rewrite';
+import { gamesKey, MATCHES_KEY, PLAYERS_KEY, ralliesKey, type Texts } from '../storage/store';
+import { type Survey, surveyOf } from '../storage/survey';
+import { BadFile } from './bad-file';
+import { aboutMatch } from './naming';
+import { type Answers, type Comparison, type MatchStep, planRestore } from './plan';
+import { readBackup } from './reader';
 import { MAX_BACKUP_BYTES } from './schema';
 
 export interface BackupSource {
@@ -10,50 +18,88 @@ export interface BackupSource {
   bytes(): Promise<Uint8Array>;
 }
 
-export interface RestoreCounts {
-  players: number;
-  matches: number;
-}
-
-export interface RestorePlan extends RestoreCounts {
-  backup: Backup;
-}
-
-const missingFrom = async ({ players, matches }: Tables, backup: Backup): Promise<Additions> =>
-  additionsFrom(backup, await players.list(), await matches.list());
-
-const countsOf = ({ players, matches }: Additions): RestoreCounts => ({
-  players: players.length,
-  matches: matches.length,
-});
-
-/** Checks the whole file and says what a restore would add. Writes nothing. */
-export async function planRestore(
+/** Checks the whole file and reads the device. Writes nothing. */
+export async function compareBackup(
   repository: Repository,
   file: BackupSource,
   onProgress: Progress,
-): Promise<RestorePlan> {
-  if (file.size > MAX_BACKUP_BYTES) throw new Refusal('fileTooLarge');
-  const reading = readBackup(await file.bytes());
-  let step = reading.next();
-  for (; !step.done; step = reading.next()) await onProgress(step.value);
-  const backup = step.value;
-  return { backup, ...countsOf(await repository.read((tables) => missingFrom(tables, backup))) };
+): Promise<Comparison> {
+  if (file.size > MAX_BACKUP_BYTES) throw new BadFile('fileTooLarge');
+  const backup = await readBackup(await file.bytes(), (share) => onProgress(share * 0.8));
+  const texts = await repository.read((tables) => tables.texts());
+  const device = await surveyOf(texts, (share) => onProgress(0.8 + share * 0.2));
+  for (const subject of [PLAYERS_KEY, MATCHES_KEY] as const)
+    if (device.listFaults.get(subject) === 'newerData') throw new Refusal('newerData', { subject });
+  backup.matches.forEach(({ match, games }, at) => {
+    if (games.some(({ id }) => (device.gameOwners.get(id) ?? match.id) !== match.id))
+      throw new BadFile('repeatedId', { place: `matches[${at}]`, about: aboutMatch(match, backup.players) });
+  });
+  return { backup, device };
 }
 
+function matchesRewrite(device: Survey, steps: readonly MatchStep[], idOf: Substitute): Rewrite {
+  const rows: Match[] = [];
+  const contents: MatchFacts[] = [];
+  const damagedKeys: string[] = [...device.listFaults.keys()];
+  const droppedGames: string[] = [];
+  for (const { action, filed, own } of steps) {
+    if (action === 'repair') {
+      rows.push(filed.match);
+      if (filed.hasNewPlay) contents.push(filed);
+      damagedKeys.push(...filed.damagedKeys);
+      continue;
+    }
+    rows.push({ ...filed.match, takenBackAt: latestOf(filed.match.takenBackAt, own?.match.takenBackAt) });
+    contents.push(filed);
+    const gameIds = filed.games.map(({ id }) => id);
+    if (own) droppedGames.push(...own.games.map(({ id }) => id).filter((id) => !gameIds.includes(id)));
+    // Keys that were left without their match are in the way.
+    else
+      damagedKeys.push(
+        ...[gamesKey(filed.match.id), ...gameIds.map(ralliesKey)].filter((key) => device.texts.has(key)),
+      );
+  }
+  return {
+    matches: upsert(
+      device.listed.map((match) => withPlayers(match, idOf)),
+      rows,
+    ),
+    contents,
+    damagedKeys,
+    droppedGames,
+  };
+}
+
+const isUnchanged = (before: Texts, now: Texts): boolean =>
+  before.size === now.size && [...before].every(([key, raw]) => now.get(key) === raw);
+
+/** Does what the plan for these answers shows, all or nothing. Gives the number of matches written. */
 export const restoreBackup = (
   repository: Repository,
-  backup: Backup,
+  comparison: Comparison,
+  answers: Answers,
   onProgress: Progress,
-): Promise<RestoreCounts> =>
+): Promise<number> =>
   repository.write(
-    async (tables) => {
-      const additions = await missingFrom(tables, backup);
-      const hasSettings = (await tables.settings.get()) !== undefined;
-      await tables.records.add(additions);
-      await onProgress(1);
-      if (backup.settings && !hasSettings) await quietly(tables.settings.put(backup.settings));
-      return countsOf(additions);
+    async ({ texts, rewrite }) => {
+      const { device } = comparison;
+      if (!isUnchanged(device.texts, await texts())) throw new Refusal('dataChanged');
+      const { players, matches, settings } = planRestore(comparison, answers.samePerson);
+      const steps = matches.filter(({ action, filed }) =>
+        action === 'ask'
+          ? answers.fromFile.includes(filed.match.id)
+          : action !== 'leave' && action !== 'newerData',
+      );
+      const takesSettings = answers.takesSettings && Object.keys(settings).length > 0;
+      await rewrite(
+        {
+          ...matchesRewrite(device, steps, players.idOf),
+          players: players.everyone,
+          settings: takesSettings ? { ...(device.settings ?? DEFAULT_SETTINGS), ...settings } : undefined,
+        },
+        onProgress,
+      );
+      return steps.length;
     },
     { isLong: true },
   );

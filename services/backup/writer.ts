@@ -1,12 +1,24 @@
-import type { MatchRecord, Player, Rally } from '../rules/model';
-import { everyoneIn } from '../rules/sides';
+import { isoTime } from '../rules/days';
+import type { Match, MatchRecord, Rally } from '../rules/model';
+import { replayMatch } from '../rules/replay';
 import type { Progress, Repository } from '../storage/repository-types';
-import { BACKUP_APP, BACKUP_VERSION, MAX_BACKUP_BYTES } from './schema';
+import { gamesKey, LIST_KEYS, type ListKey, PLAYERS_KEY, ralliesKey } from '../storage/store';
+import { isDamaged, strayGameIds, type Survey, surveyOf } from '../storage/survey';
+import { BACKUP_APP, MAX_BACKUP_BYTES, SHARED_SETTINGS } from './schema';
+import { BACKUP_VERSION } from './upgrades';
+
+/** What could not be read in full. The file holds the readable part, and the rest as raw text. */
+export interface LeftOut {
+  lists: ListKey[];
+  matches: Match[];
+  /** Games whose match is gone. */
+  strayGames: number;
+}
 
 export interface BackupFiles {
   /** One file, unless it would be too large to restore: then several, each a backup of its own. */
   texts: string[];
-  unreadableMatches: number;
+  leftOut: LeftOut | null;
 }
 
 interface MatchText {
@@ -15,13 +27,12 @@ interface MatchText {
   rallies: string;
 }
 
-const MATCHES_PER_STEP = 25;
 const SEPARATOR = ',\n';
 
 const elements = (items: readonly unknown[]): string => JSON.stringify(items).slice(1, -1);
 const byteLength = (text: string): number => new TextEncoder().encode(text).length;
 
-const filed = (rally: Rally): object => ({ ...rally, createdAt: new Date(rally.createdAt).toISOString() });
+const filed = (rally: Rally): object => ({ ...rally, createdAt: isoTime(rally.createdAt) });
 
 const textOf = ({ match, games }: MatchRecord): MatchText => ({
   match: JSON.stringify(match),
@@ -54,46 +65,47 @@ function filesWithin(maxBytes: number, header: object, matches: readonly MatchTe
   return files.map((file) => fileText(header, file));
 }
 
-/** Keeps a match restorable when the entry of one of its players is unreadable. */
-const standIn = (id: string, createdAt: string): Player => ({
-  id,
-  name: `? ${id.slice(0, 8)}`,
-  team: '',
-  hand: null,
-  formerIds: [],
-  createdAt,
-  updatedAt: createdAt,
-});
+/** Every stored value that the entities do not hold in full. */
+function unreadableIn({ texts, matches, listFaults }: Survey): Map<string, string> {
+  const unreadable = new Map(texts);
+  for (const key of LIST_KEYS) if (!listFaults.has(key)) unreadable.delete(key);
+  for (const { match, games, damagedKeys } of matches)
+    for (const key of [gamesKey(match.id), ...games.map(({ id }) => ralliesKey(id))])
+      if (!damagedKeys.includes(key)) unreadable.delete(key);
+  return unreadable;
+}
 
-export const writeBackup = (
+function leftOutOf(survey: Survey): LeftOut | null {
+  const { matches, newer, listFaults, lostPlayers } = survey;
+  const leftOut: LeftOut = {
+    lists: LIST_KEYS.filter((key) => listFaults.has(key) || (key === PLAYERS_KEY && lostPlayers > 0)),
+    matches: [...matches.filter(isDamaged).map(({ match }) => match), ...newer],
+    strayGames: strayGameIds(survey).length,
+  };
+  return leftOut.lists.length + leftOut.matches.length + leftOut.strayGames ? leftOut : null;
+}
+
+export async function writeBackup(
   repository: Repository,
   onProgress: Progress,
   maxBytes = MAX_BACKUP_BYTES,
-): Promise<BackupFiles> =>
-  repository.read(async (tables) => {
-    const players = new Map((await tables.players.list()).map((player) => [player.id, player]));
-    const matches = await tables.matches.list();
-    const unreadable = Object.fromEntries(
-      (await tables.faults()).map(({ key, raw }): [string, string | null] => [key, raw]),
-    );
-    const texts: MatchText[] = [];
-    for (let at = 0; at < matches.length; at += MATCHES_PER_STEP) {
-      const loaded = await tables.records.list(matches.slice(at, at + MATCHES_PER_STEP));
-      for (const record of loaded.records) {
-        texts.push(textOf(record));
-        for (const id of everyoneIn(record.match))
-          if (!players.has(id)) players.set(id, standIn(id, record.match.createdAt));
-      }
-      for (const { match, raw } of loaded.unreadable)
-        Object.assign(unreadable, raw, { [`match:${match.id}`]: JSON.stringify(match) });
-      await onProgress(at / matches.length);
-    }
-    const header = {
-      app: BACKUP_APP,
-      version: BACKUP_VERSION,
-      settings: await tables.settings.get(),
-      unreadable: Object.keys(unreadable).length ? unreadable : undefined,
-      players: [...players.values()],
-    };
-    return { texts: filesWithin(maxBytes, header, texts), unreadableMatches: matches.length - texts.length };
-  });
+): Promise<BackupFiles> {
+  const survey = await surveyOf(await repository.read((tables) => tables.texts()), (share) =>
+    onProgress(share / 2),
+  );
+  const { players, matches, settings } = survey;
+  const texts: MatchText[] = [];
+  for (const { match, games } of matches) {
+    texts.push(textOf(replayMatch(match, games)));
+    await onProgress((1 + texts.length / matches.length) / 2);
+  }
+  const unreadable = unreadableIn(survey);
+  const header = {
+    app: BACKUP_APP,
+    version: BACKUP_VERSION,
+    settings: settings && Object.fromEntries(SHARED_SETTINGS.map((name) => [name, settings[name]])),
+    unreadable: unreadable.size ? Object.fromEntries(unreadable) : undefined,
+    players,
+  };
+  return { texts: filesWithin(maxBytes, header, texts), leftOut: leftOutOf(survey) };
+}

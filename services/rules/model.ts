@@ -95,6 +95,9 @@ export interface Match extends Lineup, ScoringSystem {
   updatedAt: string;
 }
 
+/** Whether the match was ended or abandoned by hand. */
+export const isStopped = ({ ending, status }: Match): boolean => ending !== null || status === 'abandoned';
+
 export interface Opening {
   firstServerId: string;
   firstReceiverId: string;

@@ -20,21 +20,9 @@ export type RefusalCode =
   | 'unknownPlayer'
   | 'gone'
   | 'changedElsewhere'
+  | 'dataChanged'
   | 'damaged'
-  | 'newerData'
-  | 'fileTooLarge'
-  | 'fileNotText'
-  | 'fileCutShort'
-  | 'fileDamaged'
-  | 'notBackup'
-  | 'newerBackup'
-  | 'badValue'
-  | 'missingValue'
-  | 'repeatedId'
-  | 'unknownParent'
-  | 'badGames'
-  | 'repeatedSeq'
-  | 'badCall';
+  | 'newerData';
 
 export interface RefusalDetail {
   /** Where in a backup file the cause lies, such as `rallies[12].shotType`. */
@@ -51,7 +39,7 @@ export class Refusal extends Error {
     readonly code: RefusalCode,
     readonly detail: RefusalDetail = {},
   ) {
-    super(detail.place ? `${code} at ${detail.place}` : code);
+    super(code);
   }
 }
 

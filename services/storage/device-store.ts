@@ -1,14 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { peers } from './peers';
-import type { KeyValueStore } from './store';
+import { QUOTA } from './quota';
+import { type KeyValueStore, MATCHES_KEY } from './store';
 
 // Android accepts a larger value, but cannot read it back through its 2 MB cursor window.
 const MAX_VALUE_BYTES = 2_000_000;
 const MAX_BYTES_PER_UNIT = 3;
 
+const byteLength = (value: string): number => new TextEncoder().encode(value).length;
+
 const isTooLarge = (value: string): boolean =>
-  value.length * MAX_BYTES_PER_UNIT > MAX_VALUE_BYTES &&
-  new TextEncoder().encode(value).length > MAX_VALUE_BYTES;
+  value.length * MAX_BYTES_PER_UNIT > MAX_VALUE_BYTES && byteLength(value) > MAX_VALUE_BYTES;
+
+/** The nearer of two limits: the whole store's, and the match list's, which is one value. */
+async function shareUsed(): Promise<number> {
+  const listShare = byteLength((await AsyncStorage.getItem(MATCHES_KEY)) ?? '') / MAX_VALUE_BYTES;
+  const keys = QUOTA === Infinity ? [] : await AsyncStorage.getAllKeys();
+  const values = await deviceStore.getMany(keys);
+  const used = keys.reduce((sum, key, at) => sum + key.length + (values[at]?.length ?? 0), 0);
+  return Math.max(listShare, used / QUOTA);
+}
 
 export const deviceStore: KeyValueStore = {
   get: (key) => AsyncStorage.getItem(key),
@@ -23,5 +34,6 @@ export const deviceStore: KeyValueStore = {
   },
   remove: (key) => AsyncStorage.removeItem(key),
   keys: () => AsyncStorage.getAllKeys(),
+  shareUsed,
   peers,
 };

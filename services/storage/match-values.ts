@@ -9,7 +9,6 @@ import type { Values } from './values';
 export interface UnreadableMatch {
   match: Match;
   fault: Fault;
-  raw: Record<string, string | null>;
 }
 
 /** The `games:` and `rallies:` keys of matches. Each write carries the match's `takenBackAt`. */
@@ -61,16 +60,9 @@ export function matchValues(values: Values): MatchValues {
         const headers = gameLists[at].items;
         const rallyLists = headers.map(({ id }) => ralliesOf(match, id, rallyRaws[taken++]));
         const lists = [gameLists[at], ...rallyLists];
-        const fault = lists.find((list) => list.fault)?.fault;
-        if (fault)
-          return {
-            match,
-            fault,
-            raw: Object.fromEntries([
-              [gamesKey(match.id), gameRaws[at]],
-              ...headers.map(({ id }, game) => [ralliesKey(id), rallyRaws[taken - headers.length + game]]),
-            ]),
-          };
+        const faults = lists.map(({ fault }) => fault);
+        if (faults.some(Boolean))
+          return { match, fault: faults.includes('newerData') ? 'newerData' : 'damaged' };
         const games = headers.map((header, game) => ({ ...header, rallies: rallyLists[game].items }));
         return { match: withStamp(match, lists), games };
       });

@@ -14,7 +14,9 @@ channel.postMessage('hello');
 
 export const peers: Peers = {
   // Waiting for the lock costs a frame, so a tab that is alone takes it only for a long task.
-  exclusive: async (task, isLong) => (hasMetPeer || isLong ? navigator.locks.request(NAME, task) : task()),
+  // Over plain HTTP there are no locks. A write still reads its values again first.
+  exclusive: async (task, isLong) =>
+    (hasMetPeer || isLong) && navigator.locks ? navigator.locks.request(NAME, task) : task(),
   watch(listener) {
     // A page that comes back from the browser's history cache has missed the storage events.
     const onShow = (event: PageTransitionEvent): void => void (event.persisted && listener());

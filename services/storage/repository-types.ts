@@ -12,7 +12,7 @@ import type { Fault } from './envelope';
 import type { GameHeader } from './game-rows';
 import type { UnreadableMatch } from './match-values';
 import type { Rewrite } from './rewrite';
-import type { ListKey } from './store';
+import type { ListKey, Texts } from './store';
 
 export interface GameRef {
   matchId: string;
@@ -29,7 +29,6 @@ export interface Collection<T> {
 export interface ListFault {
   key: ListKey;
   fault: Fault;
-  raw: string | null;
 }
 
 export type Progress = (shareDone: number) => Promise<void>;
@@ -69,6 +68,11 @@ export interface Tables {
   };
   rewrite(change: Rewrite, onProgress?: Progress): Promise<void>;
   faults(): Promise<ListFault[]>;
+  /** How many matches have games but no row in the list. */
+  countLostMatches(): Promise<number>;
+  /** Every stored value, as it is. */
+  texts(): Promise<Texts>;
+  /** Removes what a cut-off change left behind. */
   sweep(): Promise<void>;
   eraseAll(): Promise<void>;
 }
@@ -78,6 +82,8 @@ export interface Repository {
   read<T>(task: (tables: Tables) => Promise<T>): Promise<T>;
   /** `isLong` is for a task that pauses to show progress, during which another tab may open. */
   write<T>(task: (tables: Tables) => Promise<T>, options?: { isLong: boolean }): Promise<T>;
+  /** How full the store is, from 0 to 1. */
+  shareUsed(): Promise<number>;
   /** Calls `listener` when another browser tab has written. Returns the way to stop. */
   watch(listener: () => void): () => void;
 }

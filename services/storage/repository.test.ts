@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
+import { launch } from '@/testing/device';
+import { faultyStore } from '@/testing/faulty-store';
 import { seeded } from '@/testing/random';
 import {
   clubOf,
@@ -13,6 +15,7 @@ import {
   storedValues,
   WHEN,
 } from '@/testing/samples';
+import { checkStorage } from '../repair';
 import { DEFAULT_SETTINGS } from '../rules/model';
 import { deviceStore } from './device-store';
 import { memoryStore } from './memory-store';
@@ -22,6 +25,8 @@ import { expandId, shortenId } from './short-id';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+jest.mock('./quota', () => ({ QUOTA: 1000 }));
 
 describe.each([
   ['memory', () => memoryStore()],
@@ -125,6 +130,56 @@ describe.each([
 
 test('a value that Android could not read back is not written', async () => {
   await expect(deviceStore.set('matches', 'あ'.repeat(700_000))).rejects.toThrow('too large');
+});
+
+test('the store says how full it is, and the app warns from 80%', async () => {
+  await AsyncStorage.clear();
+  const percentWith = async (length) => {
+    await deviceStore.set('other', 'x'.repeat(length - 'other'.length));
+    return (await checkStorage(createRepository(deviceStore))).percentFull;
+  };
+  expect([await percentWith(799), await percentWith(800)]).toEqual([null, 80]);
+});
+
+describe('one write', () => {
+  const ref = { matchId: 'match', gameId: 'match-g2' };
+  const opening =
+    (firstServerId, firstReceiverId) =>
+    ({ games }) =>
+      games.put('match', { id: 'match-g1', firstServerId, firstReceiverId });
+
+  test.each([
+    [
+      'corrects the first server',
+      'matches',
+      opening('B2', 'A1'),
+      { games: [{ game: { firstServerId: 'B2', firstReceiverId: 'A1' } }, {}] },
+    ],
+    [
+      'corrects the first receiver',
+      'games:match',
+      opening('A1', 'B2'),
+      { games: [{ game: { firstReceiverId: 'B2' } }, {}] },
+    ],
+    [
+      'corrects the best-of, and keeps every game',
+      'matches',
+      ({ matches }) => matches.put(matchOf('doubles', { bestOf: 1 })),
+      { match: { winnerSide: 'A' }, games: [{ isCounted: true }, { isCounted: false }] },
+    ],
+    [
+      'takes back a rally and stamps the time',
+      'rallies:match-g2',
+      ({ rallies }) => rallies.remove(ref, 'match-g2-r2'),
+      { match: { takenBackAt: expect.any(String) } },
+    ],
+  ])('%s', async (_, key, change, expected) => {
+    const values = await storedValues(clubOf(scripted(matchOf('doubles'), 'A*21', 'A B')));
+    const { store, written } = faultyStore(values);
+    await createRepository(store).write(change);
+    expect(written).toEqual([key]);
+    expect(await launch(values).read(({ records }) => records.get('match'))).toMatchObject(expected);
+  });
 });
 
 test('any id survives shortening', () => {

@@ -2,6 +2,7 @@ import { withoutRally, withRallies, withRally } from '../rules/corrections';
 import { isoTime, latestOf } from '../rules/days';
 import {
   type GameFacts,
+  isStopped,
   type Match,
   type MatchFacts,
   type MatchRecord,
@@ -18,9 +19,9 @@ import { matchValues } from './match-values';
 import type { Collection, GameRef, ListFault, Repository, Tables } from './repository-types';
 import { rewrite } from './rewrite';
 import { type StagedValues, stagedValues } from './staging';
-import { gamesKey, type KeyValueStore, LIST_KEYS, ralliesKey } from './store';
-import { sweep } from './unlisted';
-import { guardedValues, quietly } from './values';
+import { BEFORE_PREFIX, gamesKey, isAppKey, type KeyValueStore, LIST_KEYS, ralliesKey } from './store';
+import { countLostMatches } from './unlisted';
+import { guardedValues, quietly, textsOf } from './values';
 
 function collection<T extends { id: string }>(stored: StoredList<T>): Collection<T> {
   const list = async (): Promise<T[]> => (await stored.read()).items;
@@ -45,8 +46,6 @@ function withFinishTime({ match, games }: MatchRecord): Match {
   if (!last || match.status !== 'completed') return match;
   return { ...match, updatedAt: latestOf(match.updatedAt, isoTime(last.createdAt))! };
 }
-
-const isStopped = ({ ending, status }: Match): boolean => ending !== null || status === 'abandoned';
 
 function createTables(values: StagedValues): Tables {
   const lists = storedLists(values);
@@ -135,17 +134,12 @@ function createTables(values: StagedValues): Tables {
   }
 
   const add: Tables['records']['add'] = async ({ players, matches: added }) => {
-    const list = upsert(
-      await matches.list(),
-      added.map(({ match, games }) => replayMatch(match, games).match),
-    );
-    if (players.length || added.some(({ games }) => games.some(({ rallies }) => rallies.length))) {
-      const everyone = players.length ? upsert((await lists.players.read()).items, players) : undefined;
-      return rewrite(values, lists, { players: everyone, matches: list, contents: added });
-    }
-    // Games without rallies hold nothing, so they need no staging: left unlisted, they are swept.
-    for (const { match, games } of added) await contents.writeGames(match, games);
-    await lists.matches.write(list);
+    const rows = added.map(({ match, games }) => replayMatch(match, games).match);
+    await rewrite(values, lists, {
+      players: players.length ? upsert((await lists.players.read()).items, players) : undefined,
+      matches: rows.length ? upsert(await matches.list(), rows) : undefined,
+      contents: added,
+    });
   };
 
   async function getRecord(matchId: string): Promise<MatchRecord> {
@@ -200,11 +194,17 @@ function createTables(values: StagedValues): Tables {
       const found: ListFault[] = [];
       for (const key of LIST_KEYS) {
         const { fault } = await lists[key].read();
-        if (fault) found.push({ key, fault, raw: await values.get(key) });
+        if (fault) found.push({ key, fault });
       }
       return found;
     },
-    sweep: () => sweep(values, lists),
+    countLostMatches: async () => countLostMatches(values, await lists.matches.read()),
+    texts: async () =>
+      textsOf(
+        values,
+        (await values.keys()).filter((key) => isAppKey(key) && !key.startsWith(BEFORE_PREFIX)),
+      ),
+    sweep: values.removeCopies,
     eraseAll: values.eraseAll,
   };
 }
@@ -229,6 +229,7 @@ export function createRepository(store: KeyValueStore): Repository {
       };
       return enqueue(() => store.peers?.exclusive(run, isLong) ?? run());
     },
+    shareUsed: async () => (await store.shareUsed?.()) ?? 0,
     watch: (listener) => store.peers?.watch(listener) ?? (() => {}),
   };
 }

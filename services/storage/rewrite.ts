@@ -1,7 +1,7 @@
 import type { Match, MatchFacts, Player, Settings } from '../rules/model';
 import { refuseIf } from '../rules/refusal';
 import { pack } from './envelope';
-import { packGames, unpackGameRows } from './game-rows';
+import { packGames } from './game-rows';
 import type { Lists } from './lists';
 import { packRallies } from './rally-rows';
 import type { Progress } from './repository-types';
@@ -18,6 +18,8 @@ export interface Rewrite {
   settings?: Settings;
   /** Matches whose games and rallies are replaced. */
   contents?: readonly MatchFacts[];
+  /** The ids of games that no match has any more. */
+  droppedGames?: readonly string[];
   /** Keys whose present text is kept aside, if it is replaced. */
   damagedKeys?: readonly string[];
 }
@@ -26,7 +28,6 @@ async function contentsBatch(values: StagedValues, contents: readonly MatchFacts
   const writes: Batch['writes'] = new Map();
   const added = new Map<string, string[]>();
   const olds = await values.getMany(contents.map(({ match }) => gamesKey(match.id)));
-  for (const old of olds) for (const [id] of unpackGameRows(old).items) writes.set(ralliesKey(id), null);
   contents.forEach(({ match, games }, at) => {
     writes.set(gamesKey(match.id), packGames(match, games, null));
     for (const { id, rallies } of games)
@@ -50,15 +51,17 @@ export async function rewrite(
   change: Rewrite,
   onProgress?: Progress,
 ): Promise<void> {
-  const { players, matches, settings, contents = [], damagedKeys = [] } = change;
+  const { players, matches, settings, contents = [], droppedGames = [], damagedKeys = [] } = change;
   const batch = await contentsBatch(values, contents);
   const { writes } = batch;
+  for (const id of droppedGames) writes.set(ralliesKey(id), null);
   if (players) writes.set(PLAYERS_KEY, pack(players.map(playerCodec.encode)));
   if (matches) writes.set(MATCHES_KEY, pack(matches.map(matchCodec.encode)));
   if (settings) writes.set(SETTINGS_KEY, pack([settingsCodec.encode(settings)]));
-  for (const key of LIST_KEYS)
-    if (writes.has(key) && !damagedKeys.includes(key))
-      refuseIf((await lists[key].read()).fault, { subject: key });
+  for (const key of LIST_KEYS.filter((each) => writes.has(each))) {
+    const { fault } = await lists[key].read();
+    refuseIf(fault === 'damaged' && damagedKeys.includes(key) ? null : fault, { subject: key });
+  }
   for (const key of damagedKeys) {
     const raw = await values.get(key);
     if (raw !== null && writes.has(key) && writes.get(key) !== raw)

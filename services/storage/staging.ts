@@ -98,6 +98,8 @@ export function stagedValues(values: Values): StagedValues {
       else replaced.set(key, olds[at]);
     });
     const order = [...replaced.keys(), ...fresh];
+    const newList = writes.get(MATCHES_KEY) ?? list;
+    if (order.length === 1 && newList === list) return values.set(order[0], writes.get(order[0]) ?? null);
     try {
       for (const [key, old] of replaced) await values.set(BEFORE_PREFIX + key, old);
       if (order.length)
@@ -109,7 +111,7 @@ export function stagedValues(values: Values): StagedValues {
         await values.set(key, writes.get(key) ?? null);
         await onProgress?.(at / order.length);
       }
-      await values.set(MATCHES_KEY, writes.get(MATCHES_KEY) ?? list);
+      await values.set(MATCHES_KEY, newList);
     } finally {
       await quietly(settle().then(removeCopies));
     }

@@ -6,6 +6,8 @@ export interface KeyValueStore {
   set(key: string, value: string): Promise<void>;
   remove(key: string): Promise<void>;
   keys(): Promise<readonly string[]>;
+  /** How full the store is, from 0 to 1. Absent where it has no limit. */
+  shareUsed?(): Promise<number>;
   /** Present where other running copies of the app use the same store, as browser tabs do. */
   peers?: Peers;
 }
@@ -16,6 +18,9 @@ export interface Peers {
   /** Calls `listener` when a peer has written. Returns the way to stop. */
   watch(listener: () => void): () => void;
 }
+
+/** Stored values by key. */
+export type Texts = ReadonlyMap<string, string>;
 
 export const PLAYERS_KEY = 'players';
 export const MATCHES_KEY = 'matches';

@@ -1,33 +1,31 @@
+import type { Match } from '../rules/model';
+import type { Unpacked } from './envelope';
 import { unpackGameRows } from './game-rows';
-import type { Lists } from './lists';
-import type { StagedValues } from './staging';
-import { GAMES_PREFIX, gamesKey, MATCHES_KEY, ralliesKey } from './store';
-import type { Values } from './values';
+import { playedGameIds } from './salvage';
+import { isId } from './short-id';
+import { GAMES_PREFIX, gamesKey, type Texts } from './store';
+import { textsOf, type Values } from './values';
 
-interface Unlisted {
-  /** Matches whose row is lost. */
-  lost: string[];
-  /** Matches without a rally, as a cut-off start leaves them. */
-  empty: string[];
+function unlistedKeys(keys: Iterable<string>, listed: readonly Match[]): string[] {
+  const listedKeys = new Set(listed.map(({ id }) => gamesKey(id)));
+  return [...keys].filter((key) => key.startsWith(GAMES_PREFIX) && !listedKeys.has(key)).sort();
 }
 
-/** The ids of the matches that have games, but no readable row in the list. */
-export async function unlistedMatches(values: Values, lists: Lists): Promise<Unlisted> {
-  const listed = new Set((await lists.matches.read()).items.map(({ id }) => gamesKey(id)));
-  const keys = new Set(await values.keys());
-  const unlisted = [...keys].filter((key) => key.startsWith(GAMES_PREFIX) && !listed.has(key)).sort();
-  const found: Unlisted = { lost: [], empty: [] };
-  (await values.getMany(unlisted)).forEach((raw, at) => {
-    const { items, fault } = unpackGameRows(raw);
-    const holdsPlay = fault !== null || items.some(([id]) => keys.has(ralliesKey(id)));
-    found[holdsPlay ? 'lost' : 'empty'].push(unlisted[at].slice(GAMES_PREFIX.length));
+/** The matches whose games survive, but not their row in the list. */
+export function lostMatchIds(texts: Texts, list: Unpacked<Match>): string[] {
+  if (list.fault === 'newerData') return [];
+  return unlistedKeys(texts.keys(), list.items).flatMap((key) => {
+    const id = key.slice(GAMES_PREFIX.length);
+    const { items, fault } = unpackGameRows(texts.get(key)!);
+    const hasGames = items.length + playedGameIds(texts, id).length > 0;
+    return hasGames && fault !== 'newerData' && isId(id) ? id : [];
   });
-  return found;
 }
 
-/** Removes what cut-off changes left behind. A rally is never among it. */
-export async function sweep(values: StagedValues, lists: Lists): Promise<void> {
-  await values.removeCopies();
-  if ((await values.get(MATCHES_KEY)) === null || (await lists.matches.read()).fault) return;
-  for (const id of (await unlistedMatches(values, lists)).empty) await values.set(gamesKey(id), null);
+export async function countLostMatches(values: Values, list: Unpacked<Match>): Promise<number> {
+  const keys = await values.keys();
+  // Of the other keys it only matters that they exist, so they are not read.
+  const unread = keys.map((key): [string, string] => [key, '']);
+  const games = await textsOf(values, unlistedKeys(keys, list.items));
+  return lostMatchIds(new Map([...unread, ...games]), list).length;
 }

@@ -1,4 +1,4 @@
-import { isListKey, type KeyValueStore } from './store';
+import { isListKey, type KeyValueStore, type Texts } from './store';
 
 export interface Values extends Pick<KeyValueStore, 'get' | 'getMany' | 'keys'> {
   /** Null removes the key. */
@@ -11,6 +11,11 @@ export const quietly = (write: Promise<unknown>): Promise<void> =>
     () => {},
     () => {},
   );
+
+export async function textsOf(values: Values, keys: readonly string[]): Promise<Texts> {
+  const raws = await values.getMany(keys);
+  return new Map(keys.flatMap((key, at) => (raws[at] === null ? [] : [[key, raws[at]]])));
+}
 
 /** The store's values, where a failed write changes nothing. */
 export function guardedValues(store: KeyValueStore): Values {

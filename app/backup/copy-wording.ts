@@ -1,0 +1,56 @@
+import { joined, type NameOf, rallyEnding, sideNames, versus } from '@/components/shared/wording';
+import type { Translate, Wording } from '@/hooks/useText';
+import { type Difference, firstDifferingRally } from '@/services/backup/copies';
+import { gameScores } from '@/services/export/phrases';
+import type { MatchFacts } from '@/services/rules/model';
+import { replayMatch } from '@/services/rules/replay';
+
+export function resultOf(t: Translate, { match, games }: MatchFacts, nameOf: NameOf): string {
+  const { ending, status } = match;
+  return joined(
+    gameScores(replayMatch(match, games)),
+    ending && `${t(`restore.ending.${ending.kind}`)} (${sideNames(match, ending.side, nameOf)})`,
+    status === 'abandoned' && t('status.abandoned'),
+  );
+}
+
+/** What a copy holds where the two differ. Its result, which is always shown, covers the ending. */
+export function valueAt(
+  difference: Difference,
+  copy: MatchFacts,
+  other: MatchFacts,
+  { t, day }: Wording,
+  nameOf: NameOf,
+): string | null {
+  const { match, games } = copy;
+  switch (difference) {
+    case 'title':
+    case 'note':
+      return t(`restore.${difference}`, { text: match[difference] || t('restore.none') });
+    case 'date':
+      return day(match.date);
+    case 'players':
+      return versus(t, match, nameOf);
+    case 'rules':
+      return t('restore.rules', { points: match.pointsPerGame, cap: match.cap, games: match.bestOf });
+    case 'service':
+      return t('restore.service', {
+        text: games
+          .map((game) => `${nameOf(game.firstServerId)} → ${nameOf(game.firstReceiverId)}`)
+          .join(', '),
+      });
+    case 'ending':
+      return null;
+    case 'rallies': {
+      const place = firstDifferingRally(copy, other);
+      if (!place) return null;
+      const rally = replayMatch(match, games).games[place.game].rallies[place.rally];
+      const scorer = t('restore.pointTo', { name: sideNames(match, rally.pointTo, nameOf) });
+      const text = joined(
+        rally.hitterId ? nameOf(rally.hitterId) : scorer,
+        rallyEnding(t, match.format, rally),
+      );
+      return t('restore.rally', { game: place.game + 1, rally: place.rally + 1, text });
+    }
+  }
+}
