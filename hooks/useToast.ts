@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
@@ -9,21 +10,35 @@ export interface ToastMessage {
 const NEWS_MS = 1800;
 const ERROR_MS = 5000;
 
-const current = createStore<ToastMessage | null>(() => null);
+const current = createStore(() => ({ message: null as ToastMessage | null, isInline: false }));
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function hideToast(): void {
   clearTimeout(timer);
-  current.setState(null);
+  current.setState({ message: null });
 }
 
 export function showToast(text: string, isError = false): void {
   clearTimeout(timer);
-  current.setState({ text, isError });
+  current.setState({ message: { text, isError } });
   timer = setTimeout(hideToast, isError ? ERROR_MS : NEWS_MS);
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-export function useToast(): ToastMessage | null {
-  return useStore(current);
+/** The toast that floats over the screen. */
+export const useToast = (): ToastMessage | null =>
+  useStore(current, ({ message, isInline }) => (isInline ? null : message));
+
+/** For a screen with nothing that a toast may cover. It shows them in a place of its own, and they go with it. */
+export function useInlineToasts(isActive: boolean): void {
+  useLayoutEffect(() => {
+    if (!isActive) return;
+    current.setState({ isInline: true });
+    return () => current.setState({ isInline: false, message: null });
+  }, [isActive]);
 }
+
+export const useInlineToast = ({ errorsOnly = false } = {}): ToastMessage | null =>
+  useStore(current, ({ message, isInline }) =>
+    isInline && (message?.isError || !errorsOnly) ? message : null,
+  );

@@ -18,8 +18,9 @@ import { abandonMatch, editMatch, listMatches, openMatch, resumeMatch } from './
 import { deletePlayer } from './players';
 import { addRally, deleteRally, editRally, undoRally } from './rallies';
 import { judge } from './rules/judge';
-import { acceptsRallies, stateBefore, undoableRally } from './rules/progress';
+import { acceptsRallies, stateBefore } from './rules/progress';
 import { replayMatch } from './rules/replay';
+import { undoableStep } from './rules/steps';
 import { createRepository } from './storage/repository';
 
 const ref = { matchId: 'match', gameId: 'match-g1' };
@@ -142,7 +143,7 @@ describe('for any match', () => {
         } else if (kind === 'edit') {
           await editRally(repository, existing);
           rallies[at] = { ...rallies[at], ...call };
-        } else if (kind === 'delete' || (kind === 'undo' && undoableRally(played))) {
+        } else if (kind === 'delete' || (kind === 'undo' && undoableStep(played))) {
           await (kind === 'undo' ? undoRally : deleteRally)(repository, existing);
           rallies.splice(at, 1);
         }

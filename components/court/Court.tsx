@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
+import { useColors } from '@/components/ui/theme';
 import { TouchSurface } from '@/components/ui/TouchSurface';
 import { View } from '@/components/ui/View';
-import { COLORS } from '@/constants/tokens';
-import { type Box, LINES, playingArea } from '@/services/rules/court';
+import { type Box, playingArea } from '@/services/rules/court';
 import type { Tap } from '@/services/rules/judge';
 import type { Format } from '@/services/rules/model';
+import { CourtInput } from './CourtInput';
+import { NET_LINE, PAINTED_LINES } from './lines';
 import type { Projection } from './projection';
 
 interface Props {
@@ -25,28 +27,11 @@ interface Props {
   children?: ReactNode;
 }
 
-type Segment = readonly [x1: number, y1: number, x2: number, y2: number];
-
-const across = (y: number): Segment => [0, y, 1, y];
-const along = (x: number, from = 0, to = 1): Segment => [x, from, x, to];
-
-const INNER_LINES: readonly Segment[] = [
-  along(LINES.singlesSide),
-  along(1 - LINES.singlesSide),
-  across(LINES.shortService),
-  across(1 - LINES.shortService),
-  across(LINES.longService),
-  across(1 - LINES.longService),
-  along(LINES.centre, LINES.shortService, 1),
-  along(LINES.centre, 0, 1 - LINES.shortService),
-];
-const NET: Segment = [-0.04, LINES.net, 1.04, LINES.net];
-
-function segmentsPath({ pointOf }: Projection, segments: readonly Segment[]): string {
-  return segments
-    .map(([x1, y1, x2, y2]) => {
-      const [from, to] = [pointOf({ x: x1, y: y1 }), pointOf({ x: x2, y: y2 })];
-      return `M${from.x} ${from.y}L${to.x} ${to.y}`;
+function linesPath(projection: Projection, lines: readonly Box[]): string {
+  return lines
+    .map((line) => {
+      const { left, top, width, height } = projection.frameOf(line);
+      return `M${left} ${top}l${width} ${height}`;
     })
     .join('');
 }
@@ -68,26 +53,27 @@ export function Court({
   testID,
   children,
 }: Props): ReactElement {
+  const colors = useColors();
   const { width, height } = projection;
   const inPlay = boxPath(projection, playingArea(format));
   const weight = Math.max(width, height) > 400 || projection.focus ? 2 : 1;
   const drawing = (
     <View className="relative" style={{ width, height }}>
       <Svg aria-hidden width={width} height={height}>
-        <Path d={inPlay} fill={COLORS.teal[50]} />
+        <Path d={inPlay} fill={colors.court} />
         {ground}
         {!plain && (
           <Path
-            d={boxPath(projection, playingArea('doubles')) + segmentsPath(projection, INNER_LINES)}
+            d={linesPath(projection, PAINTED_LINES)}
             fill="none"
-            stroke={COLORS.teal[500]}
+            stroke={colors.courtLine}
             strokeWidth={weight * 0.6}
           />
         )}
-        <Path d={inPlay} fill="none" stroke={COLORS.teal[700]} strokeWidth={weight * 1.25} />
+        <Path d={inPlay} fill="none" stroke={colors.courtEdge} strokeWidth={weight * 1.25} />
         <Path
-          d={segmentsPath(projection, [NET])}
-          stroke={COLORS.ink}
+          d={linesPath(projection, [NET_LINE])}
+          stroke={colors.ink}
           strokeWidth={weight * 2}
           strokeLinecap="round"
         />
@@ -105,17 +91,20 @@ export function Court({
     </View>
   );
   if (label === undefined) return drawing;
-  return onTap ? (
-    <TouchSurface
-      label={label}
-      repeats={Boolean(projection.focus)}
-      onTouch={(point) => onTap(projection.tapAt(point))}
-    >
+  if (!onTap) {
+    return (
+      <View accessible role="img" aria-label={label}>
+        {drawing}
+      </View>
+    );
+  }
+  return projection.focus ? (
+    <TouchSurface repeats label={label} onTouch={(point) => onTap(projection.tapAt(point))}>
       {drawing}
     </TouchSurface>
   ) : (
-    <View accessible role="img" aria-label={label}>
+    <CourtInput projection={projection} format={format} label={label} onTap={onTap}>
       {drawing}
-    </View>
+    </CourtInput>
   );
 }

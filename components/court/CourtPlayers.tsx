@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useNameOf } from '@/components/shared/names';
+import { useShortNames } from '@/components/match/scoring/short-names';
 import { SideBadge } from '@/components/shared/SideBadge';
 import { sideNames } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
+import { SIDE_CLASSES } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { playingArea, seenFrom } from '@/services/rules/court';
@@ -25,18 +26,30 @@ interface Props {
 
 // Where labels stand, as the labelled side sees the court.
 const BEHIND_BACK_LINE: Spot = { x: 0.5, y: -0.042 };
-const IN_SERVICE_COURT = { right: { x: 0.715, y: 0.24 }, left: { x: 0.285, y: 0.24 } } as const;
+const SERVICE_COURT_DEPTH = 0.24;
 
-const SERVER_LOOKS = { A: 'bg-teal-600', B: 'bg-orange-600' } as const;
+// Enough for the word "receiver". On a small court the label reaches over the sideline.
+const NARROWEST_STANDER = 68;
+const STANDER_PADDING = 12;
+const END_BADGE = 30;
 
 function breadthOf(projection: Projection): number {
   const { width, height } = projection.frameOf(playingArea('doubles'));
   return Math.min(width, height);
 }
 
+const standerWidth = (projection: Projection): number =>
+  Math.max(NARROWEST_STANDER, breadthOf(projection) * (projection.sideways ? 0.62 : 0.41));
+
+function standingSpot(projection: Projection, court: ServiceCourt): Spot {
+  const aside = projection.sideways ? 0.215 : standerWidth(projection) / breadthOf(projection) / 2 + 0.01;
+  return { x: court === 'right' ? 0.5 + aside : 0.5 - aside, y: SERVICE_COURT_DEPTH };
+}
+
 /** Each side's names, behind its back line. */
 export function EndLabels({ projection, lineup }: Props): ReactElement {
-  const nameOf = useNameOf();
+  const width = breadthOf(projection) * 1.3;
+  const nameOf = useShortNames(lineup, (width - END_BADGE) / lineup.sideA.length - 8, 14);
   return (
     <>
       {SIDES.map((side) => (
@@ -44,12 +57,12 @@ export function EndLabels({ projection, lineup }: Props): ReactElement {
           key={side}
           projection={projection}
           spot={seenFrom(side, BEHIND_BACK_LINE)}
-          width={breadthOf(projection) * 1.25}
+          width={width}
           upright={projection.sideways}
         >
           <View testID={`end-${side}`} className="max-w-full flex-row items-center gap-1.5">
             <SideBadge side={side} />
-            <Text kind="label" tone={side} tight numberOfLines={1} className="shrink">
+            <Text kind="label" tone={side} tight whole className="shrink">
               {sideNames(lineup, side, nameOf)}
             </Text>
           </View>
@@ -73,18 +86,18 @@ const Stander = memo(function Stander({ projection, side, name, court, role }: S
   return (
     <CourtTag
       projection={projection}
-      spot={seenFrom(side, IN_SERVICE_COURT[court])}
-      width={breadthOf(projection) * (projection.sideways ? 0.55 : 0.41)}
+      spot={seenFrom(side, standingSpot(projection, court))}
+      width={standerWidth(projection)}
     >
       <View
-        className={`max-w-full items-center rounded-lg px-1.5 py-0.5 ${isServer ? SERVER_LOOKS[side] : 'bg-surface'}`}
+        className={`max-w-full items-center rounded-lg px-1.5 py-0.5 ${isServer ? SIDE_CLASSES[side].solid : 'bg-surface'}`}
       >
         {role && (
-          <Text kind="fine" tone={isServer ? 'onSolid' : 'soft'} tight numberOfLines={1}>
+          <Text kind="fine" tone={isServer ? 'onSolid' : 'soft'} maxFontSizeMultiplier={1.1} whole>
             {t(`scoring.${role}`)}
           </Text>
         )}
-        <Text kind="tag" tone={isServer ? 'onSolid' : side} tight numberOfLines={1}>
+        <Text kind="tag" tone={isServer ? 'onSolid' : side} tight whole>
           {name}
         </Text>
       </View>
@@ -94,7 +107,7 @@ const Stander = memo(function Stander({ projection, side, name, court, role }: S
 
 /** Every player in the service court where they stand for the next serve. */
 export function Standers({ projection, lineup, state }: Props & { state: PlayState }): ReactElement {
-  const nameOf = useNameOf();
+  const nameOf = useShortNames(lineup, standerWidth(projection) - STANDER_PADDING, 12);
   return (
     <>
       {everyoneIn(lineup).map((id) => {

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { Marks, type MarkStyle } from '@/components/charts/Marks';
 import { outline, SIDE_SHAPES } from '@/components/charts/shapes';
-import { COLORS, SIDE_COLORS } from '@/constants/tokens';
+import { useColors } from '@/components/ui/theme';
+import { SIDE_COLORS } from '@/constants/tokens';
 import { serviceBox } from '@/services/rules/court';
 import type { Format, PlayState, Side, Spot } from '@/services/rules/model';
+import { bySide } from '@/services/rules/sides';
 import { boxPath } from './Court';
 import type { Point, Projection } from './projection';
 
@@ -21,6 +23,11 @@ function pointInView(projection: Projection, spot: Spot): Point {
 
 export const sideMark = (side: Side): MarkStyle => ({ shape: SIDE_SHAPES[side], color: SIDE_COLORS[side] });
 
+export function useSideMarks(): Record<Side, MarkStyle> {
+  const colors = useColors();
+  return bySide((side) => ({ shape: SIDE_SHAPES[side], color: colors.side[side].solid }));
+}
+
 interface SpotsProps extends MarkStyle {
   projection: Projection;
   spots: readonly Spot[];
@@ -35,15 +42,18 @@ export function Spots({ projection, spots, ...mark }: SpotsProps): ReactElement 
 export function LandingMarker({
   projection,
   spot,
+  radius = 10,
   testID,
 }: {
   projection: Projection;
   spot: Spot;
+  radius?: number;
   testID?: string;
 }): ReactElement {
   const { x, y } = pointInView(projection, spot);
-  const rings = [10, 1.5].map((radius) => `M${x} ${y}${outline('circle', radius)}`).join('');
-  return <Path testID={testID} d={rings} fill="none" stroke={COLORS.danger} strokeWidth={2.5} />;
+  const { danger } = useColors();
+  const rings = [radius, 1.5].map((ring) => `M${x} ${y}${outline('circle', ring)}`).join('');
+  return <Path testID={testID} d={rings} fill="none" stroke={danger} strokeWidth={2.5} />;
 }
 
 export function TargetServiceBox({
@@ -55,6 +65,7 @@ export function TargetServiceBox({
   format: Format;
   state: PlayState;
 }): ReactElement {
+  const { notice } = useColors();
   const box = serviceBox(format, state.servingSide, state.serviceCourt);
-  return <Path testID="service-box" d={boxPath(projection, box)} fill={COLORS.amber[100]} />;
+  return <Path testID="service-box" d={boxPath(projection, box)} fill={notice} />;
 }

@@ -1,6 +1,11 @@
-import { type Box, COURT, nearestIn, SPOT_LIMITS } from '@/services/rules/court';
-import { LINE_TOLERANCE_POINTS, type Tap } from '@/services/rules/judge';
+import { type Box, COURT, nearestIn, NET_CENTRE, SPOT_LIMITS } from '@/services/rules/court';
+import type { Tap } from '@/services/rules/judge';
 import type { Side, Spot } from '@/services/rules/model';
+
+/** A tap this many screen points outside a line still counts as in. */
+const LINE_TOLERANCE_POINTS = 8;
+/** The tappable margin around the court, in metres. */
+export const MARGIN = 1;
 
 export interface Point {
   x: number;
@@ -34,16 +39,16 @@ export interface Projection extends CourtView {
 }
 
 /** Length over width of the court with its margins. */
-export const courtAspect = (margin: number = COURT.margin): number =>
+export const courtAspect = (margin: number = MARGIN): number =>
   (COURT.length + 2 * margin) / (COURT.width + 2 * margin);
 
 export function projectCourt(view: CourtView): Projection {
-  const { width, height, sideways, focus, margin = COURT.margin } = view;
+  const { width, height, sideways, focus, margin = MARGIN } = view;
   const [across, along] = sideways ? [height, width] : [width, height];
   const pointsPerMetre = focus
     ? Math.min(width, height) / focus.metres
     : Math.min(across / (COURT.width + 2 * margin), along / (COURT.length + 2 * margin));
-  const centre = focus?.spot ?? { x: 0.5, y: 0.5 };
+  const centre = focus?.spot ?? NET_CENTRE;
   const turn = view.nearSide === 'A' ? 1 : -1;
   const scaleX = COURT.width * pointsPerMetre * turn;
   const scaleY = COURT.length * pointsPerMetre * turn;

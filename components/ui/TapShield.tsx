@@ -79,12 +79,3 @@ export function DoubleTapShield({ onIgnored }: { onIgnored?: () => void }): Reac
     )
   );
 }
-
-export function TapShield({ children }: { children: React.ReactNode }): ReactElement {
-  return (
-    <>
-      {children}
-      <DoubleTapShield />
-    </>
-  );
-}

@@ -37,6 +37,8 @@ export const LINES = {
   longService: toStep(1 - COURT.longServiceInset / COURT.length),
 } as const;
 
+export const NET_CENTRE: Spot = { x: LINES.centre, y: LINES.net };
+
 export const sidelineOf = (format: Format): number => (format === 'singles' ? LINES.singlesSide : 0);
 
 /** The spot as it would be stored had `side` been Side A. It is its own inverse. */
@@ -72,6 +74,9 @@ export function serviceBox(format: Format, servingSide: Side, court: ServiceCour
 
 export const crossedNet = (hitterSide: Side, spot: Spot): boolean =>
   hitterSide === 'A' ? spot.y > LINES.net : spot.y < LINES.net;
+
+/** Within a metre of the net, where a shuttle that went into it falls. */
+export const isAtNet = ({ y }: Spot): boolean => Math.abs(y - LINES.net) * COURT.length <= 1;
 
 export const nearestIn = (box: Box, { x, y }: Spot): Spot => ({
   x: Math.min(box.maxX, Math.max(box.minX, x)),

@@ -3,9 +3,6 @@ import type { Call, Match, PlayState, ShotType, Side, Spot } from './model';
 import { serviceCourtAt } from './play';
 import { otherSide, scoreOf, sideOf } from './sides';
 
-/** A tap this many screen points outside a line still counts as in. */
-export const LINE_TOLERANCE_POINTS = 8;
-
 export interface Tap {
   spot: Spot;
   /** The line tolerance in metres, at the scale of the court that was tapped. */
@@ -96,8 +93,11 @@ export function judgeEdit(
 export const mayServe = (before: PlayState, hitterId: string | null, stored?: Call): boolean =>
   hitterId === before.serverId || (stored?.shotType === 'serve' && stored.hitterId === hitterId);
 
-/** In singles, the player opposite the tapped half. */
-export function likelyHitter(match: Match, tap: Tap | null): string | null {
-  if (!tap || match.format !== 'singles') return null;
-  return crossedNet('A', tap.spot) ? match.sideA[0] : match.sideB[0];
+/** Whether the shuttle failed to cross: a net rally, or a spot in the hitter's own half. */
+export function isNetted(call: Call): boolean {
+  const spot = spotOf(call);
+  return (
+    call.landing === 'net' ||
+    (call.landing === 'out' && spot !== null && !crossedNet(otherSide(call.pointTo), spot))
+  );
 }

@@ -26,3 +26,11 @@ export function pauseIn(record: MatchRecord, played: GameRecord): Pause | null {
   const isBreak = winner && (latest.game.id === last.gameId || latest.rallies.length === 0);
   return isBreak ? { kind: 'break', gameId: last.gameId, endsAt: last.createdAt + BREAK_MS } : null;
 }
+
+/** What the players do before the next rally. */
+export function pauseBefore(played: GameRecord): 'interval' | 'intervalAndEnds' | 'changeEnds' | null {
+  const state = presentState(played);
+  if (state.atInterval)
+    return state.endsChanged === played.states[0].endsChanged ? 'interval' : 'intervalAndEnds';
+  return played.game.index > 1 && played.rallies.length === 0 ? 'changeEnds' : null;
+}

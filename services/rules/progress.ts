@@ -5,7 +5,6 @@ import {
   type Match,
   type MatchRecord,
   type PlayState,
-  type Rally,
   type Side,
   SIDES,
 } from './model';
@@ -47,10 +46,6 @@ export function nextGameServer(record: MatchRecord): Side | null {
 export const endingKinds = ({ games }: MatchRecord): EndingKind[] =>
   ENDING_KINDS.filter((kind) => kind !== 'walkover' || games.every(({ rallies }) => rallies.length === 0));
 
-/** Undo never removes an uncounted rally: the score would not move, so the loss would go unseen. */
-export const undoableRally = (played: GameRecord): Rally | undefined =>
-  played.countedRallies === played.rallies.length ? played.rallies.at(-1) : undefined;
-
 export function stakesFor(
   record: MatchRecord,
   state: PlayState,
@@ -60,17 +55,9 @@ export function stakesFor(
   return record.gamesWon[side] + 1 === gamesToWin(record.match) ? 'matchPoint' : 'gamePoint';
 }
 
-/** The side drawn at the bottom of the court, or at the left in landscape. */
+/** The side at the scorer's end of the court. */
 export const nearSide = (match: Match, state: PlayState): Side =>
   SIDES[Number(state.endsChanged !== match.endsSwapped)];
-
-/** What the players do before the next rally. */
-export function pauseBefore(played: GameRecord): 'interval' | 'intervalAndEnds' | 'changeEnds' | null {
-  const state = presentState(played);
-  if (state.atInterval)
-    return state.endsChanged === played.states[0].endsChanged ? 'interval' : 'intervalAndEnds';
-  return played.game.index > 1 && played.rallies.length === 0 ? 'changeEnds' : null;
-}
 
 export const newestFirst = (a: Match, b: Match): number => {
   if (a.date !== b.date) return a.date < b.date ? 1 : -1;

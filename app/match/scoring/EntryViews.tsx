@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { LandingMarker } from '@/components/court/Markers';
 import type { Projection } from '@/components/court/projection';
@@ -10,12 +9,17 @@ import { ShotPicker } from '@/components/match/scoring/ShotPicker';
 import { Button } from '@/components/ui/Button';
 import { Coverable } from '@/components/ui/Coverable';
 import { useText } from '@/hooks/useText';
+import { useInlineToast } from '@/hooks/useToast';
 import type { RallyEntry } from './useRallyEntry';
 
 // Each view reads only its own part of the entry, so a tap redraws only what it changes.
 
 interface Props {
   entry: RallyEntry;
+}
+
+interface SheetProps extends Props {
+  sideways: boolean;
 }
 
 const useIsOpen = (entry: RallyEntry): boolean => useStore(entry.sheet, ({ rallyId }) => rallyId !== null);
@@ -27,16 +31,21 @@ export function EntryMarker({ entry, projection }: Props & { projection: Project
   return spot ? <LandingMarker testID="marker" projection={projection} spot={spot} /> : null;
 }
 
-function EntryCall({ entry }: Props): ReactElement {
-  const { width, height } = useWindowDimensions();
+function EntryCall({ entry, sideways }: SheetProps): ReactElement {
   const shown = useStore(entry.sheet, (sheet) => sheet.shown);
-  return <CallPanel {...shown} match={entry.match} sideways={width > height} onChange={entry.change} />;
+  const error = useInlineToast({ errorsOnly: true });
+  const failure = useStore(entry.sheet, ({ rallyId }) => (rallyId ? error?.text : undefined));
+  return (
+    <CallPanel {...shown} match={entry.match} sideways={sideways} failure={failure} onChange={entry.change} />
+  );
 }
 
 function EntryHitters({ entry }: Props): ReactElement {
   const hitterId = useStore(entry.sheet, ({ shown }) => shown.outlook.hitterId);
+  const calls = useStore(entry.sheet, ({ shown }) => shown.outlook.calls);
   return (
     <HitterPicker
+      calls={calls}
       lineup={entry.match}
       value={hitterId}
       onChange={(chosenHitter) => entry.change({ chosenHitter })}
@@ -67,7 +76,7 @@ export function EntryCover({ entry, children }: Props & { children: ReactNode })
   return <Coverable covered={useIsOpen(entry)}>{children}</Coverable>;
 }
 
-export function EntrySheet({ entry }: Props): ReactElement | null {
+export function EntrySheet({ entry, sideways }: SheetProps): ReactElement | null {
   const isOpen = useIsOpen(entry);
   // The court is drawn first, and the closed sheet is made ready after it.
   const isReady = useDeferredValue(true, false);
@@ -75,7 +84,7 @@ export function EntrySheet({ entry }: Props): ReactElement | null {
   return (
     <RallySheet
       open={isOpen}
-      call={<EntryCall entry={entry} />}
+      call={<EntryCall entry={entry} sideways={sideways} />}
       hitters={<EntryHitters entry={entry} />}
       shots={<EntryShots entry={entry} />}
       onDismiss={entry.dismiss}

@@ -71,12 +71,9 @@ function createEntry(
       if (sheet.getState().rallyId === rallyId) dismiss();
       const state = presentState(findGame(saved, gameId)!);
       const side = state.servingSide;
-      // Between games the dialog gives the score.
-      if (state.winner && !saved.match.winnerSide) hideToast();
-      else
-        showToast(
-          t('scoring.toast', { side, own: scoreOf(state, side), other: scoreOf(state, otherSide(side)) }),
-        );
+      showToast(
+        t('scoring.toast', { side, own: scoreOf(state, side), other: scoreOf(state, otherSide(side)) }),
+      );
     });
 
   function begin(tap: Tap | null): void {

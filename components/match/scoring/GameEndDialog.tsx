@@ -1,43 +1,65 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useNameOf } from '@/components/shared/names';
 import { scoreLine, sideNames } from '@/components/shared/wording';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { guardLastTap } from '@/components/ui/TapShield';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import type { GameRecord, MatchRecord, Opening, Side } from '@/services/rules/model';
+import { pauseIn } from '@/services/rules/pauses';
 import { openingAmong } from '@/services/rules/play';
-import { nextGameServer, undoableRally, unfinishedGames } from '@/services/rules/progress';
+import { nextGameServer, unfinishedGames } from '@/services/rules/progress';
 import { playersOn } from '@/services/rules/sides';
 import { OpeningPicker } from './OpeningPicker';
+import { PauseButton } from './PauseButton';
 
 interface Props {
   record: MatchRecord;
   played: GameRecord;
   winner: Side;
+  /** What the scorer has chosen of the next game's opening. */
+  wish: Partial<Opening>;
   locked: boolean;
+  canUndo: boolean;
+  onWish: (wish: Partial<Opening>) => void;
   onNextGame: (opening: Opening) => void;
   onGoToGame: (gameId: string) => void;
   onUndo: () => void;
+  onStats: () => void;
   onGraph: () => void;
-  onPointList: () => void;
+  onMenu: () => void;
   onLeave: () => void;
 }
 
-export function GameEndDialog({ record, played, winner, locked, ...on }: Props): ReactElement {
+export function GameEndDialog({ record, played, winner, wish, locked, canUndo, ...on }: Props): ReactElement {
   const { t } = useText();
   const nameOf = useNameOf();
+  const { width, height } = useWindowDimensions();
+  useLayoutEffect(() => guardLastTap('undo'), []);
+
   const { match } = record;
-  const [wish, setWish] = useState<Partial<Opening>>({});
   const servingSide = nextGameServer(record);
   const servers = servingSide ? playersOn(match, servingSide) : [];
   const opening = openingAmong(match, servers, wish);
+  const pause = pauseIn(record, played);
   const unfinished = unfinishedGames(record).at(-1)?.game;
   const goOn: ButtonProps | undefined = unfinished && {
     label: t('scoring.goToGame', { index: unfinished.index }),
     onPress: () => on.onGoToGame(unfinished.id),
   };
+  const links = (
+    <View className="shrink flex-row flex-wrap justify-center">
+      <Button tight testID="game-end-graph" look="link" label={t('graph.short')} onPress={on.onGraph} />
+      <Button tight testID="menu" look="link" label={t('common.menu')} onPress={on.onMenu} />
+      {servingSide && goOn && <Button tight look="link" {...goOn} />}
+      <Button tight testID="leave" look="link" label={t('scoring.leave')} onPress={on.onLeave} />
+    </View>
+  );
+  // A phone on its side has room for two rows, and the choices need one.
+  const isWide = width > height;
   return (
     <Dialog
       insists
@@ -46,8 +68,9 @@ export function GameEndDialog({ record, played, winner, locked, ...on }: Props):
       onDismiss={on.onLeave}
       secondary={{
         testID: 'undo-last',
+        guard: 'undo',
         label: t('scoring.undoLast'),
-        disabled: !undoableRally(played),
+        disabled: !canUndo,
         onPress: on.onUndo,
       }}
       action={
@@ -56,26 +79,29 @@ export function GameEndDialog({ record, played, winner, locked, ...on }: Props):
           : goOn
       }
     >
-      <Text testID="game-result" kind="score" tone={winner} className="text-center">
-        {scoreLine(played.game)}
-      </Text>
-      <Text kind="label" tone={winner} numberOfLines={2} className="-mt-3 text-center">
-        {sideNames(match, winner, nameOf)}
-      </Text>
+      <View className="flex-row items-center justify-between gap-2">
+        <View className={isWide ? '' : 'flex-1'}>
+          <Text testID="game-result" kind="score" tone={winner} maxFontSizeMultiplier={1} whole>
+            {scoreLine(played.game)}
+          </Text>
+          {!isWide && (
+            <Text kind="label" tone={winner} tight whole numberOfLines={2}>
+              {sideNames(match, winner, nameOf)}
+            </Text>
+          )}
+        </View>
+        {pause && <PauseButton endsAt={pause.endsAt} onPress={on.onStats} />}
+        {isWide && links}
+      </View>
       {servingSide && (
         <OpeningPicker
           lineup={match}
           servers={servers}
           opening={opening}
-          onChange={(change) => setWish({ ...wish, ...change })}
+          onChange={(change) => on.onWish({ ...wish, ...change })}
         />
       )}
-      <View className="flex-row flex-wrap justify-center">
-        <Button testID="game-end-graph" look="link" label={t('graph.short')} onPress={on.onGraph} />
-        <Button look="link" label={t('scoring.pointList')} onPress={on.onPointList} />
-        {servingSide && goOn && <Button look="link" {...goOn} />}
-        <Button testID="leave" look="link" label={t('scoring.leave')} onPress={on.onLeave} />
-      </View>
+      {!isWide && links}
     </Dialog>
   );
 }

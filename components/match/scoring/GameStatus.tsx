@@ -1,60 +1,51 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
-import { type GameRecord, type MatchRecord, SIDES } from '@/services/rules/model';
-import { pauseBefore, presentState, stakesFor, unfinishedGames } from '@/services/rules/progress';
 
 interface Props {
-  record: MatchRecord;
-  played: GameRecord;
-  onGraph: () => void;
-  onGoToGame: (gameId: string) => void;
+  index: number;
+  /** Up to two lines. */
+  notice: string;
+  /** The notice is of a pause or a turned court, not of a game point. */
+  isMarked: boolean;
+  toast: { text: string; isError: boolean } | null;
 }
 
-/** The game's number and what is going on in it. Its height is fixed, so the court never moves. */
-export function GameStatus({ record, played, onGraph, onGoToGame }: Props): ReactElement {
+const LONG_NOTICE = 13;
+
+/**
+ * The game's number and what is going on in it. A toast takes the number's place, and so covers nothing.
+ * It fits in 48 points at any text size, so the court never moves.
+ */
+export function GameStatus({ index, notice, isMarked, toast }: Props): ReactElement {
   const { t } = useText();
-  const pause = pauseBefore(played);
-  const stakes = SIDES.flatMap((side) => {
-    const kind = stakesFor(record, presentState(played), side);
-    return kind ? [t(`scoring.${kind}`, { side })] : [];
-  });
-  const other = unfinishedGames(record).find((game) => game !== played);
-  const news = pause ? t(`scoring.${pause}`) : stakes.join(' · ');
-  const isInterval = presentState(played).atInterval;
+  const ground = toast ? (toast.isError ? 'bg-danger' : 'bg-ink') : isMarked ? 'bg-notice' : 'bg-transparent';
+  const isCrowded = notice.length > LONG_NOTICE || toast?.isError;
   return (
-    <View className={`h-12 flex-1 flex-row items-center rounded-lg pl-2 ${pause ? 'bg-notice' : ''}`}>
-      <View className="flex-1">
-        <Text role="heading" kind={news ? 'tag' : 'section'} tight numberOfLines={1}>
-          {t('match.game', { index: played.game.index })}
+    <View aria-live="polite" className={`min-h-10 flex-1 justify-center rounded-lg px-2 ${ground}`}>
+      <Text
+        testID={toast ? 'toast' : 'game-number'}
+        role={toast ? undefined : 'heading'}
+        kind={isCrowded ? 'tag' : notice || (toast && toast.text.length > 8) ? 'label' : 'section'}
+        tone={toast ? 'onSolid' : 'ink'}
+        maxFontSizeMultiplier={1}
+      >
+        {toast?.text ?? t('match.game', { index })}
+      </Text>
+      {notice && !toast?.isError ? (
+        <Text
+          testID="notice"
+          role="alert"
+          kind={isCrowded ? 'tag' : 'label'}
+          tone={toast ? 'onSolid' : isMarked ? 'ink' : 'danger'}
+          maxFontSizeMultiplier={1}
+          whole
+          numberOfLines={2}
+        >
+          {notice}
         </Text>
-        {news ? (
-          <Text
-            testID="notice"
-            role="alert"
-            kind={news.length > 20 ? 'tag' : 'label'}
-            tone={pause ? 'ink' : 'danger'}
-            maxFontSizeMultiplier={1}
-            numberOfLines={2}
-          >
-            {news}
-          </Text>
-        ) : null}
-      </View>
-      {isInterval && (
-        <Button tight testID="interval-graph" look="link" label={t('graph.short')} onPress={onGraph} />
-      )}
-      {!isInterval && other && (
-        <Button
-          tight
-          testID="other-game"
-          look="link"
-          label={t('scoring.goToGame', { index: other.game.index })}
-          onPress={() => onGoToGame(other.game.id)}
-        />
-      )}
+      ) : null}
     </View>
   );
 }

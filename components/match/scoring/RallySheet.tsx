@@ -22,15 +22,15 @@ export function RallySheet({ open, call, hitters, shots, onDismiss }: Props): Re
   const sideways = width > height;
   return (
     <Sheet kind="bare" open={open} title={t('rally.sheet')} onDismiss={onDismiss}>
-      <View className={`gap-3 ${sideways ? 'flex-row' : ''}`}>
-        <View className={`justify-end gap-1 ${sideways ? 'flex-1' : ''}`}>
+      <View className={`gap-2.5 ${sideways ? 'flex-row' : ''}`}>
+        <View className={`justify-end gap-0.5 ${sideways ? 'flex-1' : ''}`}>
           {call}
-          <Text kind="caption" tone="soft" tight className="mt-1">
+          <Text kind="caption" tone="soft" tight>
             {t('rally.whoHit')}
           </Text>
           {hitters}
         </View>
-        <View className={`${sideways ? 'flex-1' : ''} ${height > ROOMY_HEIGHT ? 'min-h-[232px]' : ''}`}>
+        <View className={`${sideways ? 'flex-1' : ''} ${height > ROOMY_HEIGHT ? 'min-h-[218px]' : ''}`}>
           {shots}
         </View>
       </View>

@@ -3,14 +3,24 @@ import { useNameOf } from '@/components/shared/names';
 import { SideBadge } from '@/components/shared/SideBadge';
 import { sideNames } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
+import { SIDE_CLASSES } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
-import { type MatchRecord, type PlayState, type Side, SIDES } from '@/services/rules/model';
+import type { MatchRecord, PlayState, Side } from '@/services/rules/model';
 import { stakesFor } from '@/services/rules/progress';
-import { scoreOf } from '@/services/rules/sides';
+import { otherSide, scoreOf } from '@/services/rules/sides';
+import { useShortNames } from './short-names';
+
+interface Props {
+  record: MatchRecord;
+  state: PlayState;
+  width: number;
+  leftSide: Side;
+}
 
 interface SideProps {
   side: Side;
+  isLeft: boolean;
   names: string;
   games: number;
   score: number;
@@ -18,10 +28,12 @@ interface SideProps {
   hasGamePoint: boolean;
 }
 
-const SERVING = { A: 'border-teal-500 bg-teal-50', B: 'border-orange-600 bg-orange-50' } as const;
+// What a side's frame and score take from its half of the board.
+const AROUND_NAMES = 66;
 
 const SideScore = memo(function SideScore({
   side,
+  isLeft,
   names,
   games,
   score,
@@ -29,31 +41,19 @@ const SideScore = memo(function SideScore({
   hasGamePoint,
 }: SideProps): ReactElement {
   const { t } = useText();
-  const direction = side === 'A' ? 'flex-row' : 'flex-row-reverse';
+  const { border, tint } = SIDE_CLASSES[side];
+  const direction = isLeft ? 'flex-row' : 'flex-row-reverse';
   return (
     <View
-      className={`flex-1 items-center gap-1 rounded-xl border-2 px-1.5 ${direction} ${isServing ? SERVING[side] : 'border-transparent bg-page'}`}
+      className={`flex-1 items-center gap-1 rounded-xl border-2 px-1.5 ${direction} ${isServing ? `${border} ${tint}` : 'border-transparent bg-page'}`}
     >
-      <View className="flex-1 gap-0.5">
-        <Text
-          kind="tag"
-          tone={side}
-          tight
-          numberOfLines={1}
-          className={side === 'A' ? 'text-left' : 'text-right'}
-        >
+      <View className="flex-1">
+        <Text kind="tag" tone={side} tight whole className={isLeft ? 'text-left' : 'text-right'}>
           {names}
         </Text>
         <View className={`items-center gap-1 ${direction}`}>
           <SideBadge side={side} />
-          <Text
-            testID={`games-${side}`}
-            kind="caption"
-            tone="soft"
-            tight
-            numberOfLines={1}
-            className="shrink"
-          >
+          <Text testID={`games-${side}`} kind="caption" tone="soft" tight whole className="shrink">
             {t('scoring.gamesWon', { count: games })}
           </Text>
         </View>
@@ -62,8 +62,8 @@ const SideScore = memo(function SideScore({
         testID={`score-${side}`}
         kind="score"
         tone={hasGamePoint ? 'danger' : 'ink'}
-        tight
-        className="shrink-0 py-1"
+        maxFontSizeMultiplier={1}
+        className="shrink-0"
       >
         {score}
       </Text>
@@ -85,16 +85,22 @@ function Role({ role, name }: { role: 'server' | 'receiver'; name: string }): Re
   );
 }
 
-export function Scoreboard({ record, state }: { record: MatchRecord; state: PlayState }): ReactElement {
+export function Scoreboard({ record, state, width, leftSide }: Props): ReactElement {
   const nameOf = useNameOf();
+  const shortName = useShortNames(
+    record.match,
+    (width / 2 - AROUND_NAMES + 10) / record.match.sideA.length - 10,
+    12,
+  );
   return (
-    <View className="gap-1 px-2 py-1">
+    <>
       <View className="flex-row gap-1.5">
-        {SIDES.map((side) => (
+        {[leftSide, otherSide(leftSide)].map((side) => (
           <SideScore
             key={side}
             side={side}
-            names={sideNames(record.match, side, nameOf)}
+            isLeft={side === leftSide}
+            names={sideNames(record.match, side, shortName)}
             games={record.gamesWon[side]}
             score={scoreOf(state, side)}
             isServing={state.servingSide === side}
@@ -102,10 +108,10 @@ export function Scoreboard({ record, state }: { record: MatchRecord; state: Play
           />
         ))}
       </View>
-      <View className="flex-row justify-center gap-2">
+      <View className="flex-row justify-center gap-3 pb-px pt-[3px]">
         <Role role="server" name={nameOf(state.serverId)} />
         <Role role="receiver" name={nameOf(state.receiverId)} />
       </View>
-    </View>
+    </>
   );
 }

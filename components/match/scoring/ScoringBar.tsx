@@ -2,57 +2,103 @@ import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { SIDE_CLASSES } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
-import { COLORS } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
-import { type Side, SIDES } from '@/services/rules/model';
+import type { Side } from '@/services/rules/model';
 
 interface Props {
   /** A column beside the court, not a row beneath it. */
   beside: boolean;
   canUndo: boolean;
+  canRedo: boolean;
   onUndo: () => void;
+  onRedo: () => void;
   onNet: () => void;
   onPoint: (side: Side) => void;
 }
 
-const KEY = 'min-h-[52px] items-center justify-center rounded-lg border px-0.5';
-const SIDE_KEYS = { A: 'border-teal-600 bg-teal-50', B: 'border-orange-600 bg-orange-50' } as const;
+const KEY = 'min-h-11 items-center justify-center rounded-[10px]';
 
-export function ScoringBar({ beside, canUndo, onUndo, onNet, onPoint }: Props): ReactElement {
+function HistoryKey({
+  kind,
+  enabled,
+  onPress,
+}: {
+  kind: 'undo' | 'redo';
+  enabled: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useText();
+  const tone = enabled ? 'ink' : 'muted';
+  return (
+    <Tappable
+      testID={kind}
+      guard="undo"
+      disabled={!enabled}
+      className={`${KEY} min-w-11 flex-1 bg-sunken ${enabled ? '' : 'opacity-50'}`}
+      onPress={() => onPress()}
+    >
+      <Icon name={kind} size={20} tone={tone} />
+      <Text kind="fine" tone={tone} maxFontSizeMultiplier={1.1} whole>
+        {t(`scoring.${kind}`)}
+      </Text>
+    </Tappable>
+  );
+}
+
+function PointKey({ side, onPoint }: { side: Side; onPoint: Props['onPoint'] }): ReactElement {
+  const { t } = useText();
+  const { tint, border } = SIDE_CLASSES[side];
+  return (
+    <Tappable
+      testID={`point-${side}`}
+      guard="point"
+      aria-label={t('rally.pointOnlyTo', { side })}
+      className={`${KEY} flex-1 border ${tint} ${border}`}
+      onPress={() => onPoint(side)}
+    >
+      <Text kind="row" tone={side} maxFontSizeMultiplier={1.2} whole>{`${side} +1`}</Text>
+      <Text kind="fine" tone={side} maxFontSizeMultiplier={1.1} whole>
+        {t('rally.pointOnly')}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function ScoringBar({
+  beside,
+  canUndo,
+  canRedo,
+  onUndo,
+  onRedo,
+  onNet,
+  onPoint,
+}: Props): ReactElement {
   const { t } = useText();
   return (
-    <View className={`gap-1.5 p-2 ${beside ? 'w-32' : 'flex-row'}`}>
-      <Tappable
-        testID="undo"
-        disabled={!canUndo}
-        className={`${KEY} flex-1 ${canUndo ? 'border-field bg-surface' : 'border-line bg-page'}`}
-        onPress={onUndo}
-      >
-        <Icon name="undo" size={20} color={canUndo ? COLORS.ink : COLORS.muted} />
-        <Text kind="tag" tone={canUndo ? 'ink' : 'muted'} tight>
-          {t('scoring.undo')}
-        </Text>
-      </Tappable>
-      <Tappable testID="net" className={`${KEY} flex-[1.4] border-ink bg-ink`} onPress={onNet}>
-        <Text kind="label" tone="onSolid" tight className="text-center">
+    <View className={`gap-1 ${beside ? '' : 'h-14 flex-row px-2 pb-1.5 pt-0.5'}`}>
+      <View className={`flex-row gap-1 ${beside ? '' : 'flex-[1.15]'}`}>
+        <HistoryKey kind="undo" enabled={canUndo} onPress={onUndo} />
+        <HistoryKey kind="redo" enabled={canRedo} onPress={onRedo} />
+      </View>
+      <Tappable testID="net" className={`${KEY} bg-ink px-1 ${beside ? '' : 'flex-1'}`} onPress={onNet}>
+        <Text
+          kind="label"
+          tone="onSolid"
+          maxFontSizeMultiplier={1.15}
+          whole
+          numberOfLines={2}
+          className="text-center"
+        >
           {t('rally.net')}
         </Text>
       </Tappable>
-      {SIDES.map((side) => (
-        <Tappable
-          key={side}
-          testID={`point-${side}`}
-          aria-label={t('rally.pointOnlyTo', { side })}
-          className={`${KEY} flex-[1.1] ${SIDE_KEYS[side]}`}
-          onPress={() => onPoint(side)}
-        >
-          <Text kind="row" tone={side} tight>{`${side} +1`}</Text>
-          <Text kind="fine" tone={side} tight className="text-center">
-            {t('rally.pointOnly')}
-          </Text>
-        </Tappable>
-      ))}
+      {/* These never trade places with the ends, or the next +1 of a run would go to the other side. */}
+      <View className={`flex-row gap-1 ${beside ? '' : 'flex-[1.45]'}`}>
+        <PointKey side="A" onPoint={onPoint} />
+        <PointKey side="B" onPoint={onPoint} />
+      </View>
     </View>
   );
 }

@@ -1,14 +1,15 @@
-import { spotOf } from '@/services/rules/court';
+import { crossedNet, isAtNet, spotOf } from '@/services/rules/court';
 import {
   type Entry,
+  isNetted,
   judgeEdit,
   type Judgement,
-  likelyHitter,
   mayServe,
   type ShotEntry,
   type Tap,
 } from '@/services/rules/judge';
-import type { Call, Match, PlayState, ShotType, Side } from '@/services/rules/model';
+import type { Call, Landing, Match, PlayState, ShotType, Side } from '@/services/rules/model';
+import { bySide, playersOn } from '@/services/rules/sides';
 
 /** A rally while it is being entered. */
 export interface Draft {
@@ -28,6 +29,8 @@ export interface Outlook {
   inPlay: Judgement | null;
   /** The call for a serve, if the hitter can serve. */
   asServe: Judgement | null;
+  /** For a spot at the net, the call that a hitter of each side would give. */
+  calls: Record<Side, Landing> | null;
 }
 
 /** Starts from a tap on the court, or from "Net" if `tap` is null. */
@@ -41,7 +44,12 @@ export const draftFrom = (tap: Tap | null): Draft => ({
 
 export const BLANK_DRAFT: Draft = { ...draftFrom(null), isNet: false };
 
-// A shuttle in the net says nothing about who hit it, so then nobody is preselected.
+/** In singles, the player opposite the spot. A shuttle in the net, or beside it, says nothing about who hit it. */
+function likelyHitter(match: Match, tap: Tap | null): string | null {
+  if (!tap || match.format !== 'singles' || isAtNet(tap.spot)) return null;
+  return crossedNet('A', tap.spot) ? match.sideA[0] : match.sideB[0];
+}
+
 export function entryFrom(match: Match, draft: Draft, shotType: ShotType | null): ShotEntry | null {
   const tap = draft.isNet ? null : draft.tap;
   const hitterId = draft.chosenHitter ?? likelyHitter(match, tap);
@@ -50,14 +58,26 @@ export function entryFrom(match: Match, draft: Draft, shotType: ShotType | null)
     : { hitterId, shotType, tap, calledOut: draft.calledOut };
 }
 
+function callsAtNet(match: Match, before: PlayState, draft: Draft, stored?: Call): Outlook['calls'] {
+  const { tap, calledOut } = draft;
+  if (!tap || draft.isNet || !isAtNet(tap.spot)) return null;
+  return bySide((side) => {
+    const entry = { hitterId: playersOn(match, side)[0], shotType: null, tap, calledOut };
+    const { call } = judgeEdit(match, before, stored, entry);
+    return isNetted(call) ? 'net' : call.landing!;
+  });
+}
+
 /** What saving the draft would do. `stored` is the rally being edited, if any. */
 export function outlookOf(match: Match, before: PlayState, draft: Draft, stored?: Call): Outlook {
   const entry = entryFrom(match, draft, null);
-  if (!entry) return { hitterId: draft.chosenHitter, canServe: false, inPlay: null, asServe: null };
+  const calls = callsAtNet(match, before, draft, stored);
+  if (!entry) return { hitterId: draft.chosenHitter, canServe: false, inPlay: null, asServe: null, calls };
   const canServe = mayServe(before, entry.hitterId, stored);
   return {
     hitterId: entry.hitterId,
     canServe,
+    calls,
     inPlay: judgeEdit(match, before, stored, entry),
     asServe: canServe ? judgeEdit(match, before, stored, { ...entry, shotType: 'serve' }) : null,
   };

@@ -51,7 +51,9 @@ export const shortNames = (names: readonly string[], room: number): string[] =>
     if (widthOf(name) <= room) return name;
     const others = names.filter((_, other) => other !== at);
     const isOwn = (form: string): boolean =>
-      !others.some((other) => comparable(other).includes(comparable(form.replaceAll('…', ''))));
+      !others.some((other) =>
+        form.split(/[ …]/).every((part) => comparable(other).includes(comparable(part))),
+      );
     const forms = formsOf(name, others, room);
     return forms.find(isOwn) ?? forms[forms.length - 1];
   });
