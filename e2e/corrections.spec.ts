@@ -1,5 +1,5 @@
-import { clubOf, matchOf, sampleClub, scripted, shotAt } from '@/testing/samples';
-import { type App, expect, test } from './app';
+import { clubOf, matchOf, scripted, shotAt } from '@/testing/samples';
+import { App, expect, test } from './app';
 
 const winners = (script: string) =>
   [...script].map((side) => shotAt(`${side}1`, 0.5, side === 'A' ? 0.8 : 0.2));
@@ -8,7 +8,6 @@ const winners = (script: string) =>
 async function hitFifthOut(app: App, script: string) {
   await app.open(clubOf(scripted(matchOf(), winners(script), 'A')));
   await app.tap('match-match', 'menu', 'menu-points', 'game-1', 'rally-5', 'edit-rally');
-  await app.pause();
   await app.tapCourt(1.1, script[4] === 'A' ? 0.8 : 0.2, 'edit-court');
   await app.tap('save');
 }
@@ -34,7 +33,6 @@ test('check 7: the game ends earlier, and reversing the edit brings the rest bac
   await expect(app.id('game-score-1')).toHaveText('21–0');
   expect((await app.records())[0].games[0]).toMatchObject({ countedRallies: 21, rallies: { length: 24 } });
   await app.tap('edit-rally');
-  await app.pause();
   await app.tapCourt(0.5, 0.2, 'edit-court');
   await app.tap('save', 'dialog-confirm');
   await expect(app.id('game-score-1')).toHaveText('21–3');
@@ -53,10 +51,13 @@ test('a rally is inserted, changed and deleted, and leaving asks first', async (
   await app.tap('match-match', 'menu', 'menu-points', 'rally-2', 'edit-rally', 'insert-rally');
   await expect(app.id('save')).toBeDisabled();
   await app.tap('edit-point-B', 'save');
-  await expect(app.id('rally-2')).toContainText('Point only1–1');
+  await expect(app.id('rally-2')).toContainText(/Point only.*1–1/);
+  await expect(app.id('rally-2')).toBeChecked();
   await app.tap('rally-1', 'edit-rally', 'shot-lob', 'back', 'dialog-cancel', 'save');
   await expect(app.id('rally-1')).toContainText('Lob');
-  await app.tap('edit-rally', 'delete-rally', 'dialog-confirm', 'continue');
+  await app.tap('edit-rally', 'delete-rally');
+  await expect(app.text('Game 1 · 1–0')).toContainText('Lob');
+  await app.tap('dialog-confirm', 'continue');
   await app.expectScore(1, 2);
 });
 
@@ -87,40 +88,80 @@ test('check 11: a player in matches cannot be deleted until those are edited', a
   await expect(app.id('rally-1')).toContainText('Player A2');
 });
 
-test('dragging a list scrolls it, and opens nothing', async ({ app, page }) => {
-  await app.open(sampleClub(1, 20));
-  const first = app.id(/^match-/).filter({ hasText: 'round 20' });
-  await expect(first).toContainText(/\d–\d/);
-  const touch = await page.context().newCDPSession(page);
-  for (let at = 500; at >= 300; at -= 20) {
-    await touch.send('Input.dispatchTouchEvent', {
-      type: at === 500 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: 200, y: at }],
-    });
-  }
-  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await expect(first).not.toBeInViewport();
-  await expect(app.id('tab-matches')).toBeVisible();
+test('other rules and a swap are announced first, and one Back then leaves the finished match', async ({
+  app,
+  page,
+}) => {
+  await app.open(clubOf(scripted(matchOf(), winners('A'.repeat(16)))));
+  await app.tap('match-match', 'menu', 'menu-points', 'edit-match', 'slot-A1', 'swap-B1');
+  await app.id('game-length').selectOption('15');
+  await app.id('best-of').selectOption('1');
+  await app.tap('cap-21', 'save');
+  await expect(page.getByRole('dialog')).toContainText(
+    /15–0 instead of 16–0[^]*go to Player B1[^]*1 rally will be kept/,
+  );
+  await app.tap('dialog-confirm');
+  await expect(app.id('winner')).toHaveText('Player B1');
+  await expect(app.id('rally-1')).toContainText('Player B1');
+  await expect(app.text('15 points · Cap 21 · One game')).toBeVisible();
+  await page.goBack();
+  await expect(app.id('match-match')).toContainText('Completed');
 });
 
-test('a swipe deletes a match, after a confirm', async ({ app, page }) => {
-  await app.open(clubOf(scripted(matchOf(), 'A')));
-  const touch = await page.context().newCDPSession(page);
-  async function swipe() {
-    const { y } = (await app.id('match-match').boundingBox())!;
-    for (let x = 340; x >= 140; x -= 20) {
-      await touch.send('Input.dispatchTouchEvent', {
-        type: x === 340 ? 'touchStart' : 'touchMove',
-        touchPoints: [{ x, y: y + 30 }],
-      });
-    }
-    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  }
-  await swipe();
-  await app.tap('dialog-cancel');
-  await expect.poll(async () => Math.round((await app.id('match-match').boundingBox())!.x)).toBe(16);
-  await swipe();
-  await app.tap('dialog-confirm');
-  await expect(app.text('No matches yet')).toBeVisible();
-  expect([...(await app.stored()).keys()].sort()).toEqual(['matches', 'players']);
+test('a form left open in a second tab saves only what was changed in it', async ({ app, context }) => {
+  await app.open(clubOf(scripted(matchOf(), 'A*21', 'A*21')));
+  const second = new App(await context.newPage());
+  await second.open();
+  for (const tab of [second, app]) await tab.tap('match-match', 'edit-match');
+  await app.id('title').fill('Final');
+  await app.tap('save');
+  await second.id('date').fill('2026-04-02');
+  await second.tap('save');
+  await expect(second.text('2 Apr 2026')).toBeVisible();
+  await expect(second.text('Final')).toBeVisible();
+});
+
+test('Undo takes back the point just scored in an earlier game, and asks first on an old match', async ({
+  app,
+  page,
+}) => {
+  await app.open(clubOf(scripted(matchOf(), 'A*21', 'B A*21')));
+  await app.tap(
+    'match-match',
+    'rally-1',
+    'edit-rally',
+    'delete-rally',
+    'dialog-confirm',
+    'continue',
+    'point-A',
+    'undo-last',
+  );
+  await app.expectScore(20, 0);
+  expect((await app.records())[0].games[1].rallies).toHaveLength(22);
+  await app.tap('redo', 'game-2', 'undo-last');
+  await expect(page.getByRole('dialog')).toContainText('Game 2 ended 21–1. It will be unfinished, at 20–1.');
+  await app.tap('dialog-cancel', 'back', 'match-match', 'undo-last');
+  await expect(page.getByRole('dialog')).toContainText('Game 1 · 21–0');
+});
+
+test('Match Detail shows six rallies, a spot clear of the badges, and the graph of the game on show', async ({
+  app,
+}) => {
+  await app.open(clubOf(scripted(matchOf('doubles'), 'A*21', [shotAt('A1', 0.5, 1.04), 'A*21'])));
+  await app.tap('match-match', 'game-2', 'rally-1');
+  await expect(app.id('rally-6')).toBeInViewport({ ratio: 1 });
+  const spot = (await app.id('selected-spot').boundingBox())!;
+  expect(spot.x + spot.width / 2 + 10).toBeLessThan((await app.id('end-B').boundingBox())!.x);
+  await app.tap('graph');
+  await expect(app.page.getByRole('radio', { name: 'Game 2', exact: true })).toBeChecked();
+});
+
+test('a spot moved to the net asks again who hit it', async ({ app }) => {
+  await app.open(clubOf(scripted(matchOf(), winners('A'))));
+  await app.tap('match-match', 'menu', 'menu-points', 'rally-1', 'edit-rally');
+  await app.tapCourt(0.5, 0.54, 'edit-court');
+  await expect(app.id('save')).toBeDisabled();
+  await expect(app.id('hitter-A1')).toContainText('Winner');
+  await app.tap('hitter-B1', 'save');
+  await expect(app.id('rally-1')).toContainText('Player B1Smash · Net');
 });

@@ -17,6 +17,7 @@ import { editBetween, editedRecord } from './rules/match-edit';
 import { GAME_LENGTHS } from './rules/model';
 import { CAP_CHOICES } from './rules/play';
 import { stepsOf } from './rules/steps';
+import { correctScore } from './score-correction';
 import { createRepository } from './storage/repository';
 
 const reopened = (values) => openMatch(launch(values), 'match');
@@ -190,4 +191,21 @@ test('Resume takes an ending back', async () => {
     winnerSide: null,
     ending: null,
   });
+});
+
+test('a mistyped Set score is corrected in place, and keeps its service and the rallies around it', async () => {
+  const { repository, values } = await deviceWith(clubOf(scripted(matchOf('doubles'), 'AB =11-7/B2/A1 B')));
+  const request = { matchId: 'match', gameId: 'match-g1', rallyId: 'match-g1-r18', newId: seeded(1).uuid };
+  const correct = (scoreA, scoreB) => correctScore(repository, { ...request, score: { scoreA, scoreB } });
+  await expect(correct(0, 7)).rejects.toMatchObject({ code: 'badScore' });
+  await correct(12, 9);
+  const steps = stepsOf((await reopened(values)).games[0].rallies).map(({ last }) => last);
+  expect(steps.map((last) => `${last.scoreAAfter}-${last.scoreBAfter}`)).toEqual([
+    '1-0',
+    '1-1',
+    '12-9',
+    '12-10',
+  ]);
+  expect(steps[2]).toMatchObject({ id: request.rallyId, serverIdAfter: 'B2' });
+  expect((await correct(5, 1)).games[0].game).toMatchObject({ scoreA: 5, scoreB: 2 });
 });

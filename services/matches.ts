@@ -18,11 +18,6 @@ export interface NewMatch extends MatchSetup {
   result?: { scores: Score[]; newId: () => string };
 }
 
-export interface History {
-  records: MatchRecord[];
-  unreadableCount: number;
-}
-
 export const listMatches = (repository: Repository): Promise<Match[]> =>
   repository.read(async ({ matches }) => [...(await matches.list())].sort(newestFirst));
 
@@ -35,14 +30,6 @@ export async function openMatch(repository: Repository, matchId: string): Promis
   }
   return record;
 }
-
-/** Every readable match of a player, newest first. */
-export const historyOf = (repository: Repository, playerId: string): Promise<History> =>
-  repository.read(async ({ matches, records }) => {
-    const played = (await matches.list()).filter((match) => playsIn(match, playerId)).sort(newestFirst);
-    const loaded = await records.list(played);
-    return { records: loaded.records, unreadableCount: loaded.unreadable.length };
-  });
 
 async function requirePlayers({ players }: Tables, playerIds: string[]): Promise<void> {
   for (const id of playerIds) if (!(await players.get(id))) throw new Refusal('unknownPlayer');

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { RemoveStepDialog } from '@/components/match/RemoveStepDialog';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { useMatchSave } from '@/hooks/writes';
@@ -43,24 +44,21 @@ export function MatchActions({ record, shown, justFinished }: Props): ReactEleme
   const askToTakeBack = justFinished ? takeBack : () => setIsConfirming(true);
   const confirmation = { onConfirm: takeBack, onDismiss: () => setIsConfirming(false) };
 
-  const action = (
-    testID: string,
-    label: string,
-    look: ButtonProps['look'],
-    onPress: () => void,
-  ): ReactElement => (
-    <Button tight testID={testID} label={label} look={look} className="grow" onPress={onPress} />
+  const main = (testID: string, label: string, onPress: () => void): ReactElement => (
+    <Button tight testID={testID} label={label} className="my-1.5 grow" onPress={onPress} />
+  );
+  const quiet = (testID: string, label: string, icon: IconName, onPress: () => void): ReactElement => (
+    <Button tight testID={testID} label={label} look="link" icon={icon} onPress={onPress} />
   );
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {status === 'abandoned' &&
-        action('resume', t('match.resume'), 'solid', () => void resume(matchId, onResumed))}
-      {ending && action('resume', t('match.resume'), 'tinted', askToTakeBack)}
+    <View className="-my-1.5 flex-row flex-wrap items-center justify-between gap-x-2">
+      {status === 'abandoned' && main('resume', t('match.resume'), () => void resume(matchId, onResumed))}
+      {ending && quiet('resume', t('match.resume'), 'play-arrow', askToTakeBack)}
       {(status === 'in_progress' || acceptsRallies(record, toScore)) &&
-        action('continue', t('match.continue'), 'solid', () => score(toScore))}
-      {step && action('undo-last', undoLabel, 'tinted', askToTakeBack)}
-      {canRedo && action('redo', t('scoring.redo'), 'tinted', redo)}
-      {action('edit-match', t('matches.edit'), 'tinted', () => navigation.navigate('MatchEdit', { matchId }))}
+        main('continue', t('match.continue'), () => score(toScore))}
+      {step && quiet('undo-last', undoLabel, 'undo', askToTakeBack)}
+      {canRedo && quiet('redo', t('scoring.redo'), 'redo', redo)}
+      {quiet('edit-match', t('matches.edit'), 'edit', () => navigation.navigate('MatchEdit', { matchId }))}
       {isConfirming && step && (
         <RemoveStepDialog
           {...confirmation}

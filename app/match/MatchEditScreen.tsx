@@ -4,9 +4,8 @@ import { Card } from '@/components/layout/Card';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { ConsequencesDialog } from '@/components/match/ConsequencesDialog';
 import { DetailsFields } from '@/components/match/DetailsFields';
-import { FormFooter } from '@/components/match/FormFooter';
+import { SaveFooter } from '@/components/match/SaveFooter';
 import { seatsOf } from '@/components/match/seats';
 import { SystemFields } from '@/components/match/SystemFields';
 import { Notice } from '@/components/shared/Notice';
@@ -15,7 +14,7 @@ import { useLibrary, useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { useWrite } from '@/hooks/writes';
 import { editMatch } from '@/services/matches';
-import { type Consequences, consequencesOf } from '@/services/rules/consequences';
+import { consequencesOf } from '@/services/rules/consequences';
 import { editBetween, editedRecord } from '@/services/rules/match-edit';
 import type { Match } from '@/services/rules/model';
 import { detailsProblem } from '@/services/rules/validation';
@@ -36,24 +35,12 @@ function MatchEdit({ opened }: { opened: Match }): ReactElement {
   const [details, setDetails] = useState({ title, date });
   const [system, setSystem] = useState({ pointsPerGame, cap, bestOf });
   const { lineup, slots, picker } = useLineupChoice(opened.format, seatsOf(opened));
-  const [consequences, setConsequences] = useState<Consequences | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
 
   const form = { ...details, ...system, ...lineup };
   const problem = detailsProblem(form);
   const edit = editBetween(opened, form);
   const guard = useLeaveGuard(Object.keys(edit).length > 0);
-
-  const save = (): void =>
-    void write.save({ id, ...edit }, () => {
-      setConsequences(null);
-      guard.leave(navigation.goBack);
-    });
-  function announceOrSave(): void {
-    const found = record && consequencesOf(record, editedRecord(record, edit));
-    if (found) setConsequences(found);
-    else save();
-  }
 
   // The screens underneath may show the deleted match, unless it was reached from a player's list.
   const afterDelete = (): void =>
@@ -80,21 +67,13 @@ function MatchEdit({ opened }: { opened: Match }): ReactElement {
           onPress={() => setIsDeleting(true)}
         />
       </Page>
-      <FormFooter
-        testID="save"
-        label={t(opened.isGuessed ? 'matches.confirm' : 'common.save')}
+      <SaveFooter
+        label={opened.isGuessed ? t('matches.confirm') : undefined}
         problem={problem && t(`problem.${problem}`)}
-        disabled={write.isSaving}
-        onPress={announceOrSave}
+        isSaving={write.isSaving}
+        foresee={() => record && consequencesOf(record, editedRecord(record, edit))}
+        onSave={() => void write.save({ id, ...edit }, () => guard.leave(navigation.goBack))}
       />
-      {consequences && (
-        <ConsequencesDialog
-          consequences={consequences}
-          locked={write.isSaving}
-          onConfirm={save}
-          onDismiss={() => setConsequences(null)}
-        />
-      )}
       {isDeleting && (
         <DeleteMatchDialog
           match={opened}

@@ -5,8 +5,8 @@ import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { DetailsFields } from '@/components/match/DetailsFields';
 import { FormFooter } from '@/components/match/FormFooter';
-import { GameResultField } from '@/components/match/GameResultField';
 import { carriedOver } from '@/components/match/recent';
+import { ScoreField } from '@/components/match/ScoreField';
 import { OpeningPicker } from '@/components/match/scoring/OpeningPicker';
 import { readScore, type TypedScore } from '@/components/match/scoring/typed-score';
 import { SystemFields } from '@/components/match/SystemFields';
@@ -19,6 +19,7 @@ import { startMatch } from '@/services/matches';
 import { localDay } from '@/services/rules/days';
 import { FORMATS, MAX_GAMES, type Opening } from '@/services/rules/model';
 import { openingAmong, preferredCap } from '@/services/rules/play';
+import { resultProblem } from '@/services/rules/scores';
 import { everyoneIn } from '@/services/rules/sides';
 import { gamesNeeded, isWholeResult } from '@/services/rules/typed-result';
 import { lineupProblem, setupProblem } from '@/services/rules/validation';
@@ -98,10 +99,11 @@ export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactEl
           />
           {isResultOnly &&
             games.map((value, at) => (
-              <GameResultField
+              <ScoreField
                 key={at}
-                index={at + 1}
-                system={system}
+                testID={`result-${at + 1}`}
+                label={t('match.game', { index: at + 1 })}
+                problem={resultProblem(system, readScore(value))}
                 value={value}
                 onChange={(changed) => setTyped(typed.map((old, game) => (game === at ? changed : old)))}
               />

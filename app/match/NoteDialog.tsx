@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/Field';
 import { useText } from '@/hooks/useText';
@@ -14,25 +13,14 @@ export function NoteDialog({ match, onDismiss }: { match: Match; onDismiss: () =
   const { save, isSaving } = useMatchWrite(saveNote);
   const [initial] = useState(match.note);
   const [note, setNote] = useState(initial);
-  const [isLeaving, setIsLeaving] = useState(false);
   const isChanged = note.trim() !== initial;
   const problem = noteProblem(note);
-  if (isLeaving) {
-    return (
-      <ConfirmDialog
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        onConfirm={onDismiss}
-        onDismiss={() => setIsLeaving(false)}
-      />
-    );
-  }
   return (
     <Dialog
       title={t('note.title')}
       locked={isSaving}
-      onDismiss={isChanged ? () => setIsLeaving(true) : onDismiss}
+      hasChanges={isChanged}
+      onDismiss={onDismiss}
       action={{
         label: t('common.save'),
         disabled: problem !== null,
@@ -43,7 +31,7 @@ export function NoteDialog({ match, onDismiss }: { match: Match; onDismiss: () =
         testID="note-input"
         label={t('note.label')}
         placeholder={t('note.hint')}
-        initialText={note}
+        initialText={initial}
         error={problem && t('note.tooLong', { length: codePoints(note.trim()), limit: MAX_NOTE_LENGTH })}
         kind="lines"
         autoFocus

@@ -4,17 +4,16 @@ import { Card } from '@/components/layout/Card';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
-import { ConsequencesDialog } from '@/components/match/ConsequencesDialog';
-import { FormFooter } from '@/components/match/FormFooter';
 import { RallyForm } from '@/components/match/RallyForm';
+import { SaveFooter } from '@/components/match/SaveFooter';
 import { entryOfInput, inputOf } from '@/components/match/scoring/draft';
 import { joined, scoreLine } from '@/components/shared/wording';
-import { useRecord } from '@/hooks/reads';
+import { useLibrary, useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { useMatchWrite } from '@/hooks/writes';
 import { newId } from '@/services/device/ids';
 import { addRally, editRally } from '@/services/rallies';
-import { type Consequences, consequencesOfRallies } from '@/services/rules/consequences';
+import { consequencesOfRallies } from '@/services/rules/consequences';
 import { withRally } from '@/services/rules/corrections';
 import { judgeEdit, mayServe } from '@/services/rules/judge';
 import type { MatchRecord } from '@/services/rules/model';
@@ -30,6 +29,7 @@ import { StepActions, type StepProps } from './StepActions';
 function RallyEdit({ inserting, ...props }: StepProps & { inserting?: boolean }): ReactElement {
   const { t } = useText();
   const navigation = useNavigation<Navigation>();
+  const { settings } = useLibrary();
   const { record, played, step } = props;
   const { match } = record;
   const [anchor] = step.rallies;
@@ -37,7 +37,6 @@ function RallyEdit({ inserting, ...props }: StepProps & { inserting?: boolean })
   const [rallyId] = useState(() => stored?.id ?? newId());
   const [initial] = useState(() => inputOf(stored));
   const [input, setInput] = useState(initial);
-  const [consequences, setConsequences] = useState<Consequences | null>(null);
   const write = useMatchWrite(inserting ? addRally : editRally);
   const guard = useLeaveGuard(input !== initial);
 
@@ -55,19 +54,12 @@ function RallyEdit({ inserting, ...props }: StepProps & { inserting?: boolean })
     else navigation.goBack();
   }
   function save(): void {
-    if (!entry) return;
-    void write.save({ ...target, entry, ...(inserting && { beforeId: anchor.id }) }, () => {
-      setConsequences(null);
-      guard.leave(showSaved);
-    });
+    if (entry)
+      void write.save({ ...target, entry, ...(inserting && { beforeId: anchor.id }) }, () =>
+        guard.leave(showSaved),
+      );
   }
-  function announceOrSave(): void {
-    if (!judgement) return;
-    const rally = { ...judgement.call, id: rallyId, createdAt: anchor.createdAt };
-    const found = consequencesOfRallies(record, target.gameId, withRally(played.rallies, rally, position));
-    if (found) setConsequences(found);
-    else save();
-  }
+  const rally = judgement && { ...judgement.call, id: rallyId, createdAt: anchor.createdAt };
   return (
     <Screen
       header={
@@ -87,6 +79,7 @@ function RallyEdit({ inserting, ...props }: StepProps & { inserting?: boolean })
           match={match}
           before={before}
           stored={stored}
+          sideView={settings.sideView}
           value={input}
           judgement={judgement}
           onChange={setInput}
@@ -97,20 +90,14 @@ function RallyEdit({ inserting, ...props }: StepProps & { inserting?: boolean })
           </Card>
         )}
       </Page>
-      <FormFooter
-        testID="save"
-        label={t('common.save')}
+      <SaveFooter
         problem={!entry ? t('edit.incomplete') : isWrongServer ? t('problem.notServer') : null}
-        onPress={announceOrSave}
+        isSaving={write.isSaving}
+        foresee={() =>
+          rally && consequencesOfRallies(record, target.gameId, withRally(played.rallies, rally, position))
+        }
+        onSave={save}
       />
-      {consequences && (
-        <ConsequencesDialog
-          consequences={consequences}
-          locked={write.isSaving}
-          onConfirm={save}
-          onDismiss={() => setConsequences(null)}
-        />
-      )}
       {guard.dialog}
     </Screen>
   );

@@ -121,7 +121,7 @@ export function MatchesTab(): ReactElement {
       }
     >
       <CardList
-        {...{ ref: list }}
+        ref={list}
         data={underDays(found)}
         keyExtractor={(entry) => (isDay(entry) ? entry.date : entry.id)}
         getItemType={(entry) => (isDay(entry) ? 'day' : 'match')}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { SideBadge } from '@/components/shared/SideBadge';
-import { View } from '@/components/ui/View';
 import { COURT, nearestIn, spotOf } from '@/services/rules/court';
 import { type Format, type Rally, SIDES, type Spot } from '@/services/rules/model';
+import { BADGES_LENGTH, BetweenEnds } from './BetweenEnds';
 import { Court } from './Court';
 import { LandingMarker, sideMark, Spots } from './Markers';
 import { courtAspect, projectCourt } from './projection';
@@ -27,24 +26,20 @@ function drawnSpot(rally: Rally): Spot | null {
   return spot && nearestIn(IN_VIEW, spot);
 }
 
-/** The width that the two badges take. They stand outside the drawing, where they can hide no spot. */
-export const BADGES_WIDTH = 48;
+/** The badges, and room for the marker's ring behind each back line. */
+export const BADGES_WIDTH = BADGES_LENGTH + 16;
 
 /** A small court on its side, with Side A at the left whichever end it had. */
 export function ReviewCourt({ width, format, label, rallies = [], selected }: Props): ReactElement {
-  const drawn = width - BADGES_WIDTH;
   const projection = projectCourt({
-    width: drawn,
-    height: drawn / courtAspect(),
+    width: width - BADGES_LENGTH,
+    height: (width - BADGES_WIDTH) / courtAspect(),
     nearSide: 'A',
     sideways: true,
   });
   const marked = selected && (selected.landing === 'net' ? NET_CENTRE : drawnSpot(selected));
   return (
-    <View className="flex-row items-center justify-between self-center" style={{ width }}>
-      <View testID="end-A">
-        <SideBadge side="A" />
-      </View>
+    <BetweenEnds projection={projection}>
       <Court
         label={label}
         projection={projection}
@@ -64,9 +59,6 @@ export function ReviewCourt({ width, format, label, rallies = [], selected }: Pr
           </>
         }
       />
-      <View testID="end-B">
-        <SideBadge side="B" />
-      </View>
-    </View>
+    </BetweenEnds>
   );
 }

@@ -19,11 +19,10 @@ interface Props extends TappableProps {
   fault?: MatchFault;
   /** For a list that is not grouped by day. */
   showsDate?: boolean;
-  status?: string;
 }
 
 /** A match as a result: a line for each side, and a column for each game. */
-export function MatchRow({ match, record, fault, showsDate, status, ...props }: Props): ReactElement {
+export function MatchRow({ match, record, fault, showsDate, ...props }: Props): ReactElement {
   const { t, day } = useText();
   const games = record ? gamesInResult(record) : [];
   return (
@@ -48,6 +47,7 @@ export function MatchRow({ match, record, fault, showsDate, status, ...props }: 
           {games.map(({ game }) => (
             <Text
               key={game.index}
+              testID={`listed-score-${side}${game.index}`}
               kind={game.winnerSide === side ? 'row' : 'body'}
               tone={game.winnerSide === side ? 'ink' : 'muted'}
               tight

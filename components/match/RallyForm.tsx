@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { BADGES_LENGTH, BetweenEnds } from '@/components/court/BetweenEnds';
 import { Court } from '@/components/court/Court';
-import { EndBadges } from '@/components/court/CourtTag';
 import { LandingMarker, TargetServiceBox } from '@/components/court/Markers';
-import { projectCourt } from '@/components/court/projection';
+import { courtAspect, projectCourt } from '@/components/court/projection';
 import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/Page';
 import { CallPanel } from '@/components/match/scoring/CallPanel';
@@ -19,6 +19,7 @@ import { ShotPicker } from '@/components/match/scoring/ShotPicker';
 import { Choices } from '@/components/ui/Choice';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
+import { isAtNet } from '@/services/rules/court';
 import type { Judgement } from '@/services/rules/judge';
 import { type Call, type Match, type PlayState, SIDES } from '@/services/rules/model';
 import { nearSide } from '@/services/rules/progress';
@@ -27,20 +28,31 @@ interface Props {
   match: Match;
   before: PlayState;
   stored?: Call;
+  /** Lays the court on its side in portrait too, as Scoring does. */
+  sideView: boolean;
   value: RallyInput;
   judgement: Judgement | null;
   onChange: (value: RallyInput) => void;
 }
 
 /** Every part of a rally, with the court as it was drawn at the time. */
-export function RallyForm({ match, before, stored, value, judgement, onChange }: Props): ReactElement {
+export function RallyForm({
+  match,
+  before,
+  stored,
+  sideView,
+  value,
+  judgement,
+  onChange,
+}: Props): ReactElement {
   const { t } = useText();
   const window = useWindowDimensions();
-  const sideways = window.width > window.height;
+  const sideways = sideView || window.width > window.height;
+  const width = useCardWidth() - (sideways ? BADGES_LENGTH : 0);
   const { draft, shot, pointOnly } = value;
   const projection = projectCourt({
-    width: useCardWidth(),
-    height: window.height * (sideways ? 0.6 : 0.48),
+    width,
+    height: sideways ? Math.min(window.height * 0.6, width / courtAspect()) : window.height * 0.42,
     nearSide: nearSide(match, before),
     sideways,
   });
@@ -50,25 +62,27 @@ export function RallyForm({ match, before, stored, value, judgement, onChange }:
   return (
     <>
       <Card>
-        <Court
-          testID="edit-court"
-          label={t('scoring.court')}
-          projection={projection}
-          format={match.format}
-          onTap={(tap) => changeDraft({ ...draftFrom(tap), chosenHitter: draft.chosenHitter })}
-          ground={
-            shot === 'serve' && (
-              <TargetServiceBox projection={projection} format={match.format} state={before} />
-            )
-          }
-          marks={
-            draft.tap &&
-            !draft.isNet &&
-            !pointOnly && <LandingMarker projection={projection} spot={draft.tap.spot} />
-          }
-        >
-          <EndBadges projection={projection} />
-        </Court>
+        <BetweenEnds projection={projection}>
+          <Court
+            testID="edit-court"
+            label={t('scoring.court')}
+            projection={projection}
+            format={match.format}
+            onTap={(tap) =>
+              changeDraft({ ...draftFrom(tap), chosenHitter: isAtNet(tap.spot) ? null : draft.chosenHitter })
+            }
+            ground={
+              shot === 'serve' && (
+                <TargetServiceBox projection={projection} format={match.format} state={before} />
+              )
+            }
+            marks={
+              draft.tap &&
+              !draft.isNet &&
+              !pointOnly && <LandingMarker projection={projection} spot={draft.tap.spot} />
+            }
+          />
+        </BetweenEnds>
         <CallPanel
           match={match}
           before={before}
@@ -81,6 +95,7 @@ export function RallyForm({ match, before, stored, value, judgement, onChange }:
       <Card title={t('rally.whoHit')}>
         <HitterPicker
           lineup={match}
+          calls={pointOnly ? null : outlook.calls}
           value={pointOnly ? null : outlook.hitterId}
           onChange={(chosenHitter) => changeDraft({ chosenHitter })}
         />

@@ -41,7 +41,7 @@ export function RallyRow({
   const outcome = rally.pointTo === viewer ? 'won' : 'lost';
   const ending = rallyEnding(t, match.format, rally);
   const [title, subtitle] = filledCount
-    ? [t('match.setScore'), t('match.filled', { count: filledCount })]
+    ? [t('setScore.title'), t('match.filled', { count: filledCount })]
     : rally.hitterId
       ? [nameOf(rally.hitterId), ending]
       : [ending];

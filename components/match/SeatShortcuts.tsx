@@ -6,7 +6,7 @@ import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import type { Format } from '@/services/rules/model';
 import type { Pair } from './recent';
-import { allSeats, pairsFor, type Seats, type SlotName, withPair, withSeat } from './seats';
+import { allSeats, pairFits, type Seats, type SlotName, withPair, withSeat } from './seats';
 
 interface Props {
   slot: SlotName;
@@ -28,13 +28,12 @@ export function SeatShortcuts({ slot, format, seats, pairs, onChange }: Props): 
         const id = other !== slot && seats[other];
         return id ? { testID: `swap-${other}`, ids: [id], result: withSeat(seats, slot, id) } : [];
       })
-    : pairsFor(format, seats, slot, pairs)
-        .slice(0, PAIRS_SHOWN)
-        .map((pair) => ({
-          testID: `pair-${pair.join('-')}`,
-          ids: pair,
-          result: withPair(seats, slot, pair),
-        }));
+    : pairs.slice(0, format === 'doubles' ? PAIRS_SHOWN : 0).map((pair) => ({
+        testID: `pair-${pair.join('-')}`,
+        ids: pair,
+        // One that does not fit keeps its room, so that no name moves between two picks.
+        result: pairFits(seats, slot, pair) && withPair(seats, slot, pair),
+      }));
   if (shortcuts.length === 0) return null;
   return (
     <View>
@@ -48,7 +47,9 @@ export function SeatShortcuts({ slot, format, seats, pairs, onChange }: Props): 
             testID={testID}
             icon={isTaken ? 'swap-vert' : 'people'}
             label={ids.map(nameOf).join(' / ')}
-            onPress={() => onChange(result)}
+            disabled={!result}
+            className={result ? '' : 'opacity-40'}
+            onPress={() => result && onChange(result)}
           />
         ))}
       </View>

@@ -30,16 +30,11 @@ export const withSeat = (seats: Seats, slot: SlotName, playerId: string): Seats 
   [slot]: playerId,
 });
 
-/** The pairs that would complete the side of `slot`: with whoever is already there, and nobody from across the net. */
-export function pairsFor(format: Format, seats: Seats, slot: SlotName, pairs: readonly Pair[]): Pair[] {
-  if (format === 'singles') return [];
-  const side = sideOfSeat(slot);
-  return pairs.filter((pair) =>
-    allSeats(format).every(
-      (seat) => !seats[seat] || pair.includes(seats[seat]) === (sideOfSeat(seat) === side),
-    ),
+/** Whether a pair would complete the side of `slot`: with whoever is there, and nobody from across the net. */
+export const pairFits = (seats: Seats, slot: SlotName, pair: Pair): boolean =>
+  allSeats('doubles').every(
+    (seat) => !seats[seat] || pair.includes(seats[seat]) === (sideOfSeat(seat) === sideOfSeat(slot)),
   );
-}
 
 export function withPair(seats: Seats, slot: SlotName, [first, second]: Pair): Seats {
   const side = sideOfSeat(slot);

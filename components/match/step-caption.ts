@@ -5,5 +5,5 @@ import type { Step } from '@/services/rules/steps';
 
 export const stepCaption = (t: Translate, format: Format, { last, rallies }: Step): string =>
   last.filled
-    ? joined(t('match.setScore'), t('match.filled', { count: rallies.length }))
+    ? joined(t('setScore.title'), t('match.filled', { count: rallies.length }))
     : joined(t('rally.number', { seq: last.seq }), rallyEnding(t, format, last));

@@ -1,8 +1,11 @@
+import { fillUpTo } from './fill';
 import { type Entry, judgeEdit, mayServe } from './judge';
-import type { Call, GameFacts, GameRecord, Match, RallyFacts } from './model';
+import type { Call, GameFacts, GameRecord, Match, RallyFacts, Score } from './model';
 import { stateBefore } from './progress';
 import { Refusal } from './refusal';
+import { serversAt } from './service';
 import { playsIn } from './sides';
+import type { Step } from './steps';
 
 /** Replaces the rally with the same id, or else inserts it at `position`. */
 export function withRally(rallies: readonly RallyFacts[], rally: RallyFacts, position: number): RallyFacts[] {
@@ -35,4 +38,31 @@ export function callFor(
       throw new Refusal('notServer');
   }
   return judgeEdit(match, before, stored, entry).call;
+}
+
+/** The game's rallies, with a Set score that reaches `score`. It keeps its id, and its service where it can. */
+export function withScoreReached(
+  match: Match,
+  played: GameRecord,
+  { rallies, last }: Step,
+  score: Score,
+  newId: () => string,
+): RallyFacts[] {
+  const start = rallies[0].seq - 1;
+  const from = stateBefore(played, start);
+  const { serviceAfter, createdAt } = last;
+  const canServe = serviceAfter && serversAt(match, from, score).includes(serviceAfter.serverId);
+  const filled = fillUpTo(
+    match,
+    from,
+    score,
+    () => ({ id: newId(), createdAt }),
+    canServe ? serviceAfter : undefined,
+  );
+  return [
+    ...played.rallies.slice(0, start),
+    ...filled.slice(0, -1),
+    { ...filled.at(-1)!, id: last.id },
+    ...played.rallies.slice(last.seq),
+  ];
 }
