@@ -8,7 +8,7 @@ import { type App, expect, test } from './app';
 import { surveyPage } from './layout-survey';
 
 /** A folder for pictures of every stop, light and dark. */
-const { SHOTS } = process.env;
+const SHOTS = process.env.SHOTS;
 
 async function take(app: App, step: Step) {
   await app.pause();
