@@ -51,11 +51,7 @@ function Launch(): ReactElement | null {
 
   if (!isReady) return null;
   if (!look) return <Failure error={error} onRetry={() => void refetch()} />;
-  return (
-    <NamesProvider>
-      <Navigator />
-    </NamesProvider>
-  );
+  return <Navigator />;
 }
 
 export function Root(): ReactElement {
@@ -65,9 +61,11 @@ export function Root(): ReactElement {
         <ThemedStatusBar />
         <DataProvider store={deviceStore}>
           <CrashBoundary onCrash={hideSplash}>
-            <DialogHost>
-              <Launch />
-            </DialogHost>
+            <NamesProvider>
+              <DialogHost>
+                <Launch />
+              </DialogHost>
+            </NamesProvider>
           </CrashBoundary>
           <CurrentToast />
           <DoubleTapShield onIgnored={ignoredBuzz} />

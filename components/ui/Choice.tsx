@@ -79,12 +79,7 @@ export interface OneOfProps<Value> {
 }
 
 /** A choice of one: segments on a track. */
-export function Choices<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: OneOfProps<Value> & { wraps?: boolean; inLine?: boolean }): ReactElement {
+export function Choices<Value>({ label, options, value, onChange }: OneOfProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-[10px] bg-sunken">
       {options.map((option) => {

@@ -9,17 +9,16 @@ interface Props {
   name: IconName;
   size?: number;
   tone?: Tone;
-  color?: string;
 }
 
 /** The font is loaded at launch, so an icon is one character of text. */
-export function Icon({ name, size = 24, tone = 'soft', color }: Props): ReactElement {
+export function Icon({ name, size = 24, tone = 'soft' }: Props): ReactElement {
   return (
     <TextBox
       aria-hidden
       allowFontScaling={false}
       className={`shrink-0 ${TONES[tone]}`}
-      style={{ fontFamily: MaterialIcons.getFontFamily(), fontSize: size, ...(color && { color }) }}
+      style={{ fontFamily: MaterialIcons.getFontFamily(), fontSize: size }}
     >
       {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
     </TextBox>
