@@ -71,7 +71,9 @@ export function useHandOut(): HandOut {
           mimeType: 'text/csv',
           text: tableFile(words, table, lines),
         };
-        if (await handOverFiles([file], destination)) reportLeftOut(matches.length - lines.length);
+        if (!(await handOverFiles([file], destination))) return;
+        if (destination === 'folder') showToast(t('handOut.saved'));
+        reportLeftOut(matches.length - lines.length);
       }),
   };
 }

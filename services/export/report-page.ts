@@ -37,9 +37,9 @@ const STYLE = `
   .columns { display: grid; grid-template-columns: 1fr 1fr; gap: 0 8mm; }
   .entry { margin-bottom: 0.5em; break-inside: avoid; }
   .close { font-size: 7pt; }
-  .close .line { display: inline; margin-right: 1em; }
+  .close .line { display: inline-block; margin-right: 1em; }
   .court { table-layout: fixed; width: 62%; margin: auto; text-align: center; }
-  .court td { height: 9mm; border: 0.5pt solid; position: relative; line-height: 1.15; }
+  .court td { height: 10.5mm; border: 0.5pt solid; position: relative; line-height: 1.15; }
   .court th { font-size: 7.5pt; font-weight: normal; }
   .court .net { border-top: 2pt solid; border-bottom: 2pt solid; }
   .court svg { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
