@@ -58,7 +58,7 @@ test('three games of 30–29 with 40-character names print whole on two pages', 
 test('the player report is one page that names its filter and has the screen’s figures', async ({ app }) => {
   const club = sampleClub(14, 20, 8);
   await app.open(club);
-  await app.tap('tab-players', `player-${club.players[0].id}`, 'format-doubles');
+  await app.tap('tab-players', `player-${club.players[0].id}`, 'filter-doubles');
   const { text, pages } = await printed(app, PORTRAIT, 'print-report');
   expect(pages).toBe(1);
   expect(text).toContain('North Club · Doubles');

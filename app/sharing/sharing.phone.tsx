@@ -30,7 +30,7 @@ async function expectNoMessage() {
 
 test('a tap on a cell of the score sheet selects its rally', async () => {
   await openMatch();
-  await press('view-sheet');
+  await press('score-sheet');
   await wait(600);
   await touch(pointIn(within(await find('sheet-band-1')).getAllByText('2')[0]));
   await press('view-points');

@@ -1,7 +1,5 @@
-import type { Translate, Wording } from '@/hooks/useText';
-import type { Period } from '@/services/analysis/filter';
+import type { Translate } from '@/hooks/useText';
 import { errorOf, rateOf, sizeOf, type Tally } from '@/services/analysis/views';
-import { columnOf, rowOf, type Zone } from '@/services/analysis/zones';
 import { joined, type NameOf, scoreLine, sideNames } from '@/services/export/phrases';
 import type { Format, Lineup, Match, Rally } from '@/services/rules/model';
 
@@ -18,18 +16,11 @@ export const matchTitle = (t: Translate, match: Match, nameOf: NameOf): string =
 
 export const percent = (rate: number | null): string => (rate === null ? '–' : `${Math.round(rate * 100)}%`);
 
-export const signed = (value: number): string => (value > 0 ? `+${value}` : value < 0 ? `−${-value}` : '±0');
-
 export const wonOf = (tally: Tally): string => `${tally.won.length}/${sizeOf(tally)}`;
 
 /** A rate always stands with its count. */
 export const rateWithCount = (tally: Tally): string =>
   sizeOf(tally) ? `${percent(rateOf(tally))} (${wonOf(tally)})` : '0/0';
-
-export const periodText = ({ t, day }: Wording, { from, to }: Period): string =>
-  t('filter.range', { from: from ? day(from) : '', to: to ? day(to) : '' });
-
-export const zoneName = (t: Translate, zone: Zone): string => t(`zone.${rowOf(zone)}.${columnOf(zone)}`);
 
 /** Such as "Smash · Winner". */
 export function rallyEnding(t: Translate, format: Format, rally: Rally): string {

@@ -173,7 +173,7 @@ export const ja: typeof en = {
   },
   csv: {
     title: '表計算ソフト用',
-    hint: 'CSVはExcelやGoogleスプレッドシートで開けます。バックアップと違い、復元には使えません。',
+    hint: 'CSVはエクセルなどの表計算ソフトで開けます。バックアップと違い、復元には使えません。',
     empty: '試合を記録すると、ここからCSVで書き出せます。',
     all: { matches: '試合をCSVで書き出す', rallies: 'ラリーをCSVで書き出す' },
     one: { matches: '結果をCSVで書き出す', rallies: 'ラリーをCSVで書き出す' },

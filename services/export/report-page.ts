@@ -92,7 +92,7 @@ function court({ t }: Words, { zones, profile }: Summary): Markup {
       </tr>
       ${rowsOf(zones.attack, attackCell).reverse()}
       <tr>
-        <th colspan="3" class="net">${t('zones.netErrors', { count: zones.netErrors.count })}</th>
+        <th colspan="3" class="net">${t('zones.netErrors')} ${zones.netErrors.count}</th>
       </tr>
       ${rowsOf(zones.defence, ({ count }) => html`<b>${count}</b>`)}
       <tr>

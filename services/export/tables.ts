@@ -13,30 +13,17 @@ const NAME_IN_FILE_NAME = 16;
 
 const WHICH_MATCH = ['matchId', 'date', 'title', 'format', 'sideA', 'sideB'] as const;
 
+// prettier-ignore
 const COLUMNS = {
   matches: [
-    ...WHICH_MATCH,
-    ...(['teamA', 'teamB', 'status', 'winningSide', 'ending', 'endingSide', 'gamesA', 'gamesB'] as const),
-    ...(['game1A', 'game1B', 'game2A', 'game2B', 'game3A', 'game3B'] as const),
-    ...(['points', 'cap', 'bestOf', 'start', 'end', 'note'] as const),
+    'teamA', 'teamB', 'status', 'winningSide', 'ending', 'endingSide', 'gamesA', 'gamesB',
+    'game1A', 'game1B', 'game2A', 'game2B', 'game3A', 'game3B', 'points', 'cap', 'bestOf', 'start', 'end', 'note',
   ],
   rallies: [
-    ...WHICH_MATCH,
-    ...(['game', 'rally', 'scoreA', 'scoreB', 'server', 'serverSide', 'winningSide'] as const),
-    ...([
-      'hitter',
-      'hitterTeam',
-      'hitterSide',
-      'shot',
-      'outcome',
-      'errorKind',
-      'x',
-      'y',
-      'zone',
-      'filled',
-    ] as const),
+    'game', 'rally', 'scoreA', 'scoreB', 'server', 'serverSide', 'winningSide',
+    'hitter', 'hitterTeam', 'hitterSide', 'shot', 'outcome', 'errorKind', 'x', 'y', 'zone', 'filled',
   ],
-};
+} as const;
 
 type Row<Name extends TableName> = Record<(typeof COLUMNS)[Name][number], CsvValue>;
 
@@ -53,7 +40,6 @@ function matchRow(words: Words, record: MatchRecord): Row<'matches'> {
   const { match, gamesWon } = record;
   const [first, second, third] = [0, 1, 2].map((at) => gamesInResult(record).at(at)?.game);
   return {
-    ...whichMatch(words, match),
     teamA: teamsOn(words, match, 'A').join(' / '),
     teamB: teamsOn(words, match, 'B').join(' / '),
     status: t(`status.${match.status}`),
@@ -78,12 +64,10 @@ function matchRow(words: Words, record: MatchRecord): Row<'matches'> {
 
 function rallyRows(words: Words, record: MatchRecord): Row<'rallies'>[] {
   const { t, playerOf } = words;
-  const ofMatch = whichMatch(words, record.match);
   return viewsOf(record).map(({ gameIndex, rally, before, error, zone }) => {
     const { hitterId, hitterSide, shotType, filled } = rally;
     const spot = spotOf(rally);
     return {
-      ...ofMatch,
       game: gameIndex,
       rally: rally.seq,
       scoreA: filled ? null : rally.scoreAAfter,
@@ -109,14 +93,17 @@ const inOrder = <Name extends TableName>(name: Name, rows: Row<Name>[]): CsvValu
   rows.map((row) => COLUMNS[name].map((column: keyof Row<Name>) => row[column]));
 
 /** One match's lines of a table, so that a long file can be written a match at a time. */
-export const tableLines = (words: Words, name: TableName, record: MatchRecord): string =>
-  csvLines(
-    name === 'matches' ? inOrder(name, [matchRow(words, record)]) : inOrder(name, rallyRows(words, record)),
-  );
+export function tableLines(words: Words, name: TableName, record: MatchRecord): string {
+  const ofMatch = whichMatch(words, record.match);
+  const lead = WHICH_MATCH.map((column): CsvValue => ofMatch[column]);
+  const rows =
+    name === 'matches' ? inOrder(name, [matchRow(words, record)]) : inOrder(name, rallyRows(words, record));
+  return csvLines(rows.map((row) => lead.concat(row)));
+}
 
 export const tableFile = ({ t }: Words, name: TableName, lines: string[]): string =>
   csvFile(
-    COLUMNS[name].map((column) => t(`csv.column.${column}`)),
+    [...WHICH_MATCH, ...COLUMNS[name]].map((column) => t(`csv.column.${column}`)),
     lines,
   );
 

@@ -5,6 +5,7 @@ import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { gamesOnSheet, layOutSheet, marksIn } from '@/services/export/sheet';
 import type { GameRecord, MatchRecord } from '@/services/rules/model';
+import { useShortNames } from '../scoring/short-names';
 import { SheetBand } from './SheetBand';
 import { SQUARE } from './SheetMark';
 
@@ -16,11 +17,16 @@ interface Props {
 }
 
 const NAME_SHARE = 0.25;
+/** The padding, and the S or R. */
+const BESIDE_NAME = 26;
+const NAME_SIZE = 12;
 
 function Grid({ record, played, selectedId, onSelect, width }: Props & { width: number }): ReactElement {
   const { t } = useText();
   const squares = Math.floor((width * (1 - NAME_SHARE)) / SQUARE);
   const sheet = layOutSheet(record, played, squares);
+  const shortNameOf = useShortNames(record.match, width - squares * SQUARE - BESIDE_NAME, NAME_SIZE);
+  const labels = sheet.rows.map(({ playerId }) => shortNameOf(playerId));
   return (
     <View className="gap-2">
       {sheet.bands.map((_, at) => (
@@ -29,6 +35,7 @@ function Grid({ record, played, selectedId, onSelect, width }: Props & { width: 
           sheet={sheet}
           at={at}
           squares={squares}
+          labels={labels}
           selectedId={selectedId}
           onSelect={onSelect}
         />

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useNameOf } from '@/components/shared/names';
 import { Text } from '@/components/ui/Text';
 import { SIDE_CLASSES } from '@/components/ui/theme';
 import { TouchSurface } from '@/components/ui/TouchSurface';
@@ -12,6 +11,8 @@ interface Props {
   sheet: GameSheet;
   at: number;
   squares: number;
+  /** What heads each row. */
+  labels: string[];
   selectedId: string | undefined;
   onSelect: (rallyId: string) => void;
 }
@@ -23,11 +24,11 @@ export function SheetBand({
   sheet: { rows, bands },
   at,
   squares,
+  labels,
   selectedId,
   onSelect,
 }: Props): ReactElement {
   const { t } = useText();
-  const nameOf = useNameOf();
   const band = bands[at];
   function selectAt(x: number): void {
     const column = squaresOf(band)[Math.floor(x / SQUARE)];
@@ -36,14 +37,14 @@ export function SheetBand({
   return (
     <View className="relative flex-row overflow-hidden rounded-lg border border-line bg-surface">
       <View className="flex-1">
-        {rows.map(({ playerId, side, role }) => (
+        {rows.map(({ playerId, side, role }, row) => (
           <View
             key={playerId}
             className={`flex-row items-center gap-1 px-1.5 ${SIDE_CLASSES[side].tint}`}
             style={ROW}
           >
             <Text kind="caption" tone={side} tight whole className="flex-1">
-              {nameOf(playerId)}
+              {labels[row]}
             </Text>
             {at === 0 && role && (
               <Text kind="tag" tight>
