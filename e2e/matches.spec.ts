@@ -70,7 +70,11 @@ test('the list is grouped by day, and a search by player, team or title starts a
     scripted(matchOf('singles', { id, date: '2020-05-05', ...change }), 'AAB');
   await app.open({
     players: [...players, player('A1', 'Kento Momota', 'Tokyo'), ...SLOT_PLAYERS.slice(1)],
-    matches: [...matches, old('one'), old('two', { sideA: ['A2'], title: 'Golden Week' })],
+    matches: [
+      ...matches,
+      old('one'),
+      old('two', { sideA: ['A2'], firstServerId: 'A2', title: 'Golden Week' }),
+    ],
   });
   const rows = app.id(/^match-(?!search)/);
   await rows.first().hover();

@@ -15,7 +15,7 @@ interface Props {
 export function MatchMenu({ record, played, onOpen, onDismiss }: Props): ReactElement {
   const { t } = useText();
   return (
-    <Sheet kind="menu" title={t('scoring.menu')} onDismiss={onDismiss}>
+    <Sheet kind="menu" title={t('common.menu')} onDismiss={onDismiss}>
       <MatchHandOutItems record={record} onChosen={onDismiss} />
       <MenuItem testID="menu-note" icon="notes" label={t('note.title')} onPress={() => onOpen('note')} />
       <MenuItem

@@ -21,5 +21,5 @@ test('six rallies of a doubles match fit between the summary and the court', asy
   await start(playOut(seeded(1), matchOf('doubles')));
   await press('match-match');
   const sixth = boxOf(await find('rally-6'));
-  expect(sixth.top + sixth.height).toBeLessThan(boxOf(await find('selected-rally')).top);
+  expect(sixth.y + sixth.height).toBeLessThan(boxOf(await find('selected-rally')).y);
 });

@@ -44,13 +44,6 @@ const DeletableMatch = memo(function DeletableMatch({
   );
 });
 
-const NOTICES = (
-  <>
-    <FaultWarnings />
-    <SafekeepingNotice />
-  </>
-);
-
 const searchedTexts = (match: Match, playerOf: PlayerOf): string[] => [
   match.title,
   ...everyoneIn(match)
@@ -132,7 +125,12 @@ export function MatchesTab(): ReactElement {
             <DeletableMatch match={item} onDelete={setDeleting} />
           )
         }
-        ListHeaderComponent={NOTICES}
+        ListHeaderComponent={
+          <>
+            <FaultWarnings />
+            {query === '' && <SafekeepingNotice />}
+          </>
+        }
         ListEmptyComponent={isEmpty && faults.some(({ key }) => key === 'matches') ? null : nothing}
       />
       {deleting && (

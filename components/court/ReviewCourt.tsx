@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { COURT, nearestIn, spotOf } from '@/services/rules/court';
+import { COURT, nearestIn, NET_CENTRE, spotOf } from '@/services/rules/court';
 import { type Format, type Rally, SIDES, type Spot } from '@/services/rules/model';
 import { BADGES_LENGTH, BetweenEnds } from './BetweenEnds';
 import { Court } from './Court';
-import { LandingMarker, sideMark, Spots } from './Markers';
+import { LandingMarker, Spots, useSideMarks } from './Markers';
 import { courtAspect, projectCourt } from './projection';
 
 interface Props {
@@ -14,8 +14,6 @@ interface Props {
   rallies?: readonly Rally[];
   selected?: Rally;
 }
-
-const NET_CENTRE = { x: 0.5, y: 0.5 };
 
 // Scoring's margins can be wider than these, so a spot far out is drawn at the edge, and not beyond it.
 const [ACROSS, ALONG] = [COURT.width, COURT.length].map((metres) => (0.7 * COURT.margin) / metres);
@@ -31,6 +29,7 @@ export const BADGES_WIDTH = BADGES_LENGTH + 16;
 
 /** A small court on its side, with Side A at the left whichever end it had. */
 export function ReviewCourt({ width, format, label, rallies = [], selected }: Props): ReactElement {
+  const marks = useSideMarks();
   const projection = projectCourt({
     width: width - BADGES_LENGTH,
     height: (width - BADGES_WIDTH) / courtAspect(),
@@ -52,7 +51,7 @@ export function ReviewCourt({ width, format, label, rallies = [], selected }: Pr
                 projection={projection}
                 spots={rallies.flatMap((rally) => (rally.pointTo === side && drawnSpot(rally)) || [])}
                 radius={4}
-                {...sideMark(side)}
+                {...marks[side]}
               />
             ))}
             {marked && <LandingMarker testID="selected-spot" projection={projection} spot={marked} />}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Legend } from '@/components/charts/Legend';
-import { sideMark } from '@/components/court/Markers';
+import { useSideMarks } from '@/components/court/Markers';
 import { courtAspect } from '@/components/court/projection';
 import { BADGES_WIDTH, ReviewCourt } from '@/components/court/ReviewCourt';
 import { Button } from '@/components/ui/Button';
@@ -27,6 +27,7 @@ const CONTROLS_WIDTH = 104;
 export function PointPanel({ format, played, selected, onEdit }: Props): ReactElement {
   const { t } = useText();
   const { width, height } = useWindowDimensions();
+  const marks = useSideMarks();
   const [showsAll, setShowsAll] = useState(false);
   const beside = width > height;
   const isLarge = beside || showsAll;
@@ -64,7 +65,7 @@ export function PointPanel({ format, played, selected, onEdit }: Props): ReactEl
           />
         </View>
         {showsAll && (
-          <Legend items={SIDES.map((side) => ({ ...sideMark(side), label: t('match.wonBy', { side }) }))} />
+          <Legend items={SIDES.map((side) => ({ ...marks[side], label: t('match.wonBy', { side }) }))} />
         )}
         <View
           className={isLarge ? 'flex-row justify-end gap-2' : 'gap-1'}
