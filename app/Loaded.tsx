@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/shared/EmptyState';
 import { useCurrent } from '@/hooks/reads';
 import { explain, useText } from '@/hooks/useText';
 import { Refusal } from '@/services/rules/refusal';
+import { useRepair } from './backup/useRepair';
 
 interface Props<Data> {
   query: UseQueryResult<Data>;
@@ -15,25 +16,33 @@ interface Props<Data> {
   children: (data: Data) => ReactElement;
 }
 
+function Unopened({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
+  const { t } = useText();
+  const repair = useRepair();
+  const isRefused = error instanceof Refusal;
+  const retry = { label: t('crash.retry'), look: 'tinted', onPress: onRetry } as const;
+  return (
+    <Page>
+      <EmptyState
+        icon="error-outline"
+        title={t('crash.cannotOpen')}
+        hint={isRefused ? explain(t, error) : error.message}
+        action={isRefused && error.code === 'damaged' ? repair.button : retry}
+      />
+      {repair.dialog}
+    </Page>
+  );
+}
+
 /** Shows a screen once its data is read, or says why it cannot be. */
 export function Loaded<Data>({ query, title, children }: Props<Data>): ReactElement {
-  const { t } = useText();
   const navigation = useNavigation();
   const { error, refetch } = query;
   const data = useCurrent(query);
   if (data !== undefined && !error) return children(data);
   return (
     <Screen header={<TitleBar title={title} onBack={navigation.goBack} />}>
-      {error && (
-        <Page>
-          <EmptyState
-            icon="error-outline"
-            title={t('crash.cannotOpen')}
-            hint={error instanceof Refusal ? explain(t, error) : error.message}
-            action={{ label: t('crash.retry'), look: 'tinted', onPress: () => void refetch() }}
-          />
-        </Page>
-      )}
+      {error && <Unopened error={error} onRetry={() => void refetch()} />}
     </Screen>
   );
 }

@@ -97,6 +97,7 @@ export class App {
 
   async restore(file: string | Buffer) {
     await this.chooseBackup(file);
+    await expect(this.id('toast')).toBeHidden();
     await this.tap('restore-confirm');
     await expect(this.id('toast')).toBeVisible();
   }

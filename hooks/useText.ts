@@ -62,9 +62,8 @@ export function applyLanguage(chosen: Language | null): void {
 /** Says why something was refused. Any other error from a write means that the write failed. */
 export function explain(t: Translate, error: unknown): string {
   if (!(error instanceof Refusal)) return t('problem.saveFailed');
-  const { place, value = '', count = 0, subject = 'match' } = error.detail;
-  const cause = t(`problem.${error.code}`, { value, count, subject: t(`subject.${subject}`) });
-  return place ? t('problem.at', { cause, place }) : cause;
+  const { value = '', count = 0, subject = 'match' } = error.detail;
+  return t(`problem.${error.code}`, { value, count, subject: t(`subject.${subject}`) });
 }
 
 export function useText(): Wording {
