@@ -57,6 +57,7 @@ export function SheetBand({
       {rows.slice(1).map(({ playerId, side }, above) => (
         <View
           key={playerId}
+          pointerEvents="none"
           className={`absolute inset-x-0 h-px ${side === rows[above].side ? 'bg-line' : 'bg-field'}`}
           style={{ top: (above + 1) * SQUARE }}
         />
