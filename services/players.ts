@@ -41,25 +41,6 @@ export const changePlayer = (repository: Repository, change: PlayerChange): Prom
     await players.put(player);
   });
 
-/** Adds the player, or updates the one with this id. */
-export const savePlayer = (repository: Repository, details: PlayerDetails): Promise<Player> =>
-  repository.write(async ({ players }) => {
-    refuseIf(playerProblem(details, await players.list()));
-    const now = new Date().toISOString();
-    const player: Player = {
-      hand: null,
-      formerIds: [],
-      createdAt: now,
-      ...(await players.get(details.id)),
-      id: details.id,
-      name: details.name.trim(),
-      team: details.team.trim(),
-      updatedAt: now,
-    };
-    await players.put(player);
-    return player;
-  });
-
 export const deletePlayer = (repository: Repository, playerId: string): Promise<void> =>
   repository.write(async ({ players, matches, faults }) => {
     // An unreadable match might name this player.

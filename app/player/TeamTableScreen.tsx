@@ -99,7 +99,13 @@ export function TeamTableScreen({ navigation }: ScreenProps<'TeamTable'>): React
         renderItem={({ item: { id } }) => (
           <MemberRow
             line={memberLineOf(all!, players, id, period)}
-            onPress={() => navigation.navigate('PlayerAnalysis', { playerId: id })}
+            onPress={() =>
+              navigation.navigate('PlayerAnalysis', {
+                playerId: id,
+                from: period.from ?? undefined,
+                to: period.to ?? undefined,
+              })
+            }
           />
         )}
       />

@@ -1,9 +1,7 @@
-import { comparable } from '../rules/names';
-
-// Only the accents of alphabets. Fuse's own option would also drop the voicing marks, and make ゴトウ コトウ.
-const ACCENTS = /[\u0300-\u036F]/g;
-const APOSTROPHES_AND_GLYPH_SELECTORS = /['’\uFE00-\uFE0F]|\uDB40[\uDD00-\uDDEF]/g;
-const WORD_BREAKS = /[\s\-‐–.,、・/()\u200E\u2066-\u2069]+/;
+// Accents, apostrophes, zero-width spaces and glyph selectors. Fuse's own option for accents would also drop
+// the voicing marks, and turn ゴトウ into コトウ.
+const IGNORED = /[\u0300-\u036F'’\u200B\u2060\uFE00-\uFE0F]|\uDB40[\uDD00-\uDDEF]/g;
+const WORD_BREAKS = /[\s\-‐–.,、・/()\u200E\u2066-\u2069]+/g;
 const NOT_ASCII = /[^ -~]/gu;
 const KATAKANA = /[ァ-ヶ]/;
 const KATAKANA_OFFSET = 0x60;
@@ -25,15 +23,16 @@ const plainForm = (letter: string): string =>
   PLAIN_FORMS.get(letter) ??
   (KATAKANA.test(letter) ? String.fromCharCode(letter.charCodeAt(0) - KATAKANA_OFFSET) : letter);
 
-/** A text's words, without case, width, accents, the choice of kana or variant kanji. */
-export const plainWords = (text: string): string[] =>
+/** A text without case, width, accents, the choice of kana or variant kanji. One space parts its words. */
+export const plainText = (text: string): string =>
   text
     .normalize('NFKD')
-    .replace(ACCENTS, '')
-    .replace(APOSTROPHES_AND_GLYPH_SELECTORS, '')
-    .split(WORD_BREAKS)
-    .map((word) => comparable(word).replace(NOT_ASCII, plainForm))
-    .filter(Boolean);
+    .replace(IGNORED, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(WORD_BREAKS, ' ')
+    .replace(NOT_ASCII, plainForm)
+    .trim();
 
 /** The word with two neighbouring letters swapped, or with its two parts swapped, as in 賢斗桃田. */
 export function rearranged(word: string): string[] {

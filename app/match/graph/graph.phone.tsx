@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { EVEN_HIDDEN, expectScore, find, findText, press, start } from '@/testing/phone/app';
-import { matchOf, scripted, shotAt } from '@/testing/samples';
+import { EVEN_HIDDEN, expectScore, find, findText, launch, press, start } from '@/testing/phone/app';
+import { pointIn } from '@/testing/phone/touch';
+import { matchOf, scripted, shotAt, storedValues } from '@/testing/samples';
+import { CROWDED_INTERVAL } from '@/testing/screens/graph';
+import { CLUB } from '@/testing/screens/tour';
 
 const netted = (hitterId, shotType) => ({ hitterId, shotType, tap: null, calledOut: false });
 
@@ -52,8 +55,15 @@ test('the graph keeps its game and its open list while a rally is edited', async
   await start(scripted(matchOf(), 'A*21', [smash, smash, 'A*19']));
   await press('match-match', 'graph', 'graph-game-2', 'shot-winners-smash-0');
   await findText(/2 rallies/);
-  await press('listed-rally-0', 'edit-rally', 'shot-drop', 'save-rally', 'back');
+  await press('listed-rally-0', 'edit-rally', 'shot-drop', 'save', 'back');
   await findText(/Smash.*1 rally/);
   await press('sheet-close');
   expect(await find('graph-game-2')).toBeChecked();
+});
+
+test('the fullest interval screen needs no scrolling at 390×844', async () => {
+  await launch(await storedValues({ ...CLUB, matches: [CROWDED_INTERVAL] }));
+  await press('match-crowded', 'interval-stats');
+  const HOME_BAR_AND_PADDING = 34 + 12;
+  expect(pointIn(await find('interval-done'), 0.5, 1).y).toBeLessThanOrEqual(844 - HOME_BAR_AND_PADDING);
 });

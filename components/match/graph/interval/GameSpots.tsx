@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
+import { BADGES_LENGTH, BetweenEnds } from '@/components/court/BetweenEnds';
 import { Court } from '@/components/court/Court';
 import { Spots } from '@/components/court/Markers';
 import { courtAspect, projectCourt } from '@/components/court/projection';
-import { BADGES_WIDTH } from '@/components/court/ReviewCourt';
 import { useCardWidth } from '@/components/layout/Page';
-import { SideBadge } from '@/components/shared/SideBadge';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
@@ -30,7 +29,7 @@ const MAX_WIDTH = 300;
 export function GameSpots({ format, side, analysis: { views, sides } }: Props): ReactElement {
   const { t } = useText();
   const colors = useColors();
-  const width = Math.min(useCardWidth() - BADGES_WIDTH, MAX_WIDTH);
+  const width = Math.min(useCardWidth() - BADGES_LENGTH, MAX_WIDTH);
   const projection = projectCourt({ width, height: width / courtAspect(), nearSide: side, sideways: true });
   const nettedBy = (hitter: Side): number => figureOf(sides[hitter], CELLS.shots.all.errors.net).count;
   const marks = HITTERS.flatMap((hitter) =>
@@ -48,11 +47,9 @@ export function GameSpots({ format, side, analysis: { views, sides } }: Props): 
   );
   return (
     <View testID="interval-spots">
-      <View className="flex-row items-center justify-center gap-0.5">
-        <SideBadge side={side} />
+      <BetweenEnds projection={projection}>
         <Court label={t('interval.spots')} projection={projection} format={format} marks={marks} />
-        <SideBadge side={otherSide(side)} />
-      </View>
+      </BetweenEnds>
       <Text kind="caption" tone="soft" tight className="text-center">
         {t('interval.netNote', { own: nettedBy(side), opponent: nettedBy(otherSide(side)) })}
       </Text>

@@ -42,7 +42,7 @@ export function LastRallies({ format, side, steps }: Props): ReactElement {
                     {t(`interval.${outcome}`)}
                   </Text>
                 )}
-                <Text kind="caption" tight whole className="shrink">
+                <Text kind="secondary" tight whole className="shrink">
                   {last.filled ? t('graph.filled', { count: rallies.length }) : rallyEnding(t, format, last)}
                 </Text>
                 {last.hitterId && (
