@@ -57,6 +57,11 @@ function Bar({ figure, name, color, most, testID, onOpen }: BarProps): ReactElem
   const text = most ? String(count) : rateWithCount(figure);
   const othersText =
     others !== null && `${t('others.name')} ${most ? Math.round(others * of) : percent(others)}`;
+  const value = (
+    <Text kind="label" tone={isEmpty ? 'muted' : 'ink'} tight>
+      {text}
+    </Text>
+  );
   return (
     <Tappable
       testID={testID}
@@ -65,10 +70,16 @@ function Bar({ figure, name, color, most, testID, onOpen }: BarProps): ReactElem
       className="min-h-11 flex-1 justify-center gap-1 pb-1"
       onPress={() => onOpen({ title: name, figure })}
     >
-      <Text kind="label" tone={isEmpty ? 'muted' : 'ink'}>
-        {text}
-        {caption ? <Text kind="caption" tone="soft">{`  ${caption}`}</Text> : null}
-      </Text>
+      {caption ? (
+        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+          {value}
+          <Text kind="caption" tone="soft" tight whole numberOfLines={2} className="shrink">
+            {caption}
+          </Text>
+        </View>
+      ) : (
+        value
+      )}
       {most ? (
         <CountMeter figure={figure} most={most} color={color} />
       ) : (

@@ -54,12 +54,11 @@ export function FigureSheet({ title, figure, views, header, onOpen, onDismiss }:
               side={side}
               onPress={() => onOpen(item)}
             >
-              <Text kind="caption" tone="muted">
-                {joined(
-                  t('filter.against', { name: sideNames(match, otherSide(side), nameOf) }),
-                  day(match.date),
-                  t('match.game', { index: gameIndex }),
-                )}
+              <Text kind="caption" tone="muted" whole numberOfLines={2}>
+                {t('filter.against', { name: sideNames(match, otherSide(side), nameOf) })}
+              </Text>
+              <Text kind="caption" tone="muted" whole numberOfLines={2}>
+                {joined(day(match.date), t('match.game', { index: gameIndex }))}
               </Text>
             </RallyRow>
           );

@@ -48,9 +48,14 @@ function HalfKey({
       <Text kind="tag" tight whole numberOfLines={2}>
         {t(`zones.${half}`)}
       </Text>
-      <Text kind="caption" tone="soft" tight>
-        {t(half === 'defence' && zones.format === 'doubles' ? 'zones.key.pair' : `zones.key.${half}`)}
+      <Text kind="caption" tone="soft" tight whole numberOfLines={2} className="max-w-full">
+        {t(`zones.key.${half}`)}
       </Text>
+      {half === 'defence' && zones.format === 'doubles' && (
+        <Text kind="caption" tone="soft" tight whole className="max-w-full">
+          {t('zones.key.pair')}
+        </Text>
+      )}
       {hasHeat && (
         <View aria-hidden className="flex-row flex-wrap items-center">
           {heat[half].map(({ fill }) => (

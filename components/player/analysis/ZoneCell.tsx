@@ -22,8 +22,8 @@ import { zoneName, zoneRate } from './wording';
 export type OpenZone = (half: Half, zone: Zone) => void;
 
 const BADGES = {
-  strong: { arrow: 'M0 7h7L3.5 0z', tone: 'won', ground: 'bg-won-tint' },
-  weak: { arrow: 'M0 0h7L3.5 7z', tone: 'lost', ground: 'bg-lost-tint' },
+  strong: { arrow: 'M0 7h7L3.5 0z', tone: 'won', ground: 'border-won bg-won-tint' },
+  weak: { arrow: 'M0 0h7L3.5 7z', tone: 'lost', ground: 'border-lost bg-lost-tint' },
 } as const;
 
 export function VerdictBadge({
@@ -38,7 +38,7 @@ export function VerdictBadge({
   const colors = useColors();
   const { arrow, tone, ground } = BADGES[verdict];
   return (
-    <View className={`max-w-full flex-row items-center gap-px rounded px-0.5 ${ground}`}>
+    <View className={`max-w-full flex-row items-center gap-px rounded border px-px ${ground}`}>
       <Svg aria-hidden width={7} height={7} style={{ flexShrink: 0 }}>
         <Path d={arrow} fill={colors[`${tone}Ink`]} />
       </Svg>

@@ -5,7 +5,6 @@ import { courtAspect, projectCourt } from '@/components/court/projection';
 import { useColors } from '@/components/ui/theme';
 import { mostIn, type ZoneFigures } from '@/services/analysis/zone-figures';
 import { HALVES, zoneBox, ZONES } from '@/services/analysis/zones';
-import { COURT } from '@/services/rules/court';
 import { type OpenZone, ZoneCell } from './ZoneCell';
 import { type SpotGroups, ZoneSpots } from './ZoneSpots';
 
@@ -20,8 +19,9 @@ interface Props {
   onZone?: OpenZone;
 }
 
-// Just enough for the net's ends. Spots need the whole margin, where the out shots lie.
+// In metres: room for the net's ends, and for most out shots.
 const HEAT_MARGIN = 0.25;
+const SPOTS_MARGIN = 0.55;
 export const ZONE_COURT_ASPECT = courtAspect(HEAT_MARGIN);
 
 /** Both heatmaps on one court, with the player at the bottom, or at the left if it lies sideways. */
@@ -33,7 +33,7 @@ export function ZoneCourt({ zones, breadth, sideways = false, spots, onZone }: P
     height: sideways ? breadth : length,
     nearSide: 'A',
     sideways,
-    margin: spots ? COURT.margin : HEAT_MARGIN,
+    margin: spots ? SPOTS_MARGIN : HEAT_MARGIN,
   });
   const cells = HALVES.flatMap((half) => {
     const steps = colors.heat[half];

@@ -36,7 +36,7 @@ export function ZoneList({ zones, kind, onZone }: Props): ReactElement {
               }
               onPress={() => onZone(listed.half, listed.zone)}
             >
-              <Text kind="caption" tone="soft">
+              <Text kind="caption" tone="soft" className="web:break-keep">
                 {shots}
               </Text>
               {/* Always one line, so that nothing moves when the others' figure comes. */}
