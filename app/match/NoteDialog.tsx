@@ -13,7 +13,7 @@ export function NoteDialog({ match, onDismiss }: { match: Match; onDismiss: () =
   const { save, isSaving } = useMatchWrite(saveNote);
   const [initial] = useState(match.note);
   const [note, setNote] = useState(initial);
-  const isChanged = note.trim() !== initial;
+  const isChanged = note.trim() !== initial.trim();
   const problem = noteProblem(note);
   return (
     <Dialog

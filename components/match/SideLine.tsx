@@ -45,11 +45,11 @@ export function SideLine({ match, side, leading, winnerTestID, children }: Props
             numberOfLines={2}
             className="max-w-full"
           >
-            {`${isolated(playerOf(id)?.name ?? nameOf(id))}${at < ids.length - 1 ? ' /' : ''}`}
+            {`${isolated(playerOf(id)?.name ?? nameOf(id))}${at < ids.length - 1 ? '\u00A0/' : ''}`}
           </Text>
         ))}
         {teams.length > 0 && (
-          <Text kind="caption" tone="muted" whole numberOfLines={2} className="max-w-full">
+          <Text kind="caption" tone="muted" whole className="max-w-full">
             {teams.map(isolated).join(' / ')}
           </Text>
         )}

@@ -18,7 +18,7 @@ export function editBetween(opened: MatchForm, form: MatchForm): MatchEdit {
       [side]: form[side].map((id, at) => (id === opened[side][at] ? null : id)),
     };
   return {
-    ...(title.trim() !== opened.title && { title }),
+    ...(title.trim() !== opened.title.trim() && { title }),
     ...(date !== opened.date && { date }),
     // A cap makes sense only with its game length.
     ...((pointsPerGame !== opened.pointsPerGame || cap !== opened.cap) && { pointsPerGame, cap }),
