@@ -36,3 +36,9 @@
   max-width: 100%;
   overflow-wrap: break-word;
 }
+
+input:focus-visible,
+textarea:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}

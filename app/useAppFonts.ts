@@ -1,15 +1,15 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { BIZUDPGothic_400Regular } from '@expo-google-fonts/biz-udpgothic/400Regular';
 import { BIZUDPGothic_700Bold } from '@expo-google-fonts/biz-udpgothic/700Bold';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { HankenGrotesk_400Regular } from '@expo-google-fonts/hanken-grotesk/400Regular';
+import { HankenGrotesk_700Bold } from '@expo-google-fonts/hanken-grotesk/700Bold';
 import { useFonts } from 'expo-font';
 import { Platform } from 'react-native';
 import { JAPANESE_FONTS, LATIN_FONTS } from '@/constants/type';
 
 const SMALL_FILES = {
-  [LATIN_FONTS.regular]: Inter_400Regular,
-  [LATIN_FONTS.bold]: Inter_700Bold,
+  [LATIN_FONTS.regular]: HankenGrotesk_400Regular,
+  [LATIN_FONTS.bold]: HankenGrotesk_700Bold,
   ...MaterialIcons.font,
 };
 

@@ -44,7 +44,7 @@ describe.each(['light', 'dark'])('the %s colours', (scheme) => {
   });
 
   test('keep marks, lines and outlines at 3:1', () => {
-    expect(pairsBelow(3, solids, ['page', 'surface', 'sunken', 'court'])).toEqual([]);
+    expect(pairsBelow(3, solids, ['page', 'surface', 'sunken', 'court', 'courtTarget'])).toEqual([]);
     expect(pairsBelow(3, ['courtLine', 'courtEdge'], ['page', 'surface', 'court'])).toEqual([]);
     expect(pairsBelow(3, ['field'], ['page', 'surface'])).toEqual([]);
   });

@@ -2,7 +2,7 @@
 const light = {
   page: '#F6F6F6',
   surface: '#FFFFFF',
-  sunken: '#ECECEC',
+  sunken: '#E9EBEA',
   /** The chosen segment, on its sunken track. */
   raised: '#FFFFFF',
   line: '#E6E6E6',
@@ -30,6 +30,8 @@ const light = {
   danger: '#DC2626',
   notice: '#FEF0B3',
   court: '#DCF9F2',
+  /** The service box or zone in question. */
+  courtTarget: '#FEF0B3',
   courtLine: '#0F9D82',
   courtEdge: '#0F6B5B',
 };
@@ -66,6 +68,7 @@ const dark: Palette = {
   danger: '#F27E7E',
   notice: '#484018',
   court: '#143A33',
+  courtTarget: '#1E594D',
   courtLine: '#3A9E89',
   courtEdge: '#72DFC7',
 };

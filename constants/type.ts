@@ -1,7 +1,7 @@
 export type Weight = 'regular' | 'bold';
 
 /** Its digits are all of one width, with no font feature to switch on. */
-export const LATIN_FONTS = { regular: 'Inter_400Regular', bold: 'Inter_700Bold' } as const;
+export const LATIN_FONTS = { regular: 'HankenGrotesk_400Regular', bold: 'HankenGrotesk_700Bold' } as const;
 
 /** Has every JIS kanji. A phone's own fallback would draw Chinese forms unless it is set to Japanese. */
 export const JAPANESE_FONTS = { regular: 'BIZUDPGothic_400Regular', bold: 'BIZUDPGothic_700Bold' } as const;

@@ -13,8 +13,8 @@ interface Props {
 
 export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
   return (
-    <View className="items-center gap-3 px-4 py-10">
-      <View className="rounded-full bg-accent-tint p-4">
+    <View className="items-center gap-2 px-4 pb-4 pt-14">
+      <View className="mb-2 rounded-full bg-accent-tint p-4">
         <Icon name={icon} size={36} tone="accent" />
       </View>
       <Text kind="section" className="text-center">
@@ -25,7 +25,7 @@ export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
           {hint}
         </Text>
       ) : null}
-      {action && <Button {...action} />}
+      {action && <Button className="mt-3" {...action} />}
     </View>
   );
 }

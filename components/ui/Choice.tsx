@@ -11,14 +11,15 @@ const tile = tv({
     state: {
       chosen: 'border-accent bg-accent-tint',
       open: 'border-sunken bg-sunken',
-      disabled: 'border-page bg-page',
+      disabled: 'border-sunken',
     },
   },
 });
 
+// A border in the track's colour sets the chosen segment in from the edge, with no second view.
 const segment = tv({
-  base: 'min-h-11 min-w-11 shrink grow items-center justify-center rounded-[10px] border px-2 py-1',
-  variants: { isChosen: { true: 'border-accent bg-raised', false: 'border-transparent' } },
+  base: 'min-h-11 min-w-11 shrink grow items-center justify-center rounded-xl border-[3px] border-sunken px-1.5',
+  variants: { isChosen: { true: 'bg-raised' } },
 });
 
 export interface ChoiceProps extends TappableProps {
@@ -81,7 +82,7 @@ export interface OneOfProps<Value> {
 /** A choice of one: segments on a track. */
 export function Choices<Value>({ label, options, value, onChange }: OneOfProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-[10px] bg-sunken">
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-sunken">
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -94,7 +95,7 @@ export function Choices<Value>({ label, options, value, onChange }: OneOfProps<V
             onPress={() => onChange(option.value)}
           >
             <Text
-              kind="label"
+              kind={isChosen ? 'label' : 'secondary'}
               tone={isChosen ? 'accent' : 'soft'}
               tight
               whole

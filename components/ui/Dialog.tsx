@@ -20,7 +20,7 @@ const dialog = tv({
   slots: {
     panel: 'my-2 shrink rounded-2xl border border-line bg-surface web:outline-none',
     content: '',
-    buttons: 'flex-row flex-wrap justify-end gap-2',
+    buttons: 'flex-row flex-wrap gap-2',
   },
   variants: {
     wide: { true: { panel: 'w-full max-w-[360px]' }, false: { panel: 'w-4/5 min-w-[288px] max-w-[510px]' } },
@@ -117,8 +117,17 @@ function Frame({
               </View>
             </ScrollView>
             <View className={buttons()}>
-              {other && <Button look="outline" {...other} disabled={locked || other.disabled} />}
-              {action && <Button testID="dialog-confirm" {...action} disabled={locked || action.disabled} />}
+              {other && (
+                <Button className="grow" look="outline" {...other} disabled={locked || other.disabled} />
+              )}
+              {action && (
+                <Button
+                  className="grow"
+                  testID="dialog-confirm"
+                  {...action}
+                  disabled={locked || action.disabled}
+                />
+              )}
             </View>
           </View>
         </FocusScope>

@@ -46,7 +46,7 @@ const KINDS = {
   },
   lines: { multiline: true, style: { ...BOX, height: 120, textAlignVertical: 'top' } },
   /** For a parent that draws the box. */
-  bare: { style: { ...TYPED, flex: 1 } },
+  bare: { style: { ...TYPED, flex: 1, outlineWidth: 0 } },
 } satisfies Record<string, TextInputProps>;
 
 // Left uncontrolled: writing the value back mid-composition breaks Japanese input.
@@ -67,7 +67,12 @@ export function Input({ label, initialText, kind = 'text', ...props }: InputProp
       autoCorrect={false}
       placeholderTextColor={colors.muted}
       {...KINDS[kind]}
-      style={{ ...KINDS[kind].style, color: colors.ink, borderColor: colors.field }}
+      style={{
+        ...KINDS[kind].style,
+        color: colors.ink,
+        borderColor: colors.field,
+        backgroundColor: kind === 'bare' ? undefined : colors.surface,
+      }}
       {...props}
     />
   );

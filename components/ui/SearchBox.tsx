@@ -21,7 +21,7 @@ export function SearchBox({ label, query, onChange, testID }: Props): ReactEleme
     if (!query) input.current?.clear();
   }, [query]);
   return (
-    <View className="flex-row items-center gap-2 rounded-[10px] bg-sunken pl-3">
+    <View className="flex-row items-center gap-2 rounded-[10px] bg-sunken pl-3 web:outline-2 web:-outline-offset-2 web:outline-accent web:focus-within:outline">
       <Icon name="search" size={20} tone="muted" />
       <Input
         ref={input}

@@ -66,7 +66,7 @@ export function Select<Value extends string | number>({ testID, ...choice }: Pro
         tight
         whole
         numberOfLines={2}
-        className="max-w-[60%] text-right"
+        className="max-w-[60%] shrink-0 text-right"
       >
         {shown}
       </Text>
