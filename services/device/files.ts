@@ -32,10 +32,6 @@ export async function handOverFiles(files: OutgoingFile[], destination: Destinat
   return true;
 }
 
-export async function handOverFile(name: string, text: string): Promise<void> {
-  await share({ name, text, mimeType: 'application/json' });
-}
-
 export async function pickFile(): Promise<BackupSource | null> {
   const { assets } = await getDocumentAsync({
     // Chat apps and cloud drives often relabel a JSON file.

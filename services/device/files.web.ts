@@ -15,10 +15,6 @@ export async function handOverFiles(files: OutgoingFile[]): Promise<boolean> {
   return true;
 }
 
-export async function handOverFile(name: string, text: string): Promise<void> {
-  await handOverFiles([{ name, text, mimeType: 'application/json' }]);
-}
-
 export async function pickFile(): Promise<BackupSource | null> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;
   return file ? { size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) } : null;

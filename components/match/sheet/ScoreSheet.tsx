@@ -24,8 +24,9 @@ const NAME_SIZE = 12;
 function Grid({ record, played, selectedId, onSelect, width }: Props & { width: number }): ReactElement {
   const { t } = useText();
   const squares = Math.floor((width * (1 - NAME_SHARE)) / SQUARE);
-  const sheet = layOutSheet(record, played, squares);
   const shortNameOf = useShortNames(record.match, width - squares * SQUARE - BESIDE_NAME, NAME_SIZE);
+  const sheet = layOutSheet(record, played, squares);
+  const marks = marksIn([sheet]);
   const labels = sheet.rows.map(({ playerId }) => shortNameOf(playerId));
   return (
     <View className="gap-2">
@@ -41,7 +42,7 @@ function Grid({ record, played, selectedId, onSelect, width }: Props & { width: 
         />
       ))}
       <View className="flex-row flex-wrap gap-x-4">
-        {marksIn([sheet]).map((mark) => (
+        {marks.map((mark) => (
           <Text key={mark} kind="caption" tone="muted">
             {t(`scoreSheet.key.${mark}`)}
           </Text>

@@ -21,10 +21,10 @@ function WrittenEnding({ kind, side }: Ending): ReactElement {
   const { t } = useText();
   return (
     <View
-      className={`h-1/2 justify-center px-1.5 ${side === 'A' ? '' : 'self-end'}`}
+      className={`h-1/2 justify-center px-0.5 ${side === 'A' ? '' : 'self-end'}`}
       style={{ width: SPANS.ending * SQUARE }}
     >
-      <Text kind="tag" tight whole>
+      <Text kind="tag" tight whole className="max-w-full self-start bg-surface px-1">
         {t(`scoreSheet.${kind}`)}
       </Text>
     </View>
