@@ -93,3 +93,30 @@ test('the lines of tight text grow no further than its letters', async () => {
   const systemScale = Platform.OS === 'android' ? 2 : maxFontSizeMultiplier;
   expect(StyleSheet.flatten(style).lineHeight * (allowFontScaling ? systemScale : 1)).toBe(26);
 });
+
+test('a score in a sentence and a whole Japanese name cannot break inside', async () => {
+  await render(
+    <>
+      <Text>The game would have ended at 21–15.</Text>
+      <Text whole numberOfLines={2}>
+        山田 太郎
+      </Text>
+    </>,
+  );
+  expect(screen.getByText(/at 21–\u206015/)).toBeOnTheScreen();
+  expect(screen.getByText('山\u2060田 太\u2060郎')).toBeOnTheScreen();
+});
+
+test.each([
+  ['KOSETSKAYA', { numberOfLines: 1, adjustsFontSizeToFit: true }],
+  ['バックアウト', { numberOfLines: 1, adjustsFontSizeToFit: true }],
+  ['Evgeniya KOSETSKAYA', { numberOfLines: 2, adjustsFontSizeToFit: true }],
+  ['長'.repeat(11), { numberOfLines: 1, adjustsFontSizeToFit: false }],
+])('the whole text %s gets a line for each word, and shrinks only if it is short', async (text, props) => {
+  await render(
+    <Text whole numberOfLines={2}>
+      {text}
+    </Text>,
+  );
+  expect(screen.getByText(text).props).toMatchObject(props);
+});

@@ -1,4 +1,4 @@
-import type { CSSProperties, ReactElement } from 'react';
+import type { CSSProperties, ReactElement, ReactNode } from 'react';
 import type { TextProps } from 'react-native';
 
 const LINE_LIMITS = ['whitespace-pre-wrap', 'truncate', 'line-clamp-2 whitespace-pre-wrap'];
@@ -23,6 +23,22 @@ const fitter = new ResizeObserver((entries) => {
 function keepFitted(text: HTMLElement): () => void {
   fitter.observe(text);
   return () => fitter.unobserve(text);
+}
+
+const SCORE = /(\d+–\d+)/;
+
+/** A browser would break a line after a score's dash. */
+function withWholeScores(text: ReactNode): ReactNode {
+  if (typeof text !== 'string' || !SCORE.test(text)) return text;
+  return text.split(SCORE).map((part, at) =>
+    at % 2 ? (
+      <span key={at} className="whitespace-nowrap">
+        {part}
+      </span>
+    ) : (
+      part
+    ),
+  );
 }
 
 /** One plain element, where react-native-web's Text is three components. A screen has hundreds. */
@@ -51,7 +67,7 @@ export function TextBox({
       className={`text ${LINE_LIMITS[numberOfLines]} ${className}`}
       style={style as CSSProperties}
     >
-      {children}
+      {numberOfLines === 1 ? children : withWholeScores(children)}
     </span>
   );
 }

@@ -8,14 +8,16 @@ const LATIN_RUN = /([!-\u024F\u1E00-\u1EFF−][ -\u024F\u0300-\u036F\u1E00-\u1EF
 const BEFORE_JAPANESE = new RegExp(`\\S(?=${JAPANESE.source})`, 'g');
 const WORD_JOINER = '\u2060';
 
-// A phone ignores `minimumFontScale` and would shrink a longer line to 4 pt. Japanese counts double.
-const LONGEST_SHRUNK_LINE = 20;
+const SHORT_LINE = 20;
 
-/** Gives a text no more lines than it has words, and lets a short one shrink to fit them. */
+/**
+ * Gives a text no more lines than it has words. Only a short one may shrink to fit them, since a phone
+ * ignores `minimumFontScale` and goes down to 4 pt. Japanese counts double.
+ */
 export function keptWhole(text: string, maxLines = 1): TextProps {
   const numberOfLines = /\s/.test(text) ? maxLines : 1;
   const length = text.length + text.split(JAPANESE).length - 1;
-  return { numberOfLines, adjustsFontSizeToFit: length <= LONGEST_SHRUNK_LINE * numberOfLines };
+  return { numberOfLines, adjustsFontSizeToFit: length <= SHORT_LINE * numberOfLines };
 }
 
 function withLatinRuns(text: string, weight: Weight): ReactNode {
@@ -44,6 +46,13 @@ function withJapanese(props: TextProps, weight: Weight, isWhole: boolean): TextP
   };
 }
 
+/** Keeps a line from ending at a score's dash, in a text long enough to wrap. */
+function withWholeScores(props: TextProps): TextProps {
+  const text = props.children;
+  if (typeof text !== 'string' || text.length <= SHORT_LINE || props.numberOfLines === 1) return props;
+  return { ...props, children: text.replace(/\d–(?=\d)/g, `$&${WORD_JOINER}`) };
+}
+
 /** Android holds the size to `maxFontSizeMultiplier`, but not the line height. */
 function withLimitedLines(props: TextProps, size: number, line: number): TextProps {
   const limit = props.maxFontSizeMultiplier;
@@ -57,5 +66,5 @@ function withLimitedLines(props: TextProps, size: number, line: number): TextPro
 
 export function setForPhone(props: TextProps, kind: TextKind, isWhole: boolean): TextProps {
   const [size, line, weight] = TEXT_KINDS[kind];
-  return withLimitedLines(withJapanese(props, weight, isWhole), size, line);
+  return withLimitedLines(withJapanese(withWholeScores(props), weight, isWhole), size, line);
 }
