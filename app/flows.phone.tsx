@@ -17,6 +17,7 @@ import {
   tapCourt,
   type,
 } from '@/testing/phone/app';
+import { pointIn, touch } from '@/testing/phone/touch';
 import { matchOf, scripted, shotAt } from '@/testing/samples';
 
 test('a match is set up, scored by tap, undone, and reopened after a restart', async () => {
@@ -54,7 +55,8 @@ test('a match is set up, scored by tap, undone, and reopened after a restart', a
 
   await screen.unmount();
   await launch();
-  await fireEvent.press(await findText('5 Mar 2026'));
+  await touch(pointIn(await find(/^match-(?!search)/)));
+  expect(screen.getByText(/5 Mar 2026/, EVEN_HIDDEN)).toBeOnTheScreen();
   await expectScore(1, 1);
 });
 

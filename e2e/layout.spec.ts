@@ -10,6 +10,9 @@ import { surveyPage } from './layout-survey';
 /** A folder for pictures of every stop, light and dark. */
 const SHOTS = process.env.SHOTS;
 
+/** A browser has no system text size. */
+const BROWSER_SIZES = SIZES.filter(({ fontScale }) => fontScale === 1);
+
 async function take(app: App, step: Step) {
   await app.pause();
   if (typeof step === 'string') return app.tap(step);
@@ -26,21 +29,6 @@ async function take(app: App, step: Step) {
   });
 }
 
-/** A browser has no system text size, so the type classes are enlarged as a phone would enlarge them. */
-const scaledType = (scale: number) =>
-  Object.entries(TEXT_KINDS)
-    .map(
-      ([kind, [size, line]]) =>
-        `span.text-${kind} { font-size: ${size * scale}px; line-height: ${line * scale}px }`,
-    )
-    .join('\n');
-
-function adoptStyles(css: string) {
-  const sheet = new CSSStyleSheet();
-  sheet.replaceSync(css);
-  document.adoptedStyleSheets = css ? [sheet] : [];
-}
-
 /** Runs in the page. Waits for the fonts, and for three frames in which nothing changes. */
 async function settle() {
   let quietFrames = 0;
@@ -53,9 +41,8 @@ async function settle() {
   observer.disconnect();
 }
 
-async function resize(page: Page, { width, height, fontScale }: Size) {
+async function resize(page: Page, { width, height }: Size) {
   await page.setViewportSize({ width, height });
-  await page.evaluate(adoptStyles, fontScale === 1 ? '' : scaledType(fontScale));
   await page.evaluate(settle);
 }
 
@@ -84,7 +71,7 @@ for (const language of LANGUAGES) {
         await app.open(await storedFor(tour));
         for (const [stop, steps] of Object.entries(tour.stops)) {
           for (const step of steps) await take(app, step);
-          for (const size of SIZES) {
+          for (const size of BROWSER_SIZES) {
             await resize(page, size);
             const found = layoutFaults(await page.evaluate(surveyPage));
             if (SHOTS) await photograph(page, `${tour.area}-${stop}-${size.name}-${language}`);

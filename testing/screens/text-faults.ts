@@ -33,7 +33,7 @@ export function textFaults(lines: string[], shownLines: number): string[] {
     if (unit)
       faults.push(`breaks inside ${text.slice(unit.index, offset)}⏎${unit[0].slice(offset - unit.index)}`);
   }
-  const isShort = text.length <= LONGEST_LABEL || !/\p{L}/u.test(text);
+  const isShort = (text.length <= LONGEST_LABEL && !text.endsWith('…')) || !/\p{L}/u.test(text);
   if (lines.length > shownLines && isShort) faults.push('cut short');
   if (/\{\{|^[a-z]+\.[a-zA-Z.]+$/.test(text)) faults.push('untranslated');
   return faults;
