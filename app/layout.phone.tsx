@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs';
-import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import * as files from '@/services/device/files';
+import { fileOf } from '@/testing/device';
 import { launch, press, tapCourtBox, type } from '@/testing/phone/app';
 import { mountedProps, phoneFaults } from '@/testing/phone/faults';
 import { overlaySites } from '@/testing/phone/overlay-sites';
 import { resize, settle, wait } from '@/testing/phone/window';
-import { LANGUAGES, SIZES, TOURS, USUAL_SIZE } from '@/testing/screens';
+import { LANGUAGES, sizesOn, toursOn, USUAL_SIZE } from '@/testing/screens';
 import { FaultList } from '@/testing/screens/faults';
 import { type Step, storedFor } from '@/testing/screens/tour';
 import { sourceFiles } from '@/testing/source-files';
@@ -15,9 +16,8 @@ async function take(step: Step) {
   if (typeof step === 'string') return press(step);
   if ('type' in step) return type(step.into, step.type);
   if ('court' in step) return tapCourtBox(...step.court);
-  const file = new File(Paths.cache, 'picked.json');
-  await file.write(step.file);
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: file.uri }] });
+  const file = step.file === null ? { size: 1, bytes: () => new Promise(() => {}) } : fileOf(step.file);
+  jest.spyOn(files, 'pickFile').mockResolvedValueOnce(file);
   await press(step.via);
 }
 
@@ -33,7 +33,7 @@ function noteWhatIsMounted() {
 }
 
 describe.each(LANGUAGES)('every screen fits in %s', (language) => {
-  for (const tour of TOURS) {
+  for (const tour of toursOn(Platform.OS)) {
     test(tour.title, async () => {
       const faults = new FaultList();
       getLocales.mockReturnValue([{ languageCode: language }]);
@@ -43,7 +43,7 @@ describe.each(LANGUAGES)('every screen fits in %s', (language) => {
         await wait(300);
         await settle();
         noteWhatIsMounted();
-        for (const size of SIZES) {
+        for (const size of sizesOn(Platform.OS)) {
           await resize(size);
           faults.add(stop, size.name, phoneFaults());
         }

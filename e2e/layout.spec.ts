@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { TEXT_KINDS } from '@/constants/type';
-import { LANGUAGES, type Size, SIZES, TOURS, USUAL_SIZE } from '@/testing/screens';
+import { LANGUAGES, type Size, sizesOn, toursOn, USUAL_SIZE } from '@/testing/screens';
 import { FaultList, layoutFaults } from '@/testing/screens/faults';
 import { type Step, storedFor } from '@/testing/screens/tour';
 import { type App, expect, test } from './app';
@@ -10,14 +10,11 @@ import { surveyPage } from './layout-survey';
 /** A folder for pictures of every stop, light and dark. */
 const SHOTS = process.env.SHOTS;
 
-/** A browser has no system text size. */
-const BROWSER_SIZES = SIZES.filter(({ fontScale }) => fontScale === 1);
-
 async function take(app: App, step: Step) {
-  await app.pause();
   if (typeof step === 'string') return app.tap(step);
   if ('type' in step) return app.id(step.into).fill(step.type);
   if ('court' in step) {
+    await app.pause();
     const { x, y, width, height } = (await app.id('court').boundingBox())!;
     return app.page.touchscreen.tap(x + step.court[0] * width, y + step.court[1] * height);
   }
@@ -47,7 +44,10 @@ async function resize(page: Page, { width, height }: Size) {
 }
 
 async function accessFaults(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
@@ -65,13 +65,13 @@ for (const language of LANGUAGES) {
   test.describe(`every screen fits in ${language}`, () => {
     test.use({ locale: { en: 'en-GB', ja: 'ja-JP' }[language] });
 
-    for (const tour of TOURS) {
+    for (const tour of toursOn('web')) {
       test(tour.title, async ({ app, page }) => {
         const faults = new FaultList();
         await app.open(await storedFor(tour));
         for (const [stop, steps] of Object.entries(tour.stops)) {
           for (const step of steps) await take(app, step);
-          for (const size of BROWSER_SIZES) {
+          for (const size of sizesOn('web')) {
             await resize(page, size);
             const found = layoutFaults(await page.evaluate(surveyPage));
             if (SHOTS) await photograph(page, `${tour.area}-${stop}-${size.name}-${language}`);

@@ -4,8 +4,9 @@ export const JAPANESE = /[\u3000-\u30FF\u3400-\u9FFF\uFF00-\uFFEF]/;
 const LONGEST_WORD = 20;
 const LONGEST_LABEL = 10;
 
+const WORD_JOINER = '\u2060';
 const WORDS = /[\p{sc=Latin}\d'’]+/gu;
-const NUMBERS = /[+−]?\d+(?:\u2060?[.,:/–-]\u2060?\d+)*%?/gu;
+const NUMBERS = /[+−]?\d+(?:[.,:/–-]\d+)*%?/gu;
 const PHRASES = /[^\s\u200B、。・·：／/（）()「」–〜-]+/g;
 
 /** The word, number or short Japanese label that a line ending at this offset would split. */
@@ -24,7 +25,8 @@ function unitSplitAt(text: string, offset: number) {
 }
 
 /** What is wrong with a text that was set in these lines, and perhaps cut off after `shownLines`. */
-export function textFaults(lines: string[], shownLines: number): string[] {
+export function textFaults(setLines: string[], shownLines: number): string[] {
+  const lines = setLines.map((line) => line.replaceAll(WORD_JOINER, ''));
   const text = lines.join('');
   const faults: string[] = [];
   for (let line = 1; line < Math.min(lines.length, shownLines); line++) {

@@ -7,11 +7,15 @@ export type Step =
   | { type: string; into: string }
   /** Taps `court` at these shares of its width and height, from its top left corner. */
   | { court: [number, number] }
-  /** Taps a control that opens the file picker, and picks a file with this content. */
-  | { file: string; via: string };
+  /** Opens the file picker by this control, and picks a file with this content. On a phone, null never finishes loading. */
+  | { file: string | null; via: string };
+
+export type Platform = 'ios' | 'android' | 'web';
 
 /** One walk through the app, from its launch. */
 export interface Tour {
+  /** Without it, the tour is walked on every platform. */
+  only?: Platform[];
   /** What the device holds. Without it, `CLUB`. */
   stored?: () => Promise<Map<string, string>>;
   /** Each screen, sheet or dialog to check, with the steps to it from the stop before. */
