@@ -6,6 +6,7 @@ import type {
   GameFacts,
   Match,
   MatchFacts,
+  MatchRecord,
   Player,
   PlayState,
   RallyFacts,
@@ -118,6 +119,12 @@ export function scripted(match: Match, ...games: (string | (Entry | string)[])[]
 }
 
 export const replayed = ({ match, games }: MatchFacts) => replayMatch(match, games);
+
+/** A record without the times that the repository sets by itself. */
+export const unstamped = (record: Pick<MatchRecord, 'match'>) => ({
+  ...record,
+  match: { ...record.match, updatedAt: WHEN, takenBackAt: null },
+});
 
 // Each shot's usual distance from the net, as a share of the half, and how often it ends in the net.
 const SHOT_HABITS: [ShotType | null, number, number][] = [

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { SideBadge } from '@/components/shared/SideBadge';
 import { View } from '@/components/ui/View';
-import { SIDES, type Spot } from '@/services/rules/model';
+import type { Spot } from '@/services/rules/model';
 import type { Projection } from './projection';
 
 interface Props {
@@ -33,24 +32,5 @@ export function CourtTag({ projection, spot, width, upright, children }: Props):
     >
       {children}
     </View>
-  );
-}
-
-export function EndBadges({ projection }: { projection: Projection }): ReactElement {
-  return (
-    <>
-      {SIDES.map((side) => (
-        <CourtTag
-          key={side}
-          projection={projection}
-          spot={{ x: 0.5, y: side === 'A' ? -0.04 : 1.04 }}
-          width={24}
-        >
-          <View testID={`end-${side}`}>
-            <SideBadge side={side} />
-          </View>
-        </CourtTag>
-      ))}
-    </>
   );
 }

@@ -3,7 +3,6 @@ import { Path } from 'react-native-svg';
 import { Marks, type MarkStyle } from '@/components/charts/Marks';
 import { outline, SIDE_SHAPES } from '@/components/charts/shapes';
 import { useColors } from '@/components/ui/theme';
-import { SIDE_COLORS } from '@/constants/tokens';
 import { serviceBox } from '@/services/rules/court';
 import type { Format, PlayState, Side, Spot } from '@/services/rules/model';
 import { bySide } from '@/services/rules/sides';
@@ -20,8 +19,6 @@ function pointInView(projection: Projection, spot: Spot): Point {
     y: Math.min(projection.height - EDGE, Math.max(EDGE, y)),
   };
 }
-
-export const sideMark = (side: Side): MarkStyle => ({ shape: SIDE_SHAPES[side], color: SIDE_COLORS[side] });
 
 export function useSideMarks(): Record<Side, MarkStyle> {
   const colors = useColors();
@@ -65,7 +62,7 @@ export function TargetServiceBox({
   format: Format;
   state: PlayState;
 }): ReactElement {
-  const { notice } = useColors();
+  const { courtTarget } = useColors();
   const box = serviceBox(format, state.servingSide, state.serviceCourt);
-  return <Path testID="service-box" d={boxPath(projection, box)} fill={notice} />;
+  return <Path testID="service-box" d={boxPath(projection, box)} fill={courtTarget} />;
 }

@@ -4,8 +4,6 @@ import type { Side, Spot } from '@/services/rules/model';
 
 /** A tap this many screen points outside a line still counts as in. */
 const LINE_TOLERANCE_POINTS = 8;
-/** The tappable margin around the court, in metres. */
-export const MARGIN = 1;
 
 export interface Point {
   x: number;
@@ -39,11 +37,11 @@ export interface Projection extends CourtView {
 }
 
 /** Length over width of the court with its margins. */
-export const courtAspect = (margin: number = MARGIN): number =>
+export const courtAspect = (margin: number = COURT.margin): number =>
   (COURT.length + 2 * margin) / (COURT.width + 2 * margin);
 
 export function projectCourt(view: CourtView): Projection {
-  const { width, height, sideways, focus, margin = MARGIN } = view;
+  const { width, height, sideways, focus, margin = COURT.margin } = view;
   const [across, along] = sideways ? [height, width] : [width, height];
   const pointsPerMetre = focus
     ? Math.min(width, height) / focus.metres

@@ -15,7 +15,7 @@ export function Toast({ text, isError }: { text: string | null; isError: boolean
       style={{ bottom: insets.bottom + ABOVE_BOTTOM_BAR, pointerEvents: 'none', zIndex: 10_000 }}
     >
       {text !== null && (
-        <View testID="toast" className={`rounded-3xl px-5 py-2 ${isError ? 'bg-red-700' : 'bg-ink'}`}>
+        <View testID="toast" className={`rounded-3xl px-5 py-2 ${isError ? 'bg-danger' : 'bg-ink'}`}>
           <Text kind="row" tone="onSolid" className="text-center">
             {text}
           </Text>

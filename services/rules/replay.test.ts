@@ -1,9 +1,17 @@
 import { hasReference, referenceJson } from '@/testing/reference';
-import { matchOf, replayed, scripted } from '@/testing/samples';
+import { matchOf, replayed, scripted, WHEN } from '@/testing/samples';
 import { judge } from './judge';
-import { pauseBefore } from './pauses';
+import { pauseBefore, pauseIn } from './pauses';
 import { CAP_CHOICES } from './play';
-import { gameToScore, nextGameServer, presentState, stakesFor } from './progress';
+import {
+  acceptsRallies,
+  endingKinds,
+  gamesInResult,
+  gameToScore,
+  nextGameServer,
+  presentState,
+  stakesFor,
+} from './progress';
 import { replayMatch } from './replay';
 import { undoableStep } from './steps';
 
@@ -38,6 +46,57 @@ test('an abandoned match has no winner and no next game', () => {
     winnerSide: null,
   });
   expect(nextGameServer(play({ status: 'abandoned' }, 'A*21'))).toBeNull();
+});
+
+test.each(['retired', 'disqualified'])(
+  'a side that has %s loses whatever the score, and its rallies count',
+  (kind) => {
+    const record = play({ ending: { kind, side: 'A' } }, 'A*21', 'A*20');
+    expect(record.match).toMatchObject({ status: 'completed', winnerSide: 'B' });
+    expect([record.games[1].countedRallies, acceptsRallies(record, record.games[1])]).toEqual([20, false]);
+  },
+);
+
+test('a retirement lapses once the rallies decide the match, and a disqualification stands', () => {
+  const decided = (kind) => play({ ending: { kind, side: 'A' } }, 'A*21', 'A*21').match;
+  expect(decided('retired')).toMatchObject({ winnerSide: 'A', ending: null });
+  expect(decided('disqualified')).toMatchObject({ winnerSide: 'B' });
+});
+
+test('a walkover is on offer only before the first rally', () => {
+  expect(
+    [play({}, ''), play({}, 'A*21', '')].map((record) => endingKinds(record).includes('walkover')),
+  ).toEqual([true, false]);
+});
+
+test('a game without rallies is in the result only while the match goes on', () => {
+  const changes = [{}, { status: 'abandoned' }, { ending: { kind: 'retired', side: 'B' } }];
+  expect(changes.map((change) => gamesInResult(play(change, 'A*21', '')).length)).toEqual([2, 1, 1]);
+});
+
+test('in a match changed to one game, later games never count, even if the first is unfinished', () => {
+  const record = play({ bestOf: 1 }, 'A*20', 'B*21', 'B*21');
+  expect([record.match.status, ...record.games.map(({ isCounted }) => isCounted)]).toEqual([
+    'in_progress',
+    true,
+    false,
+    false,
+  ]);
+});
+
+test('an interval lasts 60 s from its rally, and a break 120 s, until the next rally', () => {
+  function secondsOf(...games) {
+    const record = play({}, ...games);
+    const pause = pauseIn(record, record.games.at(-1));
+    return pause && (pause.endsAt - Date.parse(WHEN)) / 1000;
+  }
+  expect([secondsOf('A*11'), secondsOf('A*21'), secondsOf('A*21', '')]).toEqual([60, 120, 120]);
+  expect([secondsOf(''), secondsOf('A*12'), secondsOf('A*21', 'B'), secondsOf('A*21', 'A*21')]).toEqual([
+    null,
+    null,
+    null,
+    null,
+  ]);
 });
 
 test('at 29-all both sides have a game point, and for the side a game up it is match point', () => {
@@ -115,7 +174,7 @@ describe('after a correction', () => {
         rallies: rallies.filter(({ gameId }) => gameId === game.id),
       }));
       const record = replayMatch({ ...match, status: 'in_progress', winnerSide: null }, facts);
-      expect(record.match).toEqual(match);
+      expect(record.match).toEqual({ ...match, ending: null });
       expect(record.games.map(({ game }) => game)).toEqual(own);
       record.games.forEach((played, at) => {
         expect(played.rallies).toEqual(facts[at].rallies);

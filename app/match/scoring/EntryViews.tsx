@@ -36,7 +36,14 @@ function EntryCall({ entry, sideways }: SheetProps): ReactElement {
   const error = useInlineToast({ errorsOnly: true });
   const failure = useStore(entry.sheet, ({ rallyId }) => (rallyId ? error?.text : undefined));
   return (
-    <CallPanel {...shown} match={entry.match} sideways={sideways} failure={failure} onChange={entry.change} />
+    <CallPanel
+      hidesCourt
+      {...shown}
+      match={entry.match}
+      sideways={sideways}
+      failure={failure}
+      onChange={entry.change}
+    />
   );
 }
 

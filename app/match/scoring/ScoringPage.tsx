@@ -32,7 +32,7 @@ const COLUMN_WIDTH = 176;
 // The status and the three rows of keys, in the column beside the court.
 const COLUMN_TAKEN = 204;
 const RALLY_HEIGHT = 44;
-const RALLIES_IN_ROW = 3;
+const RALLY_WIDTH = 126;
 const MOST_RALLIES = 6;
 
 function LiveScores({ width, leftSide }: { width: number; leftSide: Side }): ReactElement {
@@ -81,6 +81,7 @@ export function ScoringPage({ entry, nearSide, menu, onMenu }: Props): ReactElem
   const { t } = useText();
   const navigation = useNavigation();
   const { width, height, isWide, sideways } = useScoringLayout();
+  const inRow = Math.min(MOST_RALLIES, Math.floor((width - 12) / RALLY_WIDTH));
 
   const back = <BackButton onPress={navigation.goBack} />;
   const menuButton = onMenu ? (
@@ -133,12 +134,12 @@ export function ScoringPage({ entry, nearSide, menu, onMenu }: Props): ReactElem
                   <StatusLink />
                   {menuButton}
                 </View>
-                <View className="px-2 pb-0.5">{scores}</View>
+                <View className="px-2">{scores}</View>
               </>
             }
           >
             <View className="h-11 flex-row items-center gap-1 px-2">
-              <LiveRallies width={(width - 24) / RALLIES_IN_ROW} count={RALLIES_IN_ROW} />
+              <LiveRallies width={(width - 12) / inRow - 4} count={inRow} />
             </View>
             {court}
             {keys}

@@ -1,14 +1,7 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
-import {
-  BLANK_DRAFT,
-  type Draft,
-  draftFrom,
-  entryFrom,
-  type Outlook,
-  outlookOf,
-} from '@/components/match/scoring/draft';
-import { type Translate, useText } from '@/hooks/useText';
+import { type Draft, draftFrom, entryFrom, type Outlook, outlookOf } from '@/components/match/scoring/draft';
+import { pointLine } from '@/components/match/scoring/point-line';
 import { hideToast, showToast } from '@/hooks/useToast';
 import { type Save, useMatchSave } from '@/hooks/writes';
 import { lightTap } from '@/services/device/haptics';
@@ -17,7 +10,6 @@ import { addRally, type RallyRequest } from '@/services/rallies';
 import type { Entry, Tap } from '@/services/rules/judge';
 import type { Match, MatchRecord, PlayState, ShotType, Side } from '@/services/rules/model';
 import { findGame, presentState } from '@/services/rules/progress';
-import { otherSide, scoreOf } from '@/services/rules/sides';
 
 interface Shown {
   draft: Draft;
@@ -45,6 +37,9 @@ export interface RallyEntry {
   savePoint: (side: Side) => void;
 }
 
+// The closed sheet starts as most rallies leave it, so the first tap redraws no more than any other.
+const USUAL_DRAFT = draftFrom({ spot: { x: 0.3, y: 0.75 }, tolerance: 0 });
+
 const shownFor = (match: Match, before: PlayState, draft: Draft): Shown => ({
   draft,
   before,
@@ -56,10 +51,9 @@ function createEntry(
   match: Match,
   gameId: string,
   save: Save<RallyRequest, MatchRecord>,
-  t: Translate,
 ): RallyEntry {
   const pointIds: Partial<Record<Side, string>> = {};
-  const dismiss = (): void => sheet.setState({ ...sheet.getState(), rallyId: null });
+  const dismiss = (): void => sheet.setState({ rallyId: null });
 
   function show(rallyId: string | null, draft: Draft): void {
     const { present } = sheet.getState();
@@ -70,10 +64,7 @@ function createEntry(
     save({ matchId: match.id, gameId, rallyId, entry }, (saved) => {
       if (sheet.getState().rallyId === rallyId) dismiss();
       const state = presentState(findGame(saved, gameId)!);
-      const side = state.servingSide;
-      showToast(
-        t('scoring.toast', { side, own: scoreOf(state, side), other: scoreOf(state, otherSide(side)) }),
-      );
+      showToast(pointLine(state, state.servingSide));
     });
 
   function begin(tap: Tap | null): void {
@@ -109,14 +100,13 @@ function createEntry(
 
 /** A rally's way from the first tap to the saved point. After a failed save the entry stays, with its id. */
 export function useRallyEntry(match: Match, gameId: string, present: PlayState): RallyEntry {
-  const { t } = useText();
   const save = useMatchSave(addRally);
   const [sheet] = useState(() =>
-    createStore<SheetState>(() => ({ rallyId: null, present, shown: shownFor(match, present, BLANK_DRAFT) })),
+    createStore<SheetState>(() => ({ rallyId: null, present, shown: shownFor(match, present, USUAL_DRAFT) })),
   );
   useLayoutEffect(() => {
     const { rallyId, shown } = sheet.getState();
     sheet.setState({ rallyId, present, shown: rallyId ? shownFor(match, present, shown.draft) : shown });
   }, [sheet, match, present]);
-  return useMemo(() => createEntry(sheet, match, gameId, save, t), [sheet, match, gameId, save, t]);
+  return useMemo(() => createEntry(sheet, match, gameId, save), [sheet, match, gameId, save]);
 }

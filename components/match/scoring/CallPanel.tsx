@@ -15,6 +15,8 @@ interface Props {
   outlook: Pick<Outlook, 'inPlay' | 'asServe'>;
   /** How the tapped court lies. */
   sideways: boolean;
+  /** The sheet hides the tapped court, and so shows the spot on a small one. */
+  hidesCourt?: boolean;
   /** Why the last save failed. It takes the verdict's place. */
   failure?: string;
   onChange: (change: Partial<Draft>) => void;
@@ -32,6 +34,7 @@ export function CallPanel({
   draft,
   outlook,
   sideways,
+  hidesCourt,
   failure,
   onChange,
 }: Props): ReactElement {
@@ -56,7 +59,7 @@ export function CallPanel({
           <Text testID="verdict" kind="row" tone={inPlay?.call.pointTo ?? 'ink'} tight>
             {inPlay
               ? verdictOf(t, inPlay.call)
-              : t(draft.tap || draft.isNet ? 'rally.needHitter' : 'edit.needSpot')}
+              : t(draft.tap || draft.isNet ? 'rally.whoHit' : 'edit.needSpot')}
           </Text>
         )}
         {serveDiffers && !failure && (
@@ -66,25 +69,35 @@ export function CallPanel({
         )}
       </View>
       <View className="flex-row gap-1.5">
-        <SpotViews match={match} before={before} draft={draft} sideways={sideways} onChange={onChange} />
+        <SpotViews
+          match={match}
+          before={before}
+          draft={draft}
+          sideways={sideways}
+          hidesCourt={hidesCourt}
+          onChange={onChange}
+        />
         <View className="flex-1 gap-1.5">
           <Choice
             testID="sheet-net"
             role="switch"
             label={t('rally.net')}
             selected={draft.isNet}
+            className="flex-1"
             onPress={toggleNet}
           />
-          {isClose && (
-            <Choice
-              testID="call-out"
-              role="switch"
-              label={t(inPlay?.isClose ? 'rally.wasOut' : 'rally.serveWasOut')}
-              selected={draft.calledOut}
-              className="grow"
-              onPress={() => onChange({ calledOut: !draft.calledOut })}
-            />
-          )}
+          <View className="flex-1">
+            {isClose && (
+              <Choice
+                testID="call-out"
+                role="switch"
+                label={t(inPlay?.isClose ? 'rally.wasOut' : 'rally.serveWasOut')}
+                selected={draft.calledOut}
+                className="grow"
+                onPress={() => onChange({ calledOut: !draft.calledOut })}
+              />
+            )}
+          </View>
         </View>
       </View>
     </View>

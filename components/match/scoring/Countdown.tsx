@@ -13,10 +13,15 @@ const LAST_CALL = 20;
 function Clock({ endsAt, kind = 'row' }: Props): ReactElement {
   const [left, setLeft] = useState(() => endsAt - Date.now());
   useEffect(() => {
-    if (left <= 0) return;
-    const timer = setTimeout(() => setLeft(Math.min(left - 1, endsAt - Date.now())), left % 1000 || 1000);
+    let timer: ReturnType<typeof setTimeout>;
+    function tick(): void {
+      const remaining = endsAt - Date.now();
+      setLeft(remaining);
+      if (remaining > 0) timer = setTimeout(tick, remaining % 1000 || 1000);
+    }
+    timer = setTimeout(tick, Math.max(0, endsAt - Date.now()) % 1000);
     return () => clearTimeout(timer);
-  }, [endsAt, left]);
+  }, [endsAt]);
 
   const seconds = Math.max(0, Math.ceil(left / 1000));
   return (

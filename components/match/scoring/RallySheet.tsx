@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 
@@ -23,14 +22,11 @@ export function RallySheet({ open, call, hitters, shots, onDismiss }: Props): Re
   return (
     <Sheet kind="bare" open={open} title={t('rally.sheet')} onDismiss={onDismiss}>
       <View className={`gap-2.5 ${sideways ? 'flex-row' : ''}`}>
-        <View className={`justify-end gap-0.5 ${sideways ? 'flex-1' : ''}`}>
+        <View className={`justify-end gap-2.5 ${sideways ? 'flex-1' : ''}`}>
           {call}
-          <Text kind="caption" tone="soft" tight>
-            {t('rally.whoHit')}
-          </Text>
           {hitters}
         </View>
-        <View className={`${sideways ? 'flex-1' : ''} ${height > ROOMY_HEIGHT ? 'min-h-[218px]' : ''}`}>
+        <View className={`${sideways ? 'flex-1' : ''} ${height > ROOMY_HEIGHT ? 'min-h-[232px]' : ''}`}>
           {shots}
         </View>
       </View>

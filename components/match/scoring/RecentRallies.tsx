@@ -1,12 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { SideBadge } from '@/components/shared/SideBadge';
-import { joined, scoreAfter } from '@/components/shared/wording';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
-import type { Lineup, Rally, Side } from '@/services/rules/model';
+import type { Lineup, Rally, Score } from '@/services/rules/model';
 import { stepsOf } from '@/services/rules/steps';
+import { pointLine } from './point-line';
 import { useShortNames } from './short-names';
 
 interface Props {
@@ -18,55 +17,37 @@ interface Props {
   onOpen: (rallyId: string) => void;
 }
 
-interface RecentProps extends Pick<Props, 'width' | 'onOpen'> {
-  id: string;
-  seq: number;
-  pointTo: Side;
-  score: string;
-  hitterSide: Side | null;
-  hitter: string | null;
+interface RecentProps extends Pick<Props, 'width' | 'onOpen'>, Pick<Rally, 'id' | 'seq' | 'pointTo'>, Score {
   what: string;
+  who: string;
 }
 
-const AROUND_NAME = 42;
+const AROUND_NAME = 16;
 
 const Recent = memo(function Recent({
   id,
   seq,
   pointTo,
-  score,
-  hitterSide,
-  hitter,
   what,
+  who,
   width,
   onOpen,
+  ...score
 }: RecentProps): ReactElement {
-  const { t } = useText();
   return (
     <Tappable
       testID={`recent-${seq}`}
-      aria-label={joined(score, t('verdict.pointOnly', { side: pointTo }), hitter, what, t('common.edit'))}
       className="h-11 justify-end"
       style={{ width }}
       onPress={() => onOpen(id)}
     >
-      <View className="h-10 flex-row items-center gap-1 rounded-lg bg-surface px-0.5">
-        <View className="w-8 items-center">
-          <SideBadge side={pointTo} />
-          <Text kind="fine" tone="soft" maxFontSizeMultiplier={1} whole>
-            {score}
-          </Text>
-        </View>
-        <View className="flex-1">
-          {hitterSide && (
-            <Text kind="tag" tone={hitterSide} tight whole>
-              {hitter}
-            </Text>
-          )}
-          <Text kind="caption" tone="soft" maxFontSizeMultiplier={1} whole>
-            {what}
-          </Text>
-        </View>
+      <View className="h-10 justify-center rounded-lg bg-surface px-2">
+        <Text kind="tag" tone={pointTo} maxFontSizeMultiplier={1} whole>
+          {`${pointLine(score, pointTo)} ${what}`}
+        </Text>
+        <Text kind="caption" tone="soft" tight whole>
+          {who}
+        </Text>
       </View>
     </Tappable>
   );
@@ -83,8 +64,6 @@ export function RecentRallies({ lineup, rallies, count, width, onOpen }: Props):
       </Text>
     );
   }
-  const whatOf = ({ filled, hitterId, shotType }: Rally): string =>
-    shotType ? t(`shot.${shotType}`) : hitterId ? '–' : t(filled ? 'setScore.title' : 'rally.pointOnly');
   return (
     <>
       {stepsOf(rallies)
@@ -96,10 +75,12 @@ export function RecentRallies({ lineup, rallies, count, width, onOpen }: Props):
             id={last.id}
             seq={last.seq}
             pointTo={last.pointTo}
-            score={scoreAfter(last)}
-            hitterSide={last.hitterSide}
-            hitter={last.hitterId && shortName(last.hitterId)}
-            what={whatOf(last)}
+            scoreA={last.scoreAAfter}
+            scoreB={last.scoreBAfter}
+            what={last.shotType ? t(`shot.${last.shotType}`) : ''}
+            who={
+              last.hitterId ? shortName(last.hitterId) : t(last.filled ? 'setScore.title' : 'rally.pointOnly')
+            }
             width={width}
             onOpen={onOpen}
           />

@@ -16,6 +16,7 @@ interface Props {
   before: PlayState;
   draft: Draft;
   sideways: boolean;
+  hidesCourt?: boolean;
   onChange: (change: Partial<Draft>) => void;
 }
 
@@ -24,7 +25,7 @@ const LENS_METRES = 1.6;
 const PAST_THE_LINE_METRES = 0.3;
 
 /** The spot twice, both turned as the tapped court is: on the whole court, and magnified with its nearest line. */
-export function SpotViews({ match, before, draft, sideways, onChange }: Props): ReactElement {
+export function SpotViews({ match, before, draft, sideways, hidesCourt, onChange }: Props): ReactElement {
   const { t } = useText();
   const window = useWindowDimensions();
   const isRoomy = Math.min(window.width, window.height) >= ROOMY_WIDTH;
@@ -48,12 +49,14 @@ export function SpotViews({ match, before, draft, sideways, onChange }: Props): 
   const spot = draft.isNet ? undefined : draft.tap?.spot;
   return (
     <>
-      <Court
-        testID="locator"
-        projection={whole}
-        format={match.format}
-        marks={spot && <LandingMarker testID="locator-spot" projection={whole} spot={spot} radius={3.5} />}
-      />
+      {hidesCourt && (
+        <Court
+          testID="locator"
+          projection={whole}
+          format={match.format}
+          marks={spot && <LandingMarker testID="locator-spot" projection={whole} spot={spot} radius={3.5} />}
+        />
+      )}
       <View testID="lens" className="self-start overflow-hidden rounded-xl border border-field bg-page">
         <Court
           label={t(draft.origin ? 'rally.lens' : 'rally.net')}
