@@ -27,6 +27,7 @@ export function RestoreDialog({ comparison, onConfirm, onDismiss }: Props): Reac
   const known = use(Names);
   const names = shownNames(players.everyone);
   const { unreadableCount } = comparison.backup;
+  const mendsLists = [...comparison.device.listFaults.keys()].some((key) => key !== 'settings');
   const hasEverything =
     matches.every(({ action }) => action === 'leave') &&
     players.added.length + players.named.length + players.joined.length === 0;
@@ -61,6 +62,7 @@ export function RestoreDialog({ comparison, onConfirm, onDismiss }: Props): Reac
           ))}
           <PlayerGroups plan={players} />
           <MatchGroup steps={matches} action="leave" />
+          {mendsLists && <Text>{t('restore.mendsLists')}</Text>}
           {unreadableCount > 0 && (
             <Text kind="secondary" tone="soft">
               {t('restore.unreadable', { count: unreadableCount })}

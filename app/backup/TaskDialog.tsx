@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ProgressDialog } from '@/components/shared/ProgressDialog';
-import { joined } from '@/components/shared/wording';
 import { Text } from '@/components/ui/Text';
 import type { LongTask, Task } from '@/hooks/useLongTask';
 import { explain, type Translate, useText } from '@/hooks/useText';
@@ -24,7 +23,7 @@ export function TaskDialog({ task: { state, dismiss } }: { task: LongTask }): Re
   const { about, place } = state.error instanceof BadFile ? state.error.detail : {};
   return (
     <ReportDialog title={t(`backup.failed.${state.task}`)} onDismiss={dismiss}>
-      {about?.length ? <Text kind="row">{joined(...about)}</Text> : null}
+      {about?.length ? <Text kind="label">{about.join('\n')}</Text> : null}
       <Text>{causeOf(t, state.task, state.error)}</Text>
       {place ? (
         <Text kind="secondary" tone="soft">

@@ -45,6 +45,7 @@ export const en = {
     joined: 'Merge {{players}}',
     skipped: 'Keep {{players}} apart',
     playedWith: 'Played in one match with {{name}}, so cannot be the same person',
+    mendsLists: "This device's damaged list is repaired too, and its text is kept aside.",
     showMore: 'Show {{count}} more',
     unreadable_one: 'The file also holds {{count}} damaged entry, which is not restored.',
     unreadable_other: 'The file also holds {{count}} damaged entries, which are not restored.',
@@ -72,7 +73,7 @@ export const en = {
       pointsPerGame: 'Points per game',
       language: 'Language',
       caps: 'Caps',
-      theme: 'Theme',
+      theme: 'Appearance',
       sideView: 'Side view',
     },
     value: {
@@ -113,7 +114,6 @@ export const en = {
   },
   problem: {
     saveFailed: 'Could not save — try again',
-    at: '{{cause}} (at {{place}})',
     nameMissing: 'Enter a name',
     nameTooLong: 'A name can have 40 characters at most',
     teamTooLong: 'A team can have 40 characters at most',
@@ -207,6 +207,7 @@ export const ja: typeof en = {
     joined: '{{players}}を統合',
     skipped: '{{players}}は統合しません',
     playedWith: '{{name}}と同じ試合に出場しているため、別の選手として扱います',
+    mendsLists: 'この端末の破損した一覧も修復します。元のデータは別に保管します。',
     showMore: 'さらに{{count}}件を表示',
     unreadable_one: 'ファイルには破損したデータも{{count}}件あります。これは復元されません。',
     unreadable_other: 'ファイルには破損したデータも{{count}}件あります。これは復元されません。',
@@ -270,7 +271,6 @@ export const ja: typeof en = {
   subject: { players: '選手一覧', matches: '試合一覧', settings: '設定', match: 'この試合' },
   problem: {
     saveFailed: '保存できませんでした。もう一度お試しください',
-    at: '{{cause}}（場所：{{place}}）',
     nameMissing: '名前を入力してください',
     nameTooLong: '名前は40文字までです',
     teamTooLong: '所属は40文字までです',

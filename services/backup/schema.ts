@@ -31,7 +31,7 @@ function millisecondsOf(text: string): number {
 
 const id = v.custom<string>(isId);
 const text = v.pipe(v.nullish(v.string(), ''), v.trim());
-const ordinal = v.pipe(v.number(), v.integer(), v.minValue(1));
+const ordinal = v.custom<number>((value) => Number.isInteger(value) && Number(value) >= 1);
 const time = v.pipe(
   v.string(),
   v.rawTransform(({ dataset, addIssue }) => {

@@ -25,8 +25,6 @@ export type RefusalCode =
   | 'newerData';
 
 export interface RefusalDetail {
-  /** Where in a backup file the cause lies, such as `rallies[12].shotType`. */
-  place?: string;
   value?: string;
   count?: number;
   /** What is unreadable. */
