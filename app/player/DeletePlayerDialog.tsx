@@ -31,10 +31,11 @@ export function DeletePlayerDialog({ player, onDone, onDismiss }: Props): ReactE
   };
   return count ? (
     <Dialog
-      title={t('players.cannotDelete', { name: nameOf(player.id) })}
+      title={t('players.cannotDelete')}
       onDismiss={onDismiss}
       action={{ label: t('players.editMatches'), onPress: showMatches }}
     >
+      <Text kind="row">{nameOf(player.id)}</Text>
       <Text>{t('problem.playerInUse', { count })}</Text>
     </Dialog>
   ) : (

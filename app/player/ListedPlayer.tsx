@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { CardRow } from '@/components/layout/Card';
 import { useNameOf } from '@/components/shared/names';
+import { joined } from '@/components/shared/wording';
 import { IconButton } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
 import { View } from '@/components/ui/View';
@@ -11,11 +12,17 @@ import type { Navigation } from '../routes';
 
 interface Props {
   player: Player;
+  matchCount: number;
   isNew: boolean;
   onEdit: (playerId: string) => void;
 }
 
-export const ListedPlayer = memo(function ListedPlayer({ player, isNew, onEdit }: Props): ReactElement {
+export const ListedPlayer = memo(function ListedPlayer({
+  player,
+  matchCount,
+  isNew,
+  onEdit,
+}: Props): ReactElement {
   const { t } = useText();
   const nameOf = useNameOf();
   const navigation = useNavigation<Navigation>();
@@ -24,7 +31,10 @@ export const ListedPlayer = memo(function ListedPlayer({ player, isNew, onEdit }
       <CardRow
         testID={`player-${player.id}`}
         title={player.name}
-        subtitle={player.team}
+        subtitle={joined(
+          player.team,
+          matchCount ? t('count.matches', { count: matchCount }) : t('players.notPlayed'),
+        )}
         trailing={
           <View className="pr-7">{isNew && <Pill look="accent" label={t('players.justAdded')} />}</View>
         }

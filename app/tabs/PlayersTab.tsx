@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { CardList } from '@/components/layout/CardList';
 import { usePagePadding } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -11,7 +11,8 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { View } from '@/components/ui/View';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
-import type { Player } from '@/services/rules/model';
+import type { Match, Player } from '@/services/rules/model';
+import { everyoneIn } from '@/services/rules/sides';
 import { EditPlayerDialog } from '../player/EditPlayerDialog';
 import { ListedPlayer } from '../player/ListedPlayer';
 import { NewPlayerDialog } from '../player/NewPlayerDialog';
@@ -20,11 +21,18 @@ import { useTeamFilter } from '../player/useTeamFilter';
 import type { Navigation } from '../routes';
 import { FaultWarnings } from './FaultWarnings';
 
+function countByPlayer(matches: readonly Match[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const id of matches.flatMap(everyoneIn)) counts.set(id, (counts.get(id) ?? 0) + 1);
+  return counts;
+}
+
 export function PlayersTab(): ReactElement {
   const { t } = useText();
   const navigation = useNavigation<Navigation>();
-  const { players } = useLibrary();
-  const { paddingLeft, paddingRight } = usePagePadding();
+  const { players, matches } = useLibrary();
+  const matchCounts = useMemo(() => countByPlayer(matches), [matches]);
+  const padding = usePagePadding();
   const { team, choose, chip, sheet } = useTeamFilter();
   const { query, setQuery, found, newIds } = useShownPlayers(players, team);
   const list = useListFromTop<Player>([query, team?.name, newIds[0]].join());
@@ -82,20 +90,34 @@ export function PlayersTab(): ReactElement {
   return (
     <Screen
       inTab
-      header={<TitleBar title={t('tabs.players')} action={isEmpty ? undefined : add} />}
+      header={
+        <>
+          <TitleBar title={t('tabs.players')} action={isEmpty ? undefined : add} />
+          {!isEmpty && (
+            <View style={{ ...padding, paddingTop: 0 }}>
+              <SearchBox
+                testID="player-search"
+                label={t('players.search')}
+                query={query}
+                onChange={setQuery}
+              />
+            </View>
+          )}
+        </>
+      }
       sheet={sheet}
     >
-      {!isEmpty && (
-        <View className="pt-3" style={{ paddingLeft, paddingRight }}>
-          <SearchBox testID="player-search" label={t('players.search')} query={query} onChange={setQuery} />
-        </View>
-      )}
       <CardList
         ref={list}
         data={found}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <ListedPlayer player={item} isNew={newIds.includes(item.id)} onEdit={setEditedId} />
+          <ListedPlayer
+            player={item}
+            matchCount={matchCounts.get(item.id) ?? 0}
+            isNew={newIds.includes(item.id)}
+            onEdit={setEditedId}
+          />
         )}
         ListHeaderComponent={
           <>

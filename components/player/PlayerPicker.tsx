@@ -53,7 +53,13 @@ export function PlayerPicker({
           <SearchBox testID="picker-search" label={t('players.search')} query={query} onChange={setQuery} />
         </View>
         {onCreate && (
-          <Button tight testID="picker-add" label={t('players.new')} onPress={() => onCreate(query)} />
+          <Button
+            look="tinted"
+            tight
+            testID="picker-add"
+            label={t('players.new')}
+            onPress={() => onCreate(query)}
+          />
         )}
       </View>
       <FlashList
@@ -80,7 +86,7 @@ export function PlayerPicker({
               onPress={() => onPick(item.id)}
             >
               {item.team ? (
-                <Text kind="caption" tone="muted" tight className="text-center">
+                <Text kind="caption" tone="muted" tight numberOfLines={1} className="text-center">
                   {item.team}
                 </Text>
               ) : null}

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useSearch } from '@/components/shared/useSearch';
 import { Chips } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/Field';
+import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { findTeam, type Team, teamTexts } from '@/services/roster/teams';
@@ -37,8 +38,8 @@ export function TeamField({ label, team, teams, error, onChange, onSubmit }: Pro
       />
       {/* The row keeps its height with nothing to suggest, or the form would jump under the thumb. */}
       {teams.length > 0 && (
-        <View className="-mb-2 min-h-11">
-          {suggested.length > 0 && (
+        <View className="-mb-2 min-h-11 justify-center">
+          {suggested.length > 0 ? (
             <Chips
               label={t('players.suggestedTeams')}
               options={suggested.map(({ name }, at) => ({
@@ -52,6 +53,10 @@ export function TeamField({ label, team, teams, error, onChange, onSubmit }: Pro
                 onChange(name);
               }}
             />
+          ) : (
+            <Text kind="caption" tone="muted">
+              {t('players.newTeam')}
+            </Text>
           )}
         </View>
       )}

@@ -38,7 +38,6 @@ export const en = {
   },
   interval: {
     title: 'This game',
-    game: 'Game {{index}}',
     side: 'Side',
     earnedMost: 'Earned most',
     costMost: 'Cost most',
@@ -94,7 +93,6 @@ export const ja: typeof en = {
   },
   interval: {
     title: 'このゲーム',
-    game: '第{{index}}ゲーム',
     side: 'サイド',
     earnedMost: '得点が最多のショット',
     costMost: '失点が最多のショット',

@@ -11,7 +11,7 @@ import { OutcomeColumn } from '@/components/match/graph/interval/OutcomeColumn';
 import { Countdown } from '@/components/match/scoring/Countdown';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { useNameOf } from '@/components/shared/names';
-import { sideNames } from '@/components/shared/wording';
+import { joined, sideNames } from '@/components/shared/wording';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choice';
 import { View } from '@/components/ui/View';
@@ -39,7 +39,7 @@ function SideBrief({ record, gameId }: { record: MatchRecord; gameId: string }):
         onChange={setSide}
         options={SIDES.map((value) => ({
           value,
-          label: `${value} · ${sideNames(match, value, nameOf)}`,
+          label: joined(value, sideNames(match, value, nameOf)),
           testID: `interval-side-${value}`,
         }))}
       />
@@ -65,7 +65,7 @@ export function IntervalScreen({ navigation, route }: ScreenProps<'Interval'>): 
       {(record) => {
         const played = findGame(record, gameId);
         const pause = played && pauseIn(record, played);
-        const title = played ? t('interval.game', { index: played.game.index }) : t('interval.title');
+        const title = played ? t('match.game', { index: played.game.index }) : t('interval.title');
         return (
           <Screen
             header={

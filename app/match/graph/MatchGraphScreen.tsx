@@ -80,20 +80,22 @@ function MatchGraph({
                 { value: null, label: t('graph.wholeMatch'), testID: 'graph-match' },
                 ...games.map(({ id, index }) => ({
                   value: id,
-                  label: t('match.gameShort', { index }),
+                  label: t('match.game', { index }),
                   testID: `graph-game-${index}`,
                 })),
               ]}
             />
           )}
-          <PointSources
-            onPlayer={(playerId) => navigation.push('PlayerAnalysis', { playerId, matchId: match.id })}
-            match={match}
-            analysis={analysis}
-            onOpen={open}
-          />
           {chart(analysis.games[0])}
           {below?.games.slice(1).map(chart)}
+          {below && (
+            <PointSources
+              match={match}
+              analysis={below}
+              onOpen={open}
+              onPlayer={(playerId) => navigation.push('PlayerAnalysis', { playerId, matchId: match.id })}
+            />
+          )}
           {below && below.views.length > below.filledCount && (
             <MatchFigures match={match} analysis={below} onOpen={open} />
           )}

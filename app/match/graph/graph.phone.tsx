@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { EVEN_HIDDEN, expectScore, find, findText, launch, press, start } from '@/testing/phone/app';
 import { pointIn } from '@/testing/phone/touch';
+import { currentInsets } from '@/testing/phone/window';
 import { matchOf, scripted, shotAt, storedValues } from '@/testing/samples';
 import { CROWDED_INTERVAL } from '@/testing/screens/graph';
 import { CLUB } from '@/testing/screens/tour';
@@ -24,7 +25,7 @@ test('the interval screen counts one game for either side, and one tap returns t
     'interval-won-opponent': '1',
     'interval-won-unrecorded': '8',
     'interval-won-shot': 'Earned mostSmash2',
-    'interval-lost-shot': 'Cost mostDrop ·Lob2 each',
+    'interval-lost-shot': 'Cost mostDrop ·Lob1 each',
     'interval-spots': /2 own, 1 by opponents/,
   });
 
@@ -64,6 +65,8 @@ test('the graph keeps its game and its open list while a rally is edited', async
 test('the fullest interval screen needs no scrolling at 390×844', async () => {
   await launch(await storedValues({ ...CLUB, matches: [CROWDED_INTERVAL] }));
   await press('match-crowded', 'interval-stats');
-  const HOME_BAR_AND_PADDING = 34 + 12;
-  expect(pointIn(await find('interval-done'), 0.5, 1).y).toBeLessThanOrEqual(844 - HOME_BAR_AND_PADDING);
+  const pagePadding = 12;
+  expect(pointIn(await find('interval-done'), 0.5, 1).y).toBeLessThanOrEqual(
+    844 - currentInsets().bottom - pagePadding,
+  );
 });

@@ -31,13 +31,13 @@ export function MomentumCard({
       </View>
       {lines.map(([label, valueOf]) => (
         <View key={label} className="flex-row items-center">
-          <Text kind="secondary" className="w-1/2 pr-2">
+          <Text kind="secondary" tight whole numberOfLines={2} className="w-1/2 pr-2">
             {label}
           </Text>
           {SIDES.map((side) => {
             const value = valueOf(sides[side], sides[otherSide(side)]);
             return (
-              <Text key={side} kind="label" accessibilityLabel={`${side}: ${value}`} className="w-1/4">
+              <Text key={side} kind="label" tight accessibilityLabel={`${side}: ${value}`} className="w-1/4">
                 {value}
               </Text>
             );

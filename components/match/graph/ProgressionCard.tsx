@@ -50,7 +50,7 @@ export function ProgressionCard({ match, progression, onOpen }: Props): ReactEle
   const lineOf = (side: Side): Series => ({
     shape: SIDE_SHAPES[side],
     color: colors.side[side].solid,
-    label: `${side} ${sideNames(match, side, nameOf)}`,
+    label: joined(side, sideNames(match, side, nameOf)),
     line: 'solid',
     // Only the scores that are printed: ScoreLines draws the lines.
     values: played.states.map((state, at) =>

@@ -4,13 +4,16 @@ import type { OpenFigure } from '@/components/charts/FigureSheet';
 import { useNameOf } from '@/components/shared/names';
 import { SideBadge } from '@/components/shared/SideBadge';
 import { sideNames } from '@/components/shared/wording';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
+import { useText } from '@/hooks/useText';
 import type { Cell } from '@/services/analysis/cells';
 import { figureOf } from '@/services/analysis/figures';
 import type { MatchAnalysis } from '@/services/analysis/match';
-import { type Match, type Side, SIDES } from '@/services/rules/model';
+import { type Match, SIDES } from '@/services/rules/model';
+import { playersOn, sideOf, slotName } from '@/services/rules/sides';
 
 // The parts of a bar table that has a column for each side.
 
@@ -20,39 +23,47 @@ export interface FigureProps {
   onOpen: OpenFigure;
 }
 
-export function SideHeading({
-  side,
-  text,
-  isLink,
-}: {
-  side: Side;
-  text: string;
-  isLink?: boolean;
-}): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1">
-      <SideBadge side={side} />
-      <Text
-        kind="tag"
-        tone={side}
-        tight
-        whole
-        numberOfLines={2}
-        className={isLink ? 'shrink underline' : 'shrink'}
-      >
-        {text}
-      </Text>
-    </View>
-  );
-}
-
-export function useSideColumns(match: Match): BarColumn[] {
+/** Given `onPlayer`, each name in the headings is a link. */
+export function useSideColumns(match: Match, onPlayer?: (playerId: string) => void): BarColumn[] {
+  const { t } = useText();
   const nameOf = useNameOf();
   const colors = useColors();
-  return SIDES.map((side) => {
-    const label = sideNames(match, side, nameOf);
-    return { label, color: colors.side[side].solid, heading: <SideHeading side={side} text={label} /> };
-  });
+  function nameLine(playerId: string): ReactElement {
+    const name = (
+      <Text
+        key={playerId}
+        kind="tag"
+        tone={sideOf(match, playerId)}
+        tight
+        numberOfLines={1}
+        className={onPlayer && 'underline'}
+      >
+        {nameOf(playerId)}
+      </Text>
+    );
+    if (!onPlayer) return name;
+    return (
+      <Tappable
+        key={playerId}
+        testID={`analyse-${slotName(match, playerId)}`}
+        aria-label={t('graph.analysePlayer', { name: nameOf(playerId) })}
+        className="min-h-11 justify-center"
+        onPress={() => onPlayer(playerId)}
+      >
+        {name}
+      </Tappable>
+    );
+  }
+  return SIDES.map((side) => ({
+    label: sideNames(match, side, nameOf),
+    color: colors.side[side].solid,
+    heading: (
+      <View className="gap-0.5">
+        <SideBadge side={side} />
+        {playersOn(match, side).map(nameLine)}
+      </View>
+    ),
+  }));
 }
 
 export const sideRow = ({ sides }: MatchAnalysis, key: string, label: string, cell: Cell): BarRow => ({
