@@ -133,13 +133,15 @@ function MatchDetail({
                 </Text>
               )
             }
-            renderItem={({ item: { last, rallies } }) => (
+            renderItem={({ item: { last, rallies }, index }) => (
               <RallyRow
                 testID={`rally-${last.seq}`}
                 match={match}
                 rally={last}
                 filledCount={last.filled ? rallies.length : undefined}
                 isCounted={rallies[0].seq <= played.countedRallies}
+                isFirst={index === 0}
+                isLast={index === steps.length - 1}
                 selected={last.id === selectedId}
                 onPress={() => chooseRally(last.id)}
               />

@@ -11,6 +11,7 @@ import { OpeningPicker } from '@/components/match/scoring/OpeningPicker';
 import { readScore, type TypedScore } from '@/components/match/scoring/typed-score';
 import { SystemFields } from '@/components/match/SystemFields';
 import { Choices } from '@/components/ui/Choice';
+import { Field } from '@/components/ui/Field';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { useMatchWrite } from '@/hooks/writes';
@@ -88,15 +89,18 @@ export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactEl
           {slots}
         </Card>
         <Card>
-          <Choices
-            label={t('setup.entry')}
-            options={[
-              { value: false, label: t('setup.byRally'), testID: 'by-rally' },
-              { value: true, label: t('setup.resultOnly'), testID: 'result-only' },
-            ]}
-            value={isResultOnly}
-            onChange={setIsResultOnly}
-          />
+          <Field label={t('setup.entry')}>
+            {' '}
+            <Choices
+              label={t('setup.entry')}
+              options={[
+                { value: false, label: t('setup.byRally'), testID: 'by-rally' },
+                { value: true, label: t('setup.resultOnly'), testID: 'result-only' },
+              ]}
+              value={isResultOnly}
+              onChange={setIsResultOnly}
+            />
+          </Field>
           {isResultOnly &&
             games.map((value, at) => (
               <ScoreField

@@ -29,7 +29,8 @@ export function NoteDialog({ match, onDismiss }: { match: Match; onDismiss: () =
     >
       <TextField
         testID="note-input"
-        label={t('note.label')}
+        label={t('note.label', { limit: MAX_NOTE_LENGTH })}
+        aria-label={t('note.title')}
         placeholder={t('note.hint')}
         initialText={initial}
         error={problem && t('note.tooLong', { length: codePoints(note.trim()), limit: MAX_NOTE_LENGTH })}

@@ -33,7 +33,7 @@ export function MatchRow({ match, record, fault, showsDate, ...props }: Props): 
       {...props}
     >
       <View className="flex-row items-center gap-2">
-        <Text kind="caption" tone="muted" numberOfLines={2} className="flex-1">
+        <Text kind="caption" tone="muted" numberOfLines={showsDate ? 2 : 1} className="flex-1">
           {joined(showsDate && day(match.date), match.title || t(`format.${match.format}`))}
         </Text>
         {match.isGuessed && !fault ? (
@@ -51,7 +51,7 @@ export function MatchRow({ match, record, fault, showsDate, ...props }: Props): 
               kind={game.winnerSide === side ? 'row' : 'body'}
               tone={game.winnerSide === side ? 'ink' : 'muted'}
               tight
-              whole
+              numberOfLines={1}
               className="w-7 text-right"
             >
               {scoreOf(game, side)}

@@ -4,10 +4,10 @@ import { Legend } from '@/components/charts/Legend';
 import { useSideMarks } from '@/components/court/Markers';
 import { courtAspect } from '@/components/court/projection';
 import { BADGES_WIDTH, ReviewCourt } from '@/components/court/ReviewCourt';
-import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
+import { GUTTER } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
 import { type Format, type GameRecord, SIDES } from '@/services/rules/model';
 import type { Step } from '@/services/rules/steps';
@@ -20,7 +20,7 @@ interface Props {
   onEdit: (step: Step) => void;
 }
 
-const PADDING = 24;
+const PADDING = 2 * GUTTER;
 const CONTROLS_WIDTH = 104;
 
 /** The small court, which stays in view while the point list scrolls. It grows to show all points. */
@@ -42,7 +42,7 @@ export function PointPanel({ format, played, selected, onEdit }: Props): ReactEl
   const withoutSpot = counted.filter((rally) => rally.landingX === null).length;
   return (
     <View
-      className={`justify-center border-line bg-surface px-3 py-1.5 ${beside ? 'border-l' : 'border-t'}`}
+      className={`justify-center border-line bg-surface px-4 py-1.5 ${beside ? 'border-l' : 'border-t'}`}
       style={beside ? { width: courtWidth + PADDING + 1 } : undefined}
     >
       <Text
@@ -71,10 +71,9 @@ export function PointPanel({ format, played, selected, onEdit }: Props): ReactEl
           className={isLarge ? 'flex-row justify-end gap-2' : 'gap-1'}
           style={isLarge ? undefined : { width: CONTROLS_WIDTH }}
         >
-          <Button
-            tight
+          <Chip
             testID="edit-rally"
-            look="tinted"
+            className={selected ? '' : 'opacity-40'}
             icon="edit"
             label={t('common.edit')}
             aria-label={t('edit.title')}

@@ -11,7 +11,11 @@ import type { Match, Rally, Side } from '@/services/rules/model';
 
 const row = tv({
   base: 'min-h-11 flex-row items-center gap-2 border-b border-l-4 border-b-line py-1 pl-1 pr-3',
-  variants: { selected: { true: 'border-l-accent bg-accent-tint', false: 'border-l-surface bg-surface' } },
+  variants: {
+    selected: { true: 'border-l-accent bg-accent-tint', false: 'border-l-surface bg-surface' },
+    isFirst: { true: 'rounded-t-xl' },
+    isLast: { true: 'rounded-b-xl' },
+  },
 });
 
 interface Props extends TappableProps {
@@ -23,6 +27,8 @@ interface Props extends TappableProps {
   side?: Side | null;
   isCounted?: boolean;
   selected?: boolean;
+  isFirst?: boolean;
+  isLast?: boolean;
 }
 
 export function RallyRow({
@@ -32,6 +38,8 @@ export function RallyRow({
   side,
   isCounted = true,
   selected,
+  isFirst,
+  isLast,
   children,
   ...props
 }: Props): ReactElement {
@@ -54,7 +62,7 @@ export function RallyRow({
     <Tappable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      className={row({ selected: Boolean(selected) })}
+      className={row({ selected: Boolean(selected), isFirst, isLast })}
       {...props}
     >
       <Text kind="caption" tone="soft" tight whole className="min-w-6 text-center">

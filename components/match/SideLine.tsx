@@ -39,7 +39,7 @@ export function SideLine({ match, side, leading, winnerTestID, children }: Props
         {ids.map((id, at) => (
           <Text
             key={at}
-            kind={hasLost ? 'body' : 'row'}
+            kind={hasWon ? 'row' : 'body'}
             tone={hasLost ? 'soft' : 'ink'}
             whole
             numberOfLines={2}

@@ -66,7 +66,7 @@ export const en = {
   },
   note: {
     title: 'Note',
-    label: 'Note on this match',
+    label: 'Up to {{limit}} characters',
     hint: 'Tactics, conditions, what to work on',
     tooLong: '{{length}} characters. Use at most {{limit}}',
   },
@@ -168,7 +168,7 @@ export const ja: typeof en = {
   },
   note: {
     title: 'メモ',
-    label: 'この試合のメモ',
+    label: '{{limit}}文字まで',
     hint: '戦術、コンディション、次への課題など',
     tooLong: '現在{{length}}文字です。{{limit}}文字以内にしてください',
   },
