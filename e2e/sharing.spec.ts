@@ -96,6 +96,32 @@ test('with no share sheet or clipboard API a result is still copied, and right-t
   expect(first).toBeLessThan(second);
 });
 
+test('the list shares one day, or all that a search shows', async ({ app, page }) => {
+  const shared: string[] = [];
+  await page.exposeFunction('keepShared', ({ text }: ShareData) => void shared.push(text!));
+  await page.addInitScript('navigator.share = (data) => keepShared(data)');
+  const listed = [
+    ['Cup', '2026-04-02'],
+    ['League', '2026-04-02'],
+    ['Cup', '2026-04-01'],
+  ];
+  await app.open(
+    clubOf(
+      ...listed.map(([title, date], at) => scripted(matchOf('singles', { id: `m${at}`, title, date }), 'A')),
+    ),
+  );
+  await app.tap('share-day-2026-04-02');
+  await app.id('match-search').fill('cup');
+  await expect(app.id('match-m1')).toBeHidden();
+  await app.tap('share-results');
+  await expect
+    .poll(() => shared.map((text) => text.match(/^. Apr.*/gm)))
+    .toEqual([
+      ['2 Apr 2026 · Cup', '2 Apr 2026 · League'],
+      ['2 Apr 2026 · Cup', '1 Apr 2026 · Cup'],
+    ]);
+});
+
 test('every readable match is downloaded as CSV, and one that is not is reported', async ({ app, page }) => {
   const values = await storedValues(
     clubOf(...['one', 'two', 'bad'].map((id) => scripted(matchOf('singles', { id }), 'A B A'))),

@@ -1,5 +1,5 @@
 import type { Translate } from '@/hooks/useText';
-import { errorOf, rateOf, sizeOf, type Tally } from '@/services/analysis/views';
+import { errorOf } from '@/services/analysis/views';
 import { joined, type NameOf, scoreLine, sideNames } from '@/services/export/phrases';
 import type { Format, Lineup, Match, Rally } from '@/services/rules/model';
 
@@ -13,14 +13,6 @@ export const versus = (t: Translate, lineup: Lineup, nameOf: NameOf): string =>
 
 export const matchTitle = (t: Translate, match: Match, nameOf: NameOf): string =>
   match.title || versus(t, match, nameOf);
-
-export const percent = (rate: number | null): string => (rate === null ? '–' : `${Math.round(rate * 100)}%`);
-
-export const wonOf = (tally: Tally): string => `${tally.won.length}/${sizeOf(tally)}`;
-
-/** A rate always stands with its count. */
-export const rateWithCount = (tally: Tally): string =>
-  sizeOf(tally) ? `${percent(rateOf(tally))} (${wonOf(tally)})` : '0/0';
 
 /** Such as "Smash · Winner". */
 export function rallyEnding(t: Translate, format: Format, rally: Rally): string {
