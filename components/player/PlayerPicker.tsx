@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useListFromTop } from '@/components/shared/useListFromTop';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
@@ -27,6 +28,9 @@ interface Props {
   onDismiss: () => void;
 }
 
+// On a narrower window, or with large text, a third of the width would break a family name.
+const THREE_COLUMNS_FROM = 360;
+
 export function PlayerPicker({
   title,
   players,
@@ -38,6 +42,7 @@ export function PlayerPicker({
   onDismiss,
 }: Props): ReactElement {
   const { t } = useText();
+  const { width, fontScale } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const [askedFor, setAskedFor] = useState(title);
   if (askedFor !== title) {
@@ -65,7 +70,7 @@ export function PlayerPicker({
       <FlashList
         ref={list}
         data={found}
-        numColumns={3}
+        numColumns={width / fontScale < THREE_COLUMNS_FROM ? 2 : 3}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

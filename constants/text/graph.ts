@@ -63,7 +63,7 @@ export const ja: typeof en = {
     pointsAxis: '得点',
     run: '{{score}}から{{side}}が{{length}}連続得点',
     runsNote: '色帯は4点以上の連続得点。A5はAの5連続得点です。',
-    touch: 'グラフをタップするとラリーを表示',
+    touch: 'タップでラリーを表示',
     sources: '得点の内訳 {{score}}',
     winnersAndErrors: 'エースとミス',
     byPlayer: '選手別のエースとミス',

@@ -111,7 +111,7 @@ export const ja: typeof en = {
     gone: 'この選手はもう登録されていません',
   },
   teams: {
-    all: 'すべての所属',
+    all: '全所属',
     none: '所属なし',
     choose: '所属を選ぶ',
     search: '所属を検索',
