@@ -6,14 +6,14 @@ import { playerProblem } from './rules/validation';
 import { upsert } from './storage/lists';
 import type { Repository } from './storage/repository-types';
 
-export interface MergeRequest {
+interface MergeRequest {
   /** The player who stays, with their name. A team or hand that they lack is the other's. */
   keptId: string;
   /** The player who goes. Their matches move to the other. */
   mergedId: string;
 }
 
-export interface MergePreview {
+interface MergePreview {
   movedMatches: number;
   /** A match that both played in, which makes the merge impossible. */
   sharedMatch: Match | undefined;

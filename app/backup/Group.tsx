@@ -27,7 +27,7 @@ export function Group<Item>({
   const [shown, setShown] = useState(atFirst);
   if (items.length === 0) return null;
   return (
-    <View testID={testID} className="gap-2 border-t border-line pt-3">
+    <View testID={testID} className="gap-2">
       <Text role="heading" kind="row">
         {title}
       </Text>
@@ -44,10 +44,17 @@ export function Group<Item>({
   );
 }
 
-export function Entry({ text, detail }: { text: string; detail?: string }): ReactElement {
+interface EntryProps {
+  text: string;
+  result?: string;
+  detail?: string;
+}
+
+export function Entry({ text, result, detail }: EntryProps): ReactElement {
   return (
     <View>
       <Text kind="secondary">{text}</Text>
+      {result ? <Text kind="label">{result}</Text> : null}
       {detail ? (
         <Text kind="caption" tone="muted">
           {detail}

@@ -8,23 +8,21 @@ import { useText } from '@/hooks/useText';
 import { differencesOf } from '@/services/backup/copies';
 import type { MatchAction, MatchStep } from '@/services/backup/plan';
 import type { MatchFacts } from '@/services/rules/model';
-import { resultOf, valueAt } from './copy-wording';
+import { linesOf, resultOf, scoresOf, valueAt } from './copy-wording';
 import { Entry, Group } from './Group';
 
 function MatchEntry({ step: { action, own, filed } }: { step: MatchStep }): ReactElement {
   const { t, day } = useText();
   const nameOf = useNameOf();
-  const { match } = action === 'leave' || action === 'ask' ? own : filed;
-  const copies = {
-    add: [filed],
-    update: [own, filed],
-    repair: [filed],
-    leave: [own],
-    ask: [],
-    newerData: [],
-  }[action];
-  const results = copies.map((copy) => resultOf(t, copy!, nameOf)).join(' → ');
-  return <Entry text={versus(t, match, nameOf)} detail={joined(day(match.date), match.title, results)} />;
+  const copy = action === 'leave' || action === 'ask' ? own : filed;
+  const before = action === 'update' ? `${scoresOf(own)} → ` : '';
+  return (
+    <Entry
+      text={versus(t, copy.match, nameOf)}
+      result={action === 'ask' ? undefined : before + resultOf(t, copy, nameOf)}
+      detail={joined(day(copy.match.date), copy.match.title)}
+    />
+  );
 }
 
 interface QuestionProps {
@@ -58,12 +56,10 @@ function CopyQuestion({ own, filed, takesFile, onChange }: QuestionProps): React
             {label}
           </Text>
           <Text kind="secondary">
-            {[
+            {linesOf(
               resultOf(t, copy, nameOf),
               ...differences.map((each) => valueAt(each, copy, other, wording, nameOf)),
-            ]
-              .filter(Boolean)
-              .join('\n')}
+            )}
           </Text>
         </View>
       ))}

@@ -39,7 +39,7 @@ export function RestoreDialog({ comparison, onConfirm, onDismiss }: Props): Reac
       action={{ testID: 'restore-confirm', label: t('backup.restore'), onPress: () => onConfirm(answers) }}
     >
       <Names value={{ ...known, nameOf: (id) => names.get(id) ?? known.nameOf(id) }}>
-        <View testID="restore-plan" className="gap-3">
+        <View testID="restore-plan" className="gap-5">
           {hasEverything && <Text>{t('restore.nothingNew')}</Text>}
           <PlayerQuestions
             namesakes={players.namesakes}

@@ -5,11 +5,15 @@ import { gameScores } from '@/services/export/phrases';
 import type { MatchFacts } from '@/services/rules/model';
 import { replayMatch } from '@/services/rules/replay';
 
-export function resultOf(t: Translate, { match, games }: MatchFacts, nameOf: NameOf): string {
-  const { ending, status } = match;
-  return joined(
-    gameScores(replayMatch(match, games)),
-    ending && `${t(`restore.ending.${ending.kind}`)} (${sideNames(match, ending.side, nameOf)})`,
+export const scoresOf = ({ match, games }: MatchFacts): string => gameScores(replayMatch(match, games));
+
+export const linesOf = (...lines: (string | false | null)[]): string => lines.filter(Boolean).join('\n');
+
+export function resultOf(t: Translate, copy: MatchFacts, nameOf: NameOf): string {
+  const { ending, status } = copy.match;
+  return linesOf(
+    scoresOf(copy),
+    ending && `${t(`restore.ending.${ending.kind}`)}: ${sideNames(copy.match, ending.side, nameOf)}`,
     status === 'abandoned' && t('status.abandoned'),
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Page';
 import { Button } from '@/components/ui/Button';
+import { MenuItem } from '@/components/ui/MenuItem';
 import { Text } from '@/components/ui/Text';
 import { useLibrary } from '@/hooks/reads';
 import { useBackup } from '@/hooks/useBackup';
@@ -35,13 +36,7 @@ export function BackupSection(): ReactElement {
           label={t('backup.save')}
           onPress={() => destination.ask(save)}
         />
-        <Button
-          testID="restore-backup"
-          icon="restore"
-          look="tinted"
-          label={t('backup.restore')}
-          onPress={pick}
-        />
+        <MenuItem testID="restore-backup" icon="restore" label={t('backup.restore')} onPress={pick} />
       </Card>
       {destination.dialog}
       {repair.dialog}

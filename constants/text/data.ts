@@ -235,7 +235,7 @@ export const ja: typeof en = {
       pointsPerGame: '1ゲームの点数',
       language: '言語',
       caps: '上限点',
-      theme: 'テーマ',
+      theme: '外観',
       sideView: '横からの表示',
     },
     value: {

@@ -20,7 +20,7 @@ export type FileFault =
   | 'wrongResult'
   | 'badCall';
 
-export interface FaultDetail {
+interface FaultDetail {
   /** Where in the file the cause lies, such as `rallies[12].shotType`. */
   place?: string;
   /** What a user knows the match or player by: title, date and names, or name and team. */

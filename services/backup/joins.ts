@@ -7,7 +7,7 @@ import { hasLostName } from '../storage/guesses';
 /** For a player of the file, the id of the device's player who is the same person. */
 export type SamePerson = ReadonlyMap<string, string | null>;
 
-export interface Join {
+interface Join {
   gone: Player;
   kept: Player;
 }

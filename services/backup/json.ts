@@ -1,12 +1,12 @@
 import { BadFile } from './bad-file';
 import { BACKUP_APP } from './schema';
 
-const HEAD_BYTES = 1024;
 const OBJECT_START = /^\s*(\{\s*("|$)|$)/;
-// Whatever a text of this length holds, it is parsed within a second.
-const SMALL_TEXT = 2_500_000;
-// An entity is some 400 characters, and a stored value under `unreadable` some 2,000.
-const MAX_CHARACTERS_PER_ENTRY = 4000;
+const HEAD_BYTES = 1_000_000;
+// Whatever a text of this length holds, it is parsed at once.
+const SMALL_TEXT = 300_000;
+// An entity takes some 400.
+const MAX_CHARACTERS_PER_ENTITY = 4000;
 
 function decodeText(bytes: Uint8Array): string {
   try {
@@ -17,19 +17,23 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
-/** Parsing 100 MB of brackets would take all memory, so a large text must first show entries enough for its size. */
-function isWorthParsing(text: string): boolean {
-  if (text.length <= SMALL_TEXT) return true;
-  const entry = /"id"|rallies:/g;
-  for (let explained = SMALL_TEXT; explained < text.length; explained += MAX_CHARACTERS_PER_ENTRY)
-    if (!entry.test(text)) return false;
-  return text.includes(BACKUP_APP);
+function hasEntitiesForItsSize(text: string): boolean {
+  const entity = /"id"/g;
+  for (let explained = SMALL_TEXT; explained < text.length; explained += MAX_CHARACTERS_PER_ENTITY)
+    if (!entity.test(text)) return false;
+  return true;
 }
 
+// Damaged values are carried as they are, so they can be anything.
+const looksLikeBackup = (text: string): boolean =>
+  OBJECT_START.test(text) && (hasEntitiesForItsSize(text) || text.includes('"unreadable"'));
+
+/** Parsing 100 MB of brackets would take all memory, so what is plainly no backup is refused first. */
 export function jsonOf(bytes: Uint8Array): unknown {
-  if (!OBJECT_START.test(decodeText(bytes.subarray(0, HEAD_BYTES)))) throw new BadFile('notBackup');
+  if (!looksLikeBackup(decodeText(bytes.subarray(0, HEAD_BYTES)))) throw new BadFile('notBackup');
   const text = decodeText(bytes);
-  if (!isWorthParsing(text)) throw new BadFile('notBackup');
+  if (text.length > SMALL_TEXT && !(text.includes(BACKUP_APP) && looksLikeBackup(text)))
+    throw new BadFile('notBackup');
   try {
     return JSON.parse(text);
   } catch (error) {

@@ -24,7 +24,7 @@ export type MatchStep =
 
 export type MatchAction = MatchStep['action'];
 
-export interface RestorePlan {
+interface RestorePlan {
   players: PlayerPlan;
   matches: MatchStep[];
   /** The file's settings that differ from the device's. */

@@ -15,7 +15,7 @@ export interface LeftOut {
   strayGames: number;
 }
 
-export interface BackupFiles {
+interface BackupFiles {
   /** One file, unless it would be too large to restore: then several, each a backup of its own. */
   texts: string[];
   leftOut: LeftOut | null;

@@ -12,7 +12,7 @@ export interface UnreadableMatch {
 }
 
 /** The `games:` and `rallies:` keys of matches. Each write carries the match's `takenBackAt`. */
-export interface MatchValues {
+interface MatchValues {
   load(matches: readonly Match[]): Promise<(MatchFacts | UnreadableMatch)[]>;
   writeGames(match: Match, games: readonly GameHeader[]): Promise<void>;
   writeRallies(match: Match, game: GameFacts): Promise<void>;

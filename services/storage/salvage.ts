@@ -10,7 +10,7 @@ import { isId } from './short-id';
 import { gamesKey, ralliesKey, type Texts } from './store';
 
 /** All that can be read of a match's games and rallies. */
-export interface Play {
+interface Play {
   games: GameFacts[];
   takenBackAt: string | null;
   /** By key. */

@@ -33,7 +33,7 @@ export const RALLIES_PREFIX = 'rallies:';
 /** A value's copy, while a change to several keys is under way. */
 export const BEFORE_PREFIX = 'before:';
 /** Damaged text that a repair has replaced. */
-export const ASIDE_PREFIX = 'aside:';
+const ASIDE_PREFIX = 'aside:';
 const PREFIXES = [GAMES_PREFIX, RALLIES_PREFIX, BEFORE_PREFIX, ASIDE_PREFIX];
 
 export const gamesKey = (matchId: string): string => GAMES_PREFIX + matchId;

@@ -20,7 +20,7 @@ import {
 } from './store';
 import { lostMatchIds } from './unlisted';
 
-export interface SurveyedMatch extends MatchFacts {
+interface SurveyedMatch extends MatchFacts {
   /** Its row is lost, and `match` is a guess. */
   isLost: boolean;
   damagedKeys: string[];
