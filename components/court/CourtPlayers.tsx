@@ -25,13 +25,14 @@ interface Props {
 }
 
 // Where labels stand, as the labelled side sees the court.
-const BEHIND_BACK_LINE: Spot = { x: 0.5, y: -0.042 };
+const BEHIND_BACK_LINE = 0.042;
 const SERVICE_COURT_DEPTH = 0.24;
 
 // Enough for the word "receiver". On a small court the label reaches over the sideline.
 const NARROWEST_STANDER = 68;
 const STANDER_PADDING = 12;
 const END_BADGE = 30;
+const END_LABEL_HEIGHT = 24;
 
 function breadthOf(projection: Projection): number {
   const { width, height } = projection.frameOf(playingArea('doubles'));
@@ -46,6 +47,13 @@ function standingSpot(projection: Projection, court: ServiceCourt): Spot {
   return { x: court === 'right' ? 0.5 + aside : 0.5 - aside, y: SERVICE_COURT_DEPTH };
 }
 
+/** A small court's margin is narrower than the label, which then lies on the line. */
+function endSpot(projection: Projection): Spot {
+  const { left, top, width, height } = projection.frameOf(playingArea('doubles'));
+  const room = ((projection.sideways ? left : top) - END_LABEL_HEIGHT / 2) / Math.max(width, height);
+  return { x: 0.5, y: -Math.min(BEHIND_BACK_LINE, room) };
+}
+
 /** Each side's names, behind its back line. */
 export function EndLabels({ projection, lineup }: Props): ReactElement {
   const width = breadthOf(projection) * 1.3;
@@ -56,7 +64,7 @@ export function EndLabels({ projection, lineup }: Props): ReactElement {
         <CourtTag
           key={side}
           projection={projection}
-          spot={seenFrom(side, BEHIND_BACK_LINE)}
+          spot={seenFrom(side, endSpot(projection))}
           width={width}
           upright={projection.sideways}
         >

@@ -69,7 +69,7 @@ export const en = {
     why: 'Reason',
     who: { retired: 'Who retired?', disqualified: 'Who was disqualified?', walkover: 'Who did not play?' },
     hint: 'The other side wins, whatever the score.',
-    goesTo: 'The match goes to {{names}}.',
+    goesTo: 'The match goes to {{side}}.',
     confirm: 'End match',
   },
   service: {
@@ -175,7 +175,7 @@ export const ja: typeof en = {
       walkover: '出場しなかった（不戦敗）のは？',
     },
     hint: 'スコアに関係なく相手の勝ちになります。',
-    goesTo: '{{names}}の勝ちになります。',
+    goesTo: '{{side}}の勝ちになります。',
     confirm: '試合を終了',
   },
   service: {

@@ -66,9 +66,7 @@ export function EndingDialog({
         </Field>
       </View>
       <Text testID="ending-result" aria-live="polite" kind="secondary" tone="soft">
-        {side
-          ? t('earlyEnd.goesTo', { names: sideNames(match, otherSide(side), nameOf) })
-          : t('earlyEnd.hint')}
+        {side ? t('earlyEnd.goesTo', { side: otherSide(side) }) : t('earlyEnd.hint')}
       </Text>
     </Dialog>
   );

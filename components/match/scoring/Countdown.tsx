@@ -30,7 +30,7 @@ function Clock({ endsAt, kind = 'row' }: Props): ReactElement {
       role="timer"
       kind={kind}
       tone={seconds > LAST_CALL ? 'ink' : 'danger'}
-      tight
+      maxFontSizeMultiplier={1}
       whole
     >
       {`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`}

@@ -20,8 +20,9 @@ interface Props {
   onChange: (change: Partial<Opening>) => void;
 }
 
-// What a dialog's margins, the tiles' own edges and their badges take from the window's shorter side.
-const AROUND_NAMES = 165;
+const WIDEST_DIALOG = 510;
+// A tile's edges and its badge.
+const AROUND_NAME = 46;
 
 /** Asks for the server and the receiver, each only if there is a choice. */
 export function OpeningPicker({
@@ -34,9 +35,10 @@ export function OpeningPicker({
   const { t } = useText();
   const nameOf = useNameOf();
   const { width, height } = useWindowDimensions();
-  const shortName = useShortNames(lineup, (Math.min(width, height) - AROUND_NAMES) / 2, 14);
-  const receivers = playersOn(lineup, otherSide(sideOf(lineup, opening.firstServerId)));
   const isWide = width > height;
+  const tileWidth = (Math.min(width * 0.8, WIDEST_DIALOG) - 32) / (isWide ? 4 : 2);
+  const shortName = useShortNames(lineup, tileWidth - AROUND_NAME, 14);
+  const receivers = playersOn(lineup, otherSide(sideOf(lineup, opening.firstServerId)));
 
   function field(role: keyof Opening, name: 'server' | 'receiver', ids: string[]): ReactElement | false {
     const label = t(`service.${turn}.${name}`);

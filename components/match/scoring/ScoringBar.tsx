@@ -77,7 +77,7 @@ export function ScoringBar({
 }: Props): ReactElement {
   const { t } = useText();
   return (
-    <View className={`gap-1 ${beside ? '' : 'h-14 flex-row px-2 pb-1.5 pt-0.5'}`}>
+    <View className={`gap-1 ${beside ? '' : 'min-h-14 flex-row px-2 pb-1.5 pt-0.5'}`}>
       <View className={`flex-row gap-1 ${beside ? '' : 'flex-[1.15]'}`}>
         <HistoryKey kind="undo" enabled={canUndo} onPress={onUndo} />
         <HistoryKey kind="redo" enabled={canRedo} onPress={onRedo} />
