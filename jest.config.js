@@ -47,6 +47,8 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 180_000,
+  // Each phone's tests are one long file. Jest's default would run them in turn on two cores.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'logic',

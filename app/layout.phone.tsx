@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import * as files from '@/services/device/files';
@@ -9,6 +10,7 @@ import { overlaySites } from '@/testing/phone/overlay-sites';
 import { resize, settle, wait } from '@/testing/phone/window';
 import { LANGUAGES, sizesOn, toursOn, USUAL_SIZE } from '@/testing/screens';
 import { FaultList } from '@/testing/screens/faults';
+import { NEVER_DRAWN_ON } from '@/testing/screens/phones';
 import { type Step, storedFor } from '@/testing/screens/tour';
 import { sourceFiles } from '@/testing/source-files';
 
@@ -55,7 +57,9 @@ describe.each(LANGUAGES)('every screen fits in %s', (language) => {
 });
 
 (process.env.AREA ? test.skip : test)('the tours above reach every route, sheet and dialog', () => {
-  const overlays = sourceFiles('.tsx').flatMap((path) => overlaySites(readFileSync(path, 'utf8'), path));
+  const overlays = sourceFiles('.tsx')
+    .filter((path) => path !== resolve(NEVER_DRAWN_ON[Platform.OS]))
+    .flatMap((path) => overlaySites(readFileSync(path, 'utf8'), path));
   expect(routes).toContain('Scoring');
   expect([...routes, ...overlays].filter((name) => !reached.has(name))).toEqual([]);
 });

@@ -1,6 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { TEXT_KINDS } from '@/constants/type';
 import { LANGUAGES, type Size, sizesOn, toursOn, USUAL_SIZE } from '@/testing/screens';
 import { FaultList, layoutFaults } from '@/testing/screens/faults';
 import { type Step, storedFor } from '@/testing/screens/tour';
@@ -85,3 +84,26 @@ for (const language of LANGUAGES) {
     }
   });
 }
+
+test('planted faults are caught', async ({ page }) => {
+  const text = (words: string, style: string) =>
+    `<div><span dir="auto" style="display: block; overflow-wrap: break-word; ${style}">${words}</span></div>`;
+  await page.setContent(`<meta name="viewport" content="width=device-width"><div id="root" style="font: 20px monospace">
+    <div role="button" data-testid="tiny" style="width: 40px; height: 44px"></div>
+    ${text('13/25', 'width: 4.5ch')}
+    ${text('KOSETSKAYA', 'width: 9.5ch')}
+    ${text('アウト', 'width: 1px; padding-right: 50px')}
+    ${text('Smash', 'width: 3ch; overflow: hidden; white-space: nowrap')}
+    ${text('Too wide', 'width: 500px')}
+    ${text('Words may wrap', 'width: 6ch')}
+  </div>`);
+  expect(layoutFaults(await page.evaluate(surveyPage))).toEqual([
+    'small: tiny 40×44',
+    'off screen: Too wide',
+    'breaks inside 13/2⏎5: 13/25',
+    'breaks inside KOSETSKAY⏎A: KOSETSKAYA',
+    'breaks inside ア⏎ウト: アウト',
+    'breaks inside アウ⏎ト: アウト',
+    'cut short: Smash',
+  ]);
+});

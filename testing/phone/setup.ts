@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { cloneElement, createRef } from 'react';
-import { View } from 'react-native';
+import { Appearance, AppState, View } from 'react-native';
+import { setSystemScheme } from 'react-native/Libraries/Utilities/NativeAppearance';
 import { StyleSheet } from 'react-native-css-interop';
 import { USUAL_SIZE } from '../screens';
 import { boxOf, frameOf, layOut } from './layout';
@@ -42,6 +43,8 @@ Object.defineProperties(
   }),
 );
 
+AppState.currentState = 'active';
+
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   await AsyncStorage.clear();
@@ -52,6 +55,8 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await cleanup();
+  setSystemScheme('light');
+  Appearance.setColorScheme('auto');
   await act(() => jest.runOnlyPendingTimersAsync());
   expect(takeWarnings()).toEqual([]);
 });

@@ -26,3 +26,27 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),
 }));
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+  dispatchCommand: jest.fn(),
+}));
+
+// The preset is always light. This phone has a theme of its own, which the app may override.
+jest.unmock('react-native/Libraries/Utilities/useColorScheme');
+jest.mock('react-native/Libraries/Utilities/NativeAppearance', () => {
+  const schemes = { system: 'light', app: 'auto' };
+  const getColorScheme = () => (schemes.app === 'auto' ? schemes.system : schemes.app);
+  const setter = (whose) => (scheme) => {
+    const before = getColorScheme();
+    schemes[whose] = scheme;
+    const colorScheme = getColorScheme();
+    const { DeviceEventEmitter } = jest.requireActual('react-native');
+    if (colorScheme !== before)
+      setTimeout(() => DeviceEventEmitter.emit('appearanceChanged', { colorScheme }));
+  };
+  return {
+    __esModule: true,
+    default: { getColorScheme, setColorScheme: setter('app'), addListener() {}, removeListeners() {} },
+    setSystemScheme: setter('system'),
+  };
+});

@@ -6,3 +6,9 @@ export const phones: Tour[] = [
   { only: ['android'], stops: { destination: ['tab-settings', 'save-backup'] } },
   { only: ['ios', 'android'], stops: { progress: ['tab-settings', { file: null, via: 'restore-backup' }] } },
 ];
+
+/** The files whose dialog is drawn only on the other phone. */
+export const NEVER_DRAWN_ON = {
+  ios: 'app/sharing/useDestination.tsx',
+  android: 'components/ui/WheelDialog.tsx',
+};
