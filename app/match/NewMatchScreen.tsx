@@ -90,7 +90,6 @@ export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactEl
         </Card>
         <Card>
           <Field label={t('setup.entry')}>
-            {' '}
             <Choices
               label={t('setup.entry')}
               options={[
