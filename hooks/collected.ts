@@ -23,6 +23,8 @@ interface Collection<Item> {
   matchesPerStep: number;
 }
 
+const pause = (): Promise<void> => new Promise((resume) => setTimeout(resume, 0));
+
 /** Reads only the matches whose item is missing from the cache or out of date. */
 async function collect<Item>(
   repository: Repository,
@@ -49,7 +51,7 @@ async function collect<Item>(
   const isMissing = ({ id }: Match): boolean => !items.has(id);
   const missing = matches.filter(isMissing);
   for (let at = 0; at < missing.length; at += matchesPerStep) {
-    if (at > 0) await new Promise((resume) => setTimeout(resume, 0));
+    if (at > 0) await pause();
     const step = missing.slice(at, at + matchesPerStep);
     const { records } = await repository.read((tables) => tables.records.list(step));
     if (signal.aborted) throw new Error('The matches have changed, or no screen waits for them');
@@ -86,6 +88,8 @@ export function useAllCounts(): UseQueryResult<AllCounts> {
   return useQuery({
     queryKey: [...HISTORY_KEY, 'everyone'],
     queryFn: async (context) => {
+      // The screen that asks is drawn first.
+      await pause();
       const counted = await collect(repository, context, {
         includes: () => true,
         keyOf: digestKey,

@@ -101,7 +101,7 @@ export function BarCard({ title, testID, columns, rows, whyEmpty, note, onOpen }
     ...shown.flatMap(({ bars, isRate }) => (isRate ? [] : bars.map(({ count }) => count))),
   );
   const hasLabels = shown[0].label !== undefined;
-  const labelWidth = columns.length === 1 ? 'w-[42%]' : columns.length === 2 ? 'w-[30%]' : 'w-[26%]';
+  const labelWidth = columns.length > 2 ? 'w-[26%]' : 'w-[30%]';
   const gap = columns.length > 2 ? 'gap-1' : 'gap-3';
   return (
     <Card title={title} testID={testID} note={note}>

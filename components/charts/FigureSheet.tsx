@@ -10,6 +10,7 @@ import { sideOfViewer } from '@/services/analysis/counts';
 import { type Figure, ralliesBehind } from '@/services/analysis/figures';
 import type { RallyView } from '@/services/analysis/views';
 import { otherSide } from '@/services/rules/sides';
+import { Phrases } from './Phrases';
 
 export interface OpenedFigure {
   title: string;
@@ -57,9 +58,7 @@ export function FigureSheet({ title, figure, views, header, onOpen, onDismiss }:
               <Text kind="caption" tone="muted" whole numberOfLines={2}>
                 {t('filter.against', { name: sideNames(match, otherSide(side), nameOf) })}
               </Text>
-              <Text kind="caption" tone="muted" whole numberOfLines={2}>
-                {joined(day(match.date), t('match.game', { index: gameIndex }))}
-              </Text>
+              <Phrases tone="muted" text={joined(day(match.date), t('match.game', { index: gameIndex }))} />
             </RallyRow>
           );
         }}

@@ -12,7 +12,11 @@ const SIZES = {
 };
 
 /** The one mark that stands for the others, as a key shows it. */
-export const OthersMark = (): ReactElement => <View className="h-3.5 w-0.5 bg-ink" />;
+export const OthersMark = (): ReactElement => (
+  <View className="h-1.5 w-5 items-center justify-center rounded-sm bg-line">
+    <View className="h-3 w-0.5 bg-ink" />
+  </View>
+);
 
 interface Look {
   color: string;

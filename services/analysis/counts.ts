@@ -1,7 +1,7 @@
-import type { Match, MatchRecord, Side } from '../rules/model';
-import { everyoneIn, playersPerSide, sideOf } from '../rules/sides';
+import { type Match, type MatchRecord, type Side, SIDES } from '../rules/model';
+import { playersOn, sideOf } from '../rules/sides';
 import { type Cell, CELL_COUNT, FIRST_SHARED_CELL, visitCells } from './cells';
-import { type RallyView, viewsOf } from './views';
+import { viewsOf } from './views';
 
 /** How many rallies each cell holds. */
 export type Counts = Uint32Array;
@@ -15,21 +15,14 @@ export const sideOfViewer = (match: Match, viewer: Viewer): Side =>
 export const countIn = (counts: Counts, cells: readonly Cell[]): number =>
   cells.reduce((sum, cell) => sum + counts[cell], 0);
 
+export const noCounts = (): Counts => new Uint32Array(CELL_COUNT);
+
 export function addUp(parts: readonly Counts[]): Counts {
-  const sum = new Uint32Array(CELL_COUNT);
+  const sum = noCounts();
   for (const part of parts) for (let cell = sum.length; cell--;) sum[cell] += part[cell];
   return sum;
 }
 
-/** Counts rallies of one match. */
-export function countRallies(views: readonly RallyView[], side: Side, playerId: string | null): Counts {
-  const counts = new Uint32Array(CELL_COUNT);
-  const count = (cell: Cell): void => void counts[cell]++;
-  for (const view of views) visitCells(view, side, playerId, count);
-  return counts;
-}
-
-/** All that the analysis keeps of a match. */
 export interface MatchCounts {
   match: Match;
   byPlayer: Map<string, Counts>;
@@ -44,10 +37,19 @@ export interface MatchCounts {
 function countMatch(record: MatchRecord): MatchCounts {
   const { match } = record;
   const views = viewsOf(record);
-  const byPlayer = new Map(everyoneIn(match).map((id) => [id, countRallies(views, sideOf(match, id), id)]));
-  const everyone = addUp([...byPlayer.values()]);
-  const partners = playersPerSide(match.format);
-  for (let cell = FIRST_SHARED_CELL; cell < everyone.length; cell++) everyone[cell] /= partners;
+  const byPlayer = new Map<string, Counts>();
+  const everyone = noCounts();
+  for (const side of SIDES) {
+    playersOn(match, side).forEach((id, place) => {
+      const own = noCounts();
+      const count = (cell: Cell): void => {
+        own[cell]++;
+        if (place === 0 || cell < FIRST_SHARED_CELL) everyone[cell]++;
+      };
+      for (const view of views) visitCells(view, side, id, count);
+      byPlayer.set(id, own);
+    });
+  }
   const recordedGames = new Set<number>();
   let rallies = 0;
   for (const { rally, gameIndex } of views) {

@@ -1,6 +1,6 @@
 import type { Format } from '../rules/model';
 import { type Cell, CELLS, type Source, type Split, visitCells } from './cells';
-import { countIn, countRallies, type Counts, sideOfViewer, type Viewer } from './counts';
+import { countIn, type Counts, noCounts, sideOfViewer, type Viewer } from './counts';
 import { MIN_RALLIES, type Outcome, type RallyView } from './views';
 
 /** The counts of one format, beside the others' in that format if they are known. */
@@ -28,10 +28,11 @@ export interface Figure {
   format?: Format;
 }
 
-/** Some rallies of one match, with nobody to compare with. */
+/** Some rallies, with nobody to compare with. */
 export function countedAlone(views: readonly RallyView[], viewer: Viewer): Counted {
-  if (views.length === 0) return { viewer, samples: [] };
-  const own = countRallies(views, sideOfViewer(views[0].match, viewer), viewer.playerId);
+  const own = noCounts();
+  for (const view of views)
+    visitCells(view, sideOfViewer(view.match, viewer), viewer.playerId, (cell) => own[cell]++);
   return { viewer, samples: [{ own, others: null }] };
 }
 

@@ -69,7 +69,7 @@ export function strokeAt(hands: Hands, half: Half, zone: Zone): 'forehand' | 'ba
   return isAtTheirRight === (hands[half] === 'right') ? 'forehand' : 'backhand';
 }
 
-/** The count of a half's darkest zone. */
+/** The largest count in a half. */
 export const mostIn = (zones: ZoneFigures, half: Half): number =>
   Math.max(...zones[half].map(({ count }) => count));
 

@@ -6,7 +6,8 @@ import { useNameOf } from '@/components/shared/names';
 import { joined, matchTitle, versus } from '@/components/shared/wording';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { MenuItem } from '@/components/ui/MenuItem';
 import { Sheet } from '@/components/ui/Sheet';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
@@ -35,36 +36,36 @@ interface Props {
 
 interface OneOfProps {
   label: string;
+  icon: IconName;
   chosen: string | null | undefined;
   testID: string;
   onChoose: () => void;
   onClear: () => void;
 }
 
-function OneOf({ label, chosen, testID, onChoose, onClear }: OneOfProps): ReactElement {
+function OneOf({ label, icon, chosen, testID, onChoose, onClear }: OneOfProps): ReactElement {
   const { t } = useText();
-  const shown = chosen || t('filter.any');
   return (
-    <Field label={label}>
-      <View className="flex-row items-center">
-        <Button
+    <View className="flex-row items-center">
+      <View className="flex-1">
+        <MenuItem
           testID={testID}
-          look={chosen ? 'tinted' : 'plain'}
-          label={shown}
-          aria-label={`${label}: ${shown}`}
-          className="flex-1"
+          icon={icon}
+          label={label}
+          hint={chosen || t('filter.any')}
+          trailing={!chosen && <Icon name="chevron-right" />}
           onPress={onChoose}
         />
-        {chosen ? (
-          <IconButton
-            testID={`${testID}-clear`}
-            icon="close"
-            label={t('filter.clearOne', { label })}
-            onPress={onClear}
-          />
-        ) : null}
       </View>
-    </Field>
+      {chosen ? (
+        <IconButton
+          testID={`${testID}-clear`}
+          icon="close"
+          label={t('filter.clearOne', { label })}
+          onPress={onClear}
+        />
+      ) : null}
+    </View>
   );
 }
 
@@ -129,6 +130,7 @@ export function FilterSheet({
     return (
       <OneOf
         testID={`filter-${role}`}
+        icon={role === 'partner' ? 'group' : 'person'}
         label={t(`filter.${role}`)}
         chosen={id && nameOf(id)}
         onChoose={() => setChoosing(role)}
@@ -154,6 +156,7 @@ export function FilterSheet({
       {matches.some(({ format }) => format === 'doubles') && personField('partner')}
       <OneOf
         testID="filter-match"
+        icon="scoreboard"
         label={t('filter.match')}
         chosen={match && matchTitle(t, match, nameOf)}
         onChoose={() => setChoosing('match')}
@@ -162,7 +165,7 @@ export function FilterSheet({
       <View className="flex-row gap-2 pt-1">
         <Button
           testID="filter-reset"
-          look="tinted"
+          look="link"
           label={t('filter.reset')}
           className="flex-1"
           onPress={() => onChange(NO_FILTER)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import type { OpenFigure } from '@/components/charts/FigureSheet';
-import { CountMeter } from '@/components/charts/Meter';
+import { Meter } from '@/components/charts/Meter';
 import { useCardWidth } from '@/components/layout/Page';
 import { useNameOf } from '@/components/shared/names';
 import { joined } from '@/components/shared/wording';
@@ -21,7 +21,7 @@ interface Props {
   onOpen: OpenFigure;
 }
 
-const CARD = 'gap-2 rounded-xl border border-line bg-surface p-3';
+const CARD = 'gap-1 rounded-xl border border-line bg-surface p-3';
 const GAP = 8;
 const PEEK = 28;
 const NARROW = 340;
@@ -57,18 +57,14 @@ function FindingCard({ summary, at, width, onOpen }: Props & { at: number; width
       </View>
       <View className="grow flex-row items-center gap-3">
         <FindingPicture finding={finding} />
-        <Text kind="secondary" className="flex-1">
-          {sentence}
-        </Text>
-      </View>
-      <View className="flex-row items-center gap-3">
-        <View className="w-[72px]">
-          <CountMeter figure={figure} most={figure.count} color={colors[outcome]} />
+        <View className="flex-1 gap-2">
+          <Text kind="secondary">{sentence}</Text>
+          <Meter share={figure.count / figure.of} others={figure.others} color={colors[outcome]} />
         </View>
-        <Text kind="caption" tone="muted" numberOfLines={1} className="flex-1">
-          {joined(findings.length > 1 && t('finding.place', { place: at + 1, of: findings.length }), scope)}
-        </Text>
       </View>
+      <Text kind="caption" tone="muted" numberOfLines={1}>
+        {joined(findings.length > 1 && t('finding.place', { place: at + 1, of: findings.length }), scope)}
+      </Text>
     </Tappable>
   );
 }
@@ -80,7 +76,7 @@ export function Findings(props: Props): ReactElement {
   const room = useCardWidth() + 2 * (CARD_PADDING + 1);
   const { fontScale } = useWindowDimensions();
   // Larger text needs more lines, and taller ones.
-  const minHeight = 82 + (room < NARROW ? 140 : 100) * fontScale ** 2;
+  const minHeight = 90 + (room < NARROW ? 140 : 100) * fontScale ** 2;
   if (findings.length === 0) {
     return (
       <View testID="no-findings" className={`justify-center ${CARD}`} style={{ minHeight }}>

@@ -29,7 +29,15 @@ export function PairCard({ pair, onOpen }: PairProps): ReactElement {
       testID="pair"
       title={t('pairs.record', { record: recordText(t, pair[0].record) })}
       onOpen={onOpen}
-      columns={pair.map(({ viewer }) => ({ label: nameOf(viewer.playerId), color: colors.won }))}
+      columns={pair.map(({ viewer }) => ({
+        label: nameOf(viewer.playerId),
+        color: colors.won,
+        heading: (
+          <Text kind="tag" tone="soft" tight numberOfLines={2}>
+            {nameOf(viewer.playerId)}
+          </Text>
+        ),
+      }))}
       rows={[
         ...OUTCOMES.map((outcome) => ({
           key: outcome,

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { OpenFigure } from '@/components/charts/FigureSheet';
 import { CountMeter } from '@/components/charts/Meter';
 import { Card } from '@/components/layout/Card';
+import { useCardWidth } from '@/components/layout/Page';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
@@ -11,11 +13,15 @@ import type { Summary } from '@/services/analysis/summary';
 import { OUTCOMES } from '@/services/analysis/views';
 import { perGameWords } from './wording';
 
+// From this width on, the player's figure and the others' share a line.
+const ONE_LINE_WIDTH = 330;
+
 /** Points won and lost, each with its biggest source. */
 export function PointsCard({ summary, onOpen }: { summary: Summary; onOpen: OpenFigure }): ReactElement {
   const { t } = useText();
   const colors = useColors();
   const { points, biggest } = summary;
+  const isNarrow = useCardWidth() / useWindowDimensions().fontScale < ONE_LINE_WIDTH;
   const most = Math.max(...[...biggest.won, ...biggest.lost].map(({ figure }) => figure.count));
   return (
     <Card>
@@ -45,18 +51,21 @@ export function PointsCard({ summary, onOpen }: { summary: Summary; onOpen: Open
                 <Tappable
                   key={source}
                   testID={`biggest-${outcome}-${source}`}
+                  className="gap-1"
                   onPress={() => onOpen({ title, figure })}
                 >
                   <Text kind="label" tight whole numberOfLines={2}>
                     {title}
                   </Text>
-                  <Text kind="secondary" tight whole className="pb-1">
-                    {own}
-                  </Text>
                   <CountMeter figure={figure} most={most} color={colors[outcome]} />
-                  <Text kind="caption" tone="soft" tight whole className="pt-1">
-                    {others || '\u00A0'}
-                  </Text>
+                  <View className={isNarrow ? '' : 'flex-row justify-between'}>
+                    <Text kind="caption" tight whole>
+                      {own}
+                    </Text>
+                    <Text kind="caption" tone="muted" tight whole className="shrink">
+                      {others || '\u00A0'}
+                    </Text>
+                  </View>
                 </Tappable>
               );
             })}

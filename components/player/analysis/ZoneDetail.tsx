@@ -48,7 +48,7 @@ export function ZoneDetail({ zones, half, zone, rallies }: Props): ReactElement 
             label={zoneName(t, half, zone, zones.hands)}
             projection={projection}
             format={zones.format}
-            ground={<Path d={boxPath(projection, box)} fill={colors.notice} />}
+            ground={<Path d={boxPath(projection, box)} fill={colors.courtTarget} />}
             marks={<ZoneSpots projection={projection} format={zones.format} groups={groups} />}
           />
         </View>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Phrases } from '@/components/charts/Phrases';
 import { Card, EmptyCard } from '@/components/layout/Card';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
@@ -21,7 +22,7 @@ export function ZoneList({ zones, kind, onZone }: Props): ReactElement {
   if (zones[kind].length === 0) return <EmptyCard title={title} why={whyNoZones(t, zones, kind)} />;
   return (
     <Card title={title}>
-      <View className="-mb-1">
+      <View className="-mb-1.5">
         {zones[kind].map((listed) => {
           const { name, rate, standing, shots } = zoneWords(t, listed, zones.hands);
           return (
@@ -36,9 +37,7 @@ export function ZoneList({ zones, kind, onZone }: Props): ReactElement {
               }
               onPress={() => onZone(listed.half, listed.zone)}
             >
-              <Text kind="caption" tone="soft" className="web:break-keep">
-                {shots}
-              </Text>
+              <Phrases tone="soft" text={shots} />
               {/* Always one line, so that nothing moves when the others' figure comes. */}
               <Text kind="caption" tone="soft" tight whole>
                 {standing || '\u00A0'}
