@@ -1,5 +1,4 @@
 const { PALETTES } = require('./constants/palette');
-const { COLORS } = require('./constants/tokens');
 const { fontList, LATIN_FONTS, TEXT_KINDS } = require('./constants/type');
 
 const isWeb = (process.env.NATIVEWIND_OS ?? 'web') === 'web';
@@ -18,7 +17,6 @@ module.exports = {
   experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
-      ...COLORS,
       transparent: 'transparent',
       scrim: '#000000',
       ...mapEntries(PALETTES.light, ([role]) => [dashed(role), `var(--${dashed(role)})`]),

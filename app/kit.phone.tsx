@@ -72,7 +72,9 @@ test('Japanese takes the Japanese font, and the Latin within it the Latin font',
   await render(
     <>
       <Text>𠮷</Text>
-      <Text kind="row">髙橋 21–15</Text>
+      <Text whole kind="row">
+        髙橋 21–15
+      </Text>
       <Text>Nguyễn</Text>
     </>,
   );
@@ -94,17 +96,15 @@ test('the lines of tight text grow no further than its letters', async () => {
   expect(StyleSheet.flatten(style).lineHeight * (allowFontScaling ? systemScale : 1)).toBe(26);
 });
 
-test('a score in a sentence and a whole Japanese name cannot break inside', async () => {
+test('a score in a sentence and a short Japanese phrase cannot break inside', async () => {
   await render(
     <>
       <Text>The game would have ended at 21–15.</Text>
-      <Text whole numberOfLines={2}>
-        山田 太郎
-      </Text>
+      <Text>{'葛\u{E0100}𠮷 · 第1局'}</Text>{' '}
     </>,
   );
   expect(screen.getByText(/at 21–\u206015/)).toBeOnTheScreen();
-  expect(screen.getByText('山\u2060田 太\u2060郎')).toBeOnTheScreen();
+  expect(screen.getByText('葛\u{E0100}\u2060𠮷 · 第\u20601\u2060局')).toBeOnTheScreen();
 });
 
 test.each([

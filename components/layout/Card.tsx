@@ -49,17 +49,19 @@ export function EmptyCard({ why, ...card }: Omit<CardProps, 'children'> & { why:
 interface CardRowProps extends TappableProps {
   title: string;
   subtitle?: string;
-  /** Beside the title, or beneath it where there is no room. */
-  aside?: ReactNode;
+  /** The title and subtitle are names, and are kept whole. */
+  isName?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   selected?: boolean;
 }
 
+const NAME = { whole: true, numberOfLines: 2 } as const;
+
 export function CardRow({
   title,
   subtitle,
-  aside,
+  isName,
   leading,
   trailing,
   selected,
@@ -76,16 +78,11 @@ export function CardRow({
     >
       {leading}
       <View className="flex-1 gap-0.5">
-        {aside ? (
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text kind="row">{title}</Text>
-            {aside}
-          </View>
-        ) : (
-          <Text kind="row">{title}</Text>
-        )}
+        <Text kind="row" {...(isName && NAME)}>
+          {title}
+        </Text>
         {subtitle ? (
-          <Text kind="secondary" tone="soft">
+          <Text kind="secondary" tone="soft" {...(isName && NAME)}>
             {subtitle}
           </Text>
         ) : null}

@@ -26,7 +26,7 @@ export function Notice({ text, icon, warns, action, onDismiss, testID }: Props):
       className={`flex-row items-center rounded-xl pl-3 pr-1 ${warns ? 'bg-lost-tint' : 'bg-sunken'}`}
     >
       <View className="flex-1 flex-row flex-wrap items-center justify-end">
-        <View className="grow basis-48 flex-row items-center gap-2.5 py-2.5 pr-2">
+        <View className="grow basis-44 flex-row items-center gap-2.5 py-2.5 pr-2">
           <Icon name={icon ?? (warns ? 'error-outline' : 'info-outline')} size={20} tone={tone} />
           <Text kind="secondary" tone={tone} className="flex-1">
             {text}

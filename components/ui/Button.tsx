@@ -3,6 +3,7 @@ import { tv } from 'tailwind-variants/lite';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text, type Tone } from './Text';
+import { isShortLabel } from './typesetting';
 
 const button = tv({
   base: 'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-[10px] py-1.5',
@@ -51,7 +52,14 @@ export function Button({
   return (
     <Tappable className={button({ look: isGreyed ? 'plain' : look, className })} {...props}>
       {icon && <Icon name={icon} size={18} tone={tone} />}
-      <Text kind="label" tone={tone} tight={tight} whole numberOfLines={2} className="shrink text-center">
+      <Text
+        kind="label"
+        tone={tone}
+        tight={tight}
+        whole={isShortLabel(label)}
+        numberOfLines={2}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Tappable>

@@ -12,6 +12,7 @@ import { KeyboardClear } from './KeyboardClear';
 import { useLayer } from './layers';
 import { usePanelGuard } from './TapShield';
 import { Text } from './Text';
+import { isShortLabel } from './typesetting';
 import { View } from './View';
 
 const SHORT_WINDOW = 420;
@@ -110,7 +111,7 @@ function Frame({
           >
             <ScrollView keyboardShouldPersistTaps="handled">
               <View className={content()}>
-                <Text role="heading" kind="dialog">
+                <Text role="heading" kind="dialog" whole={isShortLabel(title)}>
                   {title}
                 </Text>
                 {children}

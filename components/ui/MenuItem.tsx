@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
+import { isShortLabel } from './typesetting';
 import { View } from './View';
 
 export interface MenuItemProps extends TappableProps {
@@ -21,7 +22,9 @@ export function MenuItem({ label, icon, hint, danger, trailing, ...props }: Menu
     >
       <Icon name={icon} size={22} tone={danger ? 'danger' : 'accent'} />
       <View className="flex-1">
-        <Text tone={danger ? 'danger' : 'ink'}>{label}</Text>
+        <Text tone={danger ? 'danger' : 'ink'} whole={isShortLabel(label)}>
+          {label}
+        </Text>
         {hint ? (
           <Text kind="caption" tone="muted">
             {hint}

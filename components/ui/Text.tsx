@@ -23,7 +23,11 @@ const text = tv({
       fine: 'font-regular text-fine',
     },
     tone: TONES,
-    whole: { true: 'web:text-ellipsis web:break-keep web:[overflow-wrap:normal]' },
+    wraps: {
+      atSpaces: 'web:text-ellipsis web:break-keep web:[overflow-wrap:normal]',
+      byPhrase: 'web:break-keep',
+      freely: '',
+    },
   },
 });
 
@@ -39,19 +43,14 @@ interface Props extends TextProps {
   whole?: boolean;
 }
 
-export function Text({
-  kind = 'body',
-  tone = 'ink',
-  tight,
-  whole = false,
-  className,
-  ...rest
-}: Props): ReactElement {
+export function Text({ kind = 'body', tone = 'ink', tight, whole, className, ...rest }: Props): ReactElement {
+  const content = String(rest.children);
+  const wraps = whole ? 'atSpaces' : /[。？]/.test(content) ? 'freely' : 'byPhrase';
   const props = {
-    className: text({ kind, tone, whole, className }),
+    className: text({ kind, tone, wraps, className }),
     maxFontSizeMultiplier: tight ? TIGHT_TEXT_SCALE : undefined,
     ...rest,
-    ...(whole && keptWhole(String(rest.children), rest.numberOfLines)),
+    ...(whole && keptWhole(content, rest.numberOfLines)),
   };
-  return <TextBox {...(Platform.OS === 'web' ? props : setForPhone(props, kind, whole))} />;
+  return <TextBox {...(Platform.OS === 'web' ? props : setForPhone(props, kind))} />;
 }

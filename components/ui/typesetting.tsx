@@ -5,10 +5,17 @@ import { JAPANESE } from './fonts';
 import { TextBox } from './TextBox';
 
 const LATIN_RUN = /([!-\u024F\u1E00-\u1EFF−][ -\u024F\u0300-\u036F\u1E00-\u1EFF–−]*)/;
-const BEFORE_JAPANESE = new RegExp(`\\S(?=${JAPANESE.source})`, 'g');
+const PHRASE = /[^\s、。・·：／/（）()「」–〜]+/g;
+// Never before a mark, such as a kanji's variation selector, which must stay with its character.
+const BEFORE_LETTER = /.(?=[\w々ぁ-ゖァ-ー\u3400-\u9FFF\uD840-\uD8BF\uF900-\uFAFF\uFF10-\uFF5A])/g;
 const WORD_JOINER = '\u2060';
 
+const SHORT_LABEL = 10;
 const SHORT_LINE = 20;
+const TWO_SHORT_LINES = 28;
+
+/** A longer label must be free to wrap, since Japanese has no spaces. */
+export const isShortLabel = (text: string): boolean => text.length <= SHORT_LABEL;
 
 /**
  * Gives a text no more lines than it has words. Only a short one may shrink to fit them, since a phone
@@ -17,7 +24,10 @@ const SHORT_LINE = 20;
 export function keptWhole(text: string, maxLines = 1): TextProps {
   const numberOfLines = /\s/.test(text) ? maxLines : 1;
   const length = text.length + text.split(JAPANESE).length - 1;
-  return { numberOfLines, adjustsFontSizeToFit: length <= SHORT_LINE * numberOfLines };
+  return {
+    numberOfLines,
+    adjustsFontSizeToFit: length <= (numberOfLines === 1 ? SHORT_LINE : TWO_SHORT_LINES),
+  };
 }
 
 function withLatinRuns(text: string, weight: Weight): ReactNode {
@@ -32,25 +42,31 @@ function withLatinRuns(text: string, weight: Weight): ReactNode {
   );
 }
 
-/** Does for a phone what a browser's font list and `word-break: keep-all` do. */
-function withJapanese(props: TextProps, weight: Weight, isWhole: boolean): TextProps {
+/** Does for a phone what a browser's font list does. */
+function withFaces(props: TextProps, weight: Weight): TextProps {
   if (!JAPANESE.test(String(props.children))) return props;
-  const joined = (text: string): string =>
-    isWhole && props.numberOfLines !== 1 ? text.replace(BEFORE_JAPANESE, `$&${WORD_JOINER}`) : text;
   return {
     ...props,
     style: [{ fontFamily: JAPANESE_FONTS[weight] }, props.style],
     children: Children.map(props.children, (child) =>
-      typeof child === 'string' ? withLatinRuns(joined(child), weight) : child,
+      typeof child === 'string' ? withLatinRuns(child, weight) : child,
     ),
   };
 }
 
-/** Keeps a line from ending at a score's dash, in a text long enough to wrap. */
-function withWholeScores(props: TextProps): TextProps {
+/** Keeps a line from ending inside a short Japanese phrase, or at the dash of a score in a sentence. */
+function withJoiners(props: TextProps): TextProps {
   const text = props.children;
-  if (typeof text !== 'string' || text.length <= SHORT_LINE || props.numberOfLines === 1) return props;
-  return { ...props, children: text.replace(/\d–(?=\d)/g, `$&${WORD_JOINER}`) };
+  if (typeof text !== 'string' || props.numberOfLines === 1) return props;
+  const joined = (phrase: string): string =>
+    phrase !== text && isShortLabel(phrase) && JAPANESE.test(phrase)
+      ? phrase.replace(BEFORE_LETTER, `$&${WORD_JOINER}`)
+      : phrase;
+  const phrased = JAPANESE.test(text) ? text.replace(PHRASE, joined) : text;
+  return {
+    ...props,
+    children: text.length > SHORT_LINE ? phrased.replace(/\d–(?=\d)/g, `$&${WORD_JOINER}`) : phrased,
+  };
 }
 
 /** Android holds the size to `maxFontSizeMultiplier`, but not the line height. */
@@ -64,7 +80,7 @@ function withLimitedLines(props: TextProps, size: number, line: number): TextPro
   };
 }
 
-export function setForPhone(props: TextProps, kind: TextKind, isWhole: boolean): TextProps {
+export function setForPhone(props: TextProps, kind: TextKind): TextProps {
   const [size, line, weight] = TEXT_KINDS[kind];
-  return withLimitedLines(withJapanese(withWholeScores(props), weight, isWhole), size, line);
+  return withLimitedLines(withFaces(withJoiners(props), weight), size, line);
 }
