@@ -10,7 +10,6 @@ import { sideOfViewer } from '@/services/analysis/counts';
 import { type Figure, ralliesBehind } from '@/services/analysis/figures';
 import type { RallyView } from '@/services/analysis/views';
 import { otherSide } from '@/services/rules/sides';
-import { Phrases } from './Phrases';
 
 export interface OpenedFigure {
   title: string;
@@ -58,7 +57,9 @@ export function FigureSheet({ title, figure, views, header, onOpen, onDismiss }:
               <Text kind="caption" tone="muted" whole numberOfLines={2}>
                 {t('filter.against', { name: sideNames(match, otherSide(side), nameOf) })}
               </Text>
-              <Phrases tone="muted" text={joined(day(match.date), t('match.game', { index: gameIndex }))} />
+              <Text kind="caption" tone="muted">
+                {joined(day(match.date), t('match.game', { index: gameIndex }))}
+              </Text>
             </RallyRow>
           );
         }}

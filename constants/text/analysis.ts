@@ -50,7 +50,7 @@ export const en = {
   errorKindShort: { net: 'Net', long: 'Long', wide: 'Wide', serve: 'Serve' },
   pairs: {
     title: 'Pairs',
-    record: 'As a pair: {{record}}',
+    record: 'As a pair: {{won}} won, {{lost}} lost',
     serving: 'Won on own serve',
     receiving: 'Won on own return',
   },
@@ -85,7 +85,7 @@ export const en = {
     noHitFrom: 'The place is inferred from the shot. Choose a shot when you score a rally.',
     noSource: 'No last shot recorded',
     showAll: 'Show all {{of}}',
-    headToHead: 'Head to head: {{record}}',
+    headToHead: 'Head to head: {{won}} won, {{lost}} lost',
   },
   record: {
     retired: { won: '{{count}} won by retirement', lost: '{{count}} lost by retiring' },
@@ -214,7 +214,6 @@ export const en = {
     rateTitle: 'Win rate per zone',
     rateAxis: 'Last shots won, %',
     zoneAxis: 'Zone of the opponent half',
-    opponents: 'Opponents',
     noSpots: 'No landing spots were recorded for this choice.',
     strong: 'Strong zones',
     weak: 'Weak zones',
@@ -301,7 +300,7 @@ export const ja: typeof en = {
   errorKindShort: { net: 'ネット', long: 'バック', wide: 'サイド', serve: 'サービス' },
   pairs: {
     title: 'ペア',
-    record: 'ペアの戦績：{{record}}',
+    record: 'ペアの戦績：{{won}}勝{{lost}}敗',
     serving: 'サービス時 得点率',
     receiving: 'レシーブ時 得点率',
   },
@@ -336,7 +335,7 @@ export const ja: typeof en = {
     noHitFrom: '位置はショットから推定します。ラリーの記録時にショットを選んでください。',
     noSource: 'ショットの記録なし',
     showAll: '{{of}}件すべて表示',
-    headToHead: '対戦成績：{{record}}',
+    headToHead: '対戦成績：{{won}}勝{{lost}}敗',
   },
   record: {
     retired: { won: '相手の途中棄権{{count}}', lost: '途中棄権{{count}}' },
@@ -465,7 +464,6 @@ export const ja: typeof en = {
     rateTitle: 'ゾーン別の得点率',
     rateAxis: '得点率（%）',
     zoneAxis: '相手コートのゾーン',
-    opponents: '対戦相手',
     noSpots: 'この条件では落下点の記録がありません。',
     strong: '得意なゾーン',
     weak: '苦手なゾーン',

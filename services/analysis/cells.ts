@@ -11,7 +11,7 @@ export type Source = (typeof SOURCES)[number];
 type Situation = (typeof SITUATIONS)[number];
 
 /** Where a shot is usually hit from. */
-export const HIT_FROM: Partial<Record<ShotType, Row>> = {
+const HIT_FROM: Partial<Record<ShotType, Row>> = {
   net: 'front',
   push: 'front',
   lob: 'front',

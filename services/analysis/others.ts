@@ -12,7 +12,7 @@ interface Field {
 /** Every player on the device, in each format. */
 export type Everyone = Record<Format, Field>;
 
-export interface Others {
+interface Others {
   counts: Counts;
   playerIds: string[];
   rallies: number;

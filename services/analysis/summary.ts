@@ -15,7 +15,7 @@ export interface BiggestSource {
   othersPerGame: number | null;
 }
 
-export interface ShotFigures extends Record<Outcome, Figure> {
+interface ShotFigures extends Record<Outcome, Figure> {
   shot: ShotType;
 }
 

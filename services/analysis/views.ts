@@ -1,6 +1,5 @@
 import { COURT, crossedNet, seenFrom, sidelineOf, spotOf } from '../rules/court';
 import type { Format, GameRecord, Match, MatchRecord, PlayState, Rally } from '../rules/model';
-import { newestFirst } from '../rules/progress';
 import { type Zone, zoneOf } from './zones';
 
 /** Nothing is said on fewer rallies than this. */
@@ -22,20 +21,8 @@ export interface RallyView {
   zone: Zone | null;
 }
 
-/** Every figure is the list of rallies behind it, so a bar and its detail cannot disagree. */
-export interface Tally {
-  won: RallyView[];
-  lost: RallyView[];
-}
-
 export const OUTCOMES = ['won', 'lost'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
-
-export const emptyTally = (): Tally => ({ won: [], lost: [] });
-export const sizeOf = (tally: Tally): number => tally.won.length + tally.lost.length;
-export const rateOf = (tally: Tally): number | null =>
-  sizeOf(tally) ? tally.won.length / sizeOf(tally) : null;
-export const balanceOf = (tally: Tally): number => tally.won.length - tally.lost.length;
 
 export function keyed<Key extends string, Value>(
   keys: readonly Key[],
@@ -79,11 +66,3 @@ export function viewsOf(record: MatchRecord): RallyView[] {
   }
   return views;
 }
-
-/** Newest match first, and within a match in the order of play. */
-export const inListOrder = (views: readonly RallyView[]): RallyView[] =>
-  [...views].sort((a, b) =>
-    a.match === b.match
-      ? a.gameIndex - b.gameIndex || a.rally.seq - b.rally.seq
-      : newestFirst(a.match, b.match),
-  );

@@ -111,8 +111,8 @@ export function FilterSheet({
             <CardRow
               testID={`pick-${item.id}`}
               title={versus(t, item, nameOf)}
-              subtitle={joined(day(item.date), item.title)}
               onPress={() => choose({ ...NO_FILTER, matchId: item.id })}
+              subtitle={joined(day(item.date), item.title)}
             />
           )}
         />

@@ -9,7 +9,6 @@ import type { MatchRecord } from '@/services/rules/model';
 import { gamesInResult } from '@/services/rules/progress';
 import { otherSide, scoreOf, sideOf } from '@/services/rules/sides';
 import { Line, ShortList } from './ShortList';
-import { recordText } from './wording';
 
 interface Props {
   profile: Profile;
@@ -23,11 +22,7 @@ export function HeadToHead({ profile, records, onMatch }: Props): ReactElement {
   const { t, day } = useText();
   const { playerId } = profile.viewer;
   return (
-    <ShortList
-      testID="head-to-head"
-      title={t('summary.headToHead', { record: recordText(t, profile.record) })}
-      items={records}
-    >
+    <ShortList testID="head-to-head" title={t('summary.headToHead', { ...profile.record })} items={records}>
       {(record) => {
         const { match } = record;
         const side = sideOf(match, playerId);

@@ -27,7 +27,7 @@ export function PairCard({ pair, onOpen }: PairProps): ReactElement {
   return (
     <BarCard
       testID="pair"
-      title={t('pairs.record', { record: recordText(t, pair[0].record) })}
+      title={t('pairs.record', { ...pair[0].record })}
       onOpen={onOpen}
       columns={pair.map(({ viewer }) => ({
         label: nameOf(viewer.playerId),

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Phrases } from '@/components/charts/Phrases';
 import { Card, EmptyCard } from '@/components/layout/Card';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
@@ -37,7 +36,9 @@ export function ZoneList({ zones, kind, onZone }: Props): ReactElement {
               }
               onPress={() => onZone(listed.half, listed.zone)}
             >
-              <Phrases tone="soft" text={shots} />
+              <Text kind="caption" tone="soft">
+                {shots}
+              </Text>
               {/* Always one line, so that nothing moves when the others' figure comes. */}
               <Text kind="caption" tone="soft" tight whole>
                 {standing || '\u00A0'}

@@ -33,7 +33,7 @@ export const underShot = (t: Translate, title: string, { shot }: ZoneFigures): s
 export const zoneRate = (figure: Figure): string =>
   figure.of > 0 ? `${zonePercent(figure)}% (${wonOf(figure)})` : '0/0';
 
-export interface ZoneWords {
+interface ZoneWords {
   name: string;
   rate: string;
   /** How the others do there. */
@@ -66,7 +66,7 @@ export function zoneWords(t: Translate, listed: ListedZone, hands: Hands): ZoneW
 export const whyNoZones = (t: Translate, zones: ZoneFigures, kind: ListedZone['kind']): string =>
   t(`zones.none.${kind === 'conceded' || zones.attack.some(isJudged) ? kind : 'judged'}`);
 
-export interface FindingWords {
+interface FindingWords {
   /** "Strength" or "Work on". */
   mark: string;
   /** A few words, such as "Defending smashes". */
