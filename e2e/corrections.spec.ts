@@ -165,3 +165,20 @@ test('a spot moved to the net asks again who hit it', async ({ app }) => {
   await app.tap('hitter-B1', 'save');
   await expect(app.id('rally-1')).toContainText('Player B1Smash · Net');
 });
+
+test('a Set score is one row, an edit before it says that it shifts, and both services are corrected', async ({
+  app,
+  page,
+}) => {
+  await app.open(clubOf(scripted(matchOf('doubles'), 'A =11-7/A1/B1')));
+  await app.tap('match-match', 'menu', 'menu-points');
+  await expect(app.id(/^rally-\d/)).toHaveCount(2);
+  await app.tap('menu', 'menu-service', 'first-server-B2', 'dialog-confirm');
+  await app.tap('rally-18', 'edit-rally', 'edit-service', 'first-server-A2', 'dialog-confirm');
+  await app.tap('insert-rally', 'edit-point-B', 'save');
+  await expect(page.getByRole('dialog')).toContainText('set to 11–7 will shift to 11–8');
+  await app.tap('dialog-confirm', 'continue');
+  await app.expectScore(11, 8);
+  await expect(app.id('server')).toHaveText('Player A2');
+  expect((await app.records())[0].match.firstServerId).toBe('B2');
+});

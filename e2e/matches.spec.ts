@@ -141,9 +141,9 @@ test('dragging a list scrolls it, and opens nothing', async ({ app, page }) => {
   const first = app.id(/^match-/).filter({ hasText: 'round 20' });
   await expect(first).toContainText('Completed');
   const touch = await page.context().newCDPSession(page);
-  for (let at = 500; at >= 300; at -= 20) {
+  for (let at = 700; at >= 300; at -= 20) {
     await touch.send('Input.dispatchTouchEvent', {
-      type: at === 500 ? 'touchStart' : 'touchMove',
+      type: at === 700 ? 'touchStart' : 'touchMove',
       touchPoints: [{ x: 200, y: at }],
     });
   }
