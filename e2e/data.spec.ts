@@ -111,7 +111,7 @@ test('with damaged values the app opens, says so, and the rest works', async ({ 
     expect(after.get(key)).toBe(values.get(key));
 
   await app.tap('left-out-repair', 'dialog-confirm');
-  await expect(app.id('toast')).toHaveText('Repaired. Check the marked match.');
+  await expect(app.id('toast')).toHaveText('Repaired. Check the 1 marked match.');
   await app.tap('tab-matches');
   await expect(app.id('match-hurt')).toContainText('To be checked');
 });

@@ -295,6 +295,6 @@ test('whatever is stored, its backup restores, holds every rally and names what 
       await repairStorage(repository);
       expect(values).toEqual(once);
     }),
-    { seed: 8, numRuns: Number(process.env.RUNS ?? 300), endOnFailure: true },
+    { seed: 8, numRuns: 300, endOnFailure: true },
   );
 });

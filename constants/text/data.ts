@@ -103,7 +103,7 @@ export const en = {
     lostPlayers_one: '{{count}} player is missing from the list.',
     lostPlayers_other: '{{count}} players are missing from the list.',
     done: 'Repaired',
-    doneMatches_one: 'Repaired. Check the marked match.',
+    doneMatches_one: 'Repaired. Check the {{count}} marked match.',
     doneMatches_other: 'Repaired. Check the {{count}} marked matches.',
   },
   subject: {

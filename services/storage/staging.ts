@@ -129,8 +129,9 @@ export function stagedValues(values: Values): StagedValues {
       return key === MATCHES_KEY ? list : values.get(sourceOf(key, mark));
     },
     async getMany(keys) {
-      const { mark } = await state();
-      return values.getMany(keys.map((key) => sourceOf(key, mark)));
+      const { mark, list } = await state();
+      const raws = await values.getMany(keys.map((key) => sourceOf(key, mark)));
+      return raws.map((raw, at) => (keys[at] === MATCHES_KEY ? list : raw));
     },
     async keys() {
       const { mark, list } = await state();
