@@ -100,7 +100,7 @@ test('a score in a sentence and a short Japanese phrase cannot break inside', as
   await render(
     <>
       <Text>The game would have ended at 21–15.</Text>
-      <Text>{'葛\u{E0100}𠮷 · 第1局'}</Text>{' '}
+      <Text>{'葛\u{E0100}𠮷 · 第1局'}</Text>
     </>,
   );
   expect(screen.getByText(/at 21–\u206015/)).toBeOnTheScreen();
