@@ -29,6 +29,7 @@ export const ListedPlayer = memo(function ListedPlayer({
   return (
     <View className="relative justify-center">
       <CardRow
+        isName
         testID={`player-${player.id}`}
         title={player.name}
         subtitle={joined(

@@ -50,6 +50,7 @@ function Candidates({ player }: { player: Player }): ReactElement {
         ListEmptyComponent={<EmptyState icon="search" title={t('players.noneFound')} />}
         renderItem={({ item }) => (
           <CardRow
+            isName
             testID={`merge-with-${item.id}`}
             title={item.name}
             subtitle={item.team}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { EVEN_HIDDEN, find, findText, launch, press, pressBack, type } from '@/testing/phone/app';
+import { pointIn } from '@/testing/phone/touch';
 import { matchOf, player, scripted, storedValues } from '@/testing/samples';
 
 async function openPlayers() {
@@ -10,6 +11,10 @@ async function openPlayers() {
 }
 
 const row = (playerId) => screen.getByTestId(`player-${playerId}`, EVEN_HIDDEN);
+
+// Rows are recycled, so their order in the tree says nothing.
+const rowsFromTop = () =>
+  screen.getAllByTestId(/^player-(?!search)/).sort((a, b) => pointIn(a).y - pointIn(b).y);
 
 async function typeByLetter(testId, text) {
   for (let length = 0; length <= text.length; length++) await type(testId, text.slice(0, length));
@@ -49,7 +54,7 @@ test('a pasted squad shows what is new, and is added with a suggested team', asy
   await press('suggested-team-0');
   expect(await find('several-plan')).toHaveTextContent('2 to add · 1 already here');
   await press('several-add');
-  const [first, second] = screen.getAllByTestId(/^player-(?!search|A1|B1|twin)/);
+  const [first, second] = rowsFromTop();
   expect(first).toHaveTextContent('CyNorth · No matchesNew');
   expect(second).toHaveTextContent('DiEast · No matchesNew');
 });
@@ -66,4 +71,23 @@ test('a merge is refused by naming a shared match, and else says how many matche
   expect(screen.queryByTestId('player-A1', EVEN_HIDDEN)).toBeNull();
   await press('edit-player-twin', 'delete-player');
   await findText(/This player is in 1 match/);
+});
+
+test('a player added from New Match is hidden by neither the search nor the team filter', async () => {
+  await openPlayers();
+  await press('team-filter', 'team-0');
+  await type('player-search', 'ann');
+  await press('tab-matches', 'new-match', 'slot-A1', 'picker-add');
+  await type('name-input', 'Zoe');
+  await press('dialog-confirm', 'sheet-close', 'back', 'dialog-confirm', 'tab-players');
+  const rows = rowsFromTop();
+  expect(rows).toHaveLength(2);
+  expect(rows[0]).toHaveTextContent(/^Zoe/);
+  expect(await find('edit-player-twin')).toHaveAccessibleName('Edit Ann (North)');
+});
+
+test("a player's matches are one tap from their analysis, and each opens", async () => {
+  await openPlayers();
+  await press('player-B1', 'their-matches', 'match-match');
+  expect(await find('winner')).toHaveTextContent(/Ann/);
 });

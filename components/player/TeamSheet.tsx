@@ -42,6 +42,7 @@ export function TeamSheet({ teams, chosen, onPick, onDismiss }: Props): ReactEle
           query ? null : (
             <View className="pb-2">
               <CardRow
+                isName
                 testID="team-all"
                 title={t('teams.all')}
                 selected={!chosen}
@@ -53,6 +54,7 @@ export function TeamSheet({ teams, chosen, onPick, onDismiss }: Props): ReactEle
         ListEmptyComponent={<EmptyState icon="search" title={t('teams.noneFound')} />}
         renderItem={({ item, index }) => (
           <CardRow
+            isName
             testID={`team-${index}`}
             title={item.name}
             selected={item === chosen}
