@@ -10,8 +10,8 @@ const RELATIVES = {
   ],
   matches: [
     scripted(matchOf('doubles'), 'A*21', 'B*21', [
-      '=9-7',
-      shotAt('B2', 0.3, 0.2, 'drop'),
+      '=8-7',
+      shotAt('B2', 1.1, 0.2, 'drop'),
       shotAt('A1', 0.3, 0.8),
     ]),
     scripted(matchOf('doubles', { id: 'unplayed' }), ''),

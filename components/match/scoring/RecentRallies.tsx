@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { joined } from '@/components/shared/wording';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
@@ -22,7 +23,8 @@ interface RecentProps extends Pick<Props, 'width' | 'onOpen'>, Pick<Rally, 'id' 
   who: string;
 }
 
-const AROUND_NAME = 16;
+// The padding, and the word "error".
+const AROUND_NAME = 52;
 
 const Recent = memo(function Recent({
   id,
@@ -64,6 +66,10 @@ export function RecentRallies({ lineup, rallies, count, width, onOpen }: Props):
       </Text>
     );
   }
+  const whoOf = ({ hitterId, hitterSide, pointTo, filled }: Rally): string =>
+    hitterId
+      ? joined(shortName(hitterId), hitterSide !== pointTo && t('rally.error'))
+      : t(filled ? 'setScore.title' : 'rally.pointOnly');
   return (
     <>
       {stepsOf(rallies)
@@ -78,9 +84,7 @@ export function RecentRallies({ lineup, rallies, count, width, onOpen }: Props):
             scoreA={last.scoreAAfter}
             scoreB={last.scoreBAfter}
             what={last.shotType ? t(`shot.${last.shotType}`) : ''}
-            who={
-              last.hitterId ? shortName(last.hitterId) : t(last.filled ? 'setScore.title' : 'rally.pointOnly')
-            }
+            who={whoOf(last)}
             width={width}
             onOpen={onOpen}
           />
