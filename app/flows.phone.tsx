@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
+import { setSystemScheme } from 'react-native/Libraries/Utilities/NativeAppearance';
 import * as matchAnalysis from '@/services/analysis/match';
 import {
   EVEN_HIDDEN,
@@ -18,6 +19,7 @@ import {
   type,
 } from '@/testing/phone/app';
 import { pointIn, touch } from '@/testing/phone/touch';
+import { settle } from '@/testing/phone/window';
 import { matchOf, scripted, shotAt } from '@/testing/samples';
 
 test('a match is set up, scored by tap, undone, and reopened after a restart', async () => {
@@ -131,6 +133,9 @@ test('a crash in one screen leaves a way back', async () => {
   await findText('Something went wrong');
   await press('back', 'point-A');
   await expectScore(2, 0);
+  // NativeWind subscribes while rendering, so React warns at the next change of theme for the views that never mounted.
+  setSystemScheme('dark');
+  await settle();
   broken.mockRestore();
   quiet.mockRestore();
 });
