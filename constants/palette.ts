@@ -77,7 +77,7 @@ export const PALETTES = { light, dark };
 
 export type Scheme = keyof typeof PALETTES;
 
-export interface HeatStep {
+interface HeatStep {
   fill: string;
   text: string;
 }

@@ -44,15 +44,6 @@ export function Page({
   );
 }
 
-/** For the lower parts of a long page: a browser lays them out and paints them only near the screen. */
-export function FarDown({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <View className="gap-2 web:[contain-intrinsic-size:auto_1500px] web:[content-visibility:auto]">
-      {children}
-    </View>
-  );
-}
-
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View className="mt-4 gap-2">

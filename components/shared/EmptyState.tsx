@@ -13,7 +13,7 @@ interface Props {
 
 export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
   return (
-    <View className="items-center gap-2 px-4 pb-4 pt-14">
+    <View className="items-center gap-2 px-4 pb-10 pt-14">
       <View className="mb-2 rounded-full bg-accent-tint p-4">
         <Icon name={icon} size={36} tone="accent" />
       </View>

@@ -22,7 +22,7 @@ const segment = tv({
   variants: { isChosen: { true: 'bg-raised' } },
 });
 
-export interface ChoiceProps extends TappableProps {
+interface ChoiceProps extends TappableProps {
   label: string;
   /** Leave it out for a tile that acts at once and keeps no state. */
   selected?: boolean;
@@ -65,7 +65,7 @@ export function Choice({
   );
 }
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   detail?: ReactNode;

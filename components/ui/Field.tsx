@@ -50,7 +50,7 @@ const KINDS = {
 } satisfies Record<string, TextInputProps>;
 
 // Left uncontrolled: writing the value back mid-composition breaks Japanese input.
-export interface InputProps extends Omit<TextInputProps, 'value' | 'defaultValue' | 'style'> {
+interface InputProps extends Omit<TextInputProps, 'value' | 'defaultValue' | 'style'> {
   label: string;
   initialText?: string;
   kind?: keyof typeof KINDS;

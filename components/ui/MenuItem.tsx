@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { isShortLabel } from './typesetting';
 import { View } from './View';
 
-export interface MenuItemProps extends TappableProps {
+interface MenuItemProps extends TappableProps {
   label: string;
   icon: IconName;
   hint?: string;

@@ -12,8 +12,8 @@ export interface Colors extends Palette {
 }
 
 export const SIDE_CLASSES = {
-  A: { solid: 'bg-side-a', tint: 'bg-side-a-tint', border: 'border-side-a', text: 'text-side-a-ink' },
-  B: { solid: 'bg-side-b', tint: 'bg-side-b-tint', border: 'border-side-b', text: 'text-side-b-ink' },
+  A: { solid: 'bg-side-a', tint: 'bg-side-a-tint', border: 'border-side-a' },
+  B: { solid: 'bg-side-b', tint: 'bg-side-b-tint', border: 'border-side-b' },
 } as const;
 
 function colorsOf(scheme: Scheme): Colors {
