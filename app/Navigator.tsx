@@ -60,9 +60,9 @@ export function Navigator(): ReactElement {
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         {/* A thumb that slips on the court must not swipe the screen away. */}
-        <Stack.Screen name="Scoring" component={ScoringScreen} options={{ gestureEnabled: false }} />
-        {Object.entries(SCREENS).map(([name, screen]) => (
-          <Stack.Screen key={name} name={name as keyof Routes} component={screen as ComponentType} />
+        <Stack.Screen name="Scoring" getComponent={() => ScoringScreen} options={{ gestureEnabled: false }} />
+        {Object.entries(SCREENS).map(([name, load]) => (
+          <Stack.Screen key={name} name={name as keyof Routes} getComponent={load as () => ComponentType} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
 import type { RallyView } from '@/services/analysis/views';
 import type { GraphRoutes } from './match/graph/screens';
 import type { MatchRoutes } from './match/screens';
@@ -22,3 +23,8 @@ export const rallyRoute = ({ match, rally }: RallyView): Routes['MatchDetail'] =
   gameId: rally.gameId,
   rallyId: rally.id,
 });
+
+/** Behind a function, a screen's code does not run until it is first opened. */
+export type ScreenLoaders<Names extends keyof Routes> = {
+  [Name in Names]: () => ComponentType<ScreenProps<Name>>;
+};

@@ -59,7 +59,7 @@ test('Back closes a dialog over a tab, then returns to the match list', async ({
 
 test('old finished matches bring a reminder, until a backup is saved', async ({ app }) => {
   await app.open(FINISHED);
-  await expect(app.id('backup-reminder')).toContainText('1 finished match');
+  await expect(app.id('backup-reminder')).toContainText('1 match is not backed up');
   await app.tap('to-backup');
   await app.saveBackup();
   await app.tap('tab-matches');

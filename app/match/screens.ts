@@ -1,3 +1,4 @@
+import type { ScreenLoaders } from '@/app/routes';
 import { MatchDetailScreen } from './MatchDetailScreen';
 import { MatchEditScreen } from './MatchEditScreen';
 import { NewMatchScreen } from './NewMatchScreen';
@@ -11,9 +12,9 @@ export type MatchRoutes = {
   RallyEdit: { matchId: string; gameId: string; rallyId: string; inserting?: boolean };
 };
 
-export const MATCH_SCREENS = {
-  NewMatch: NewMatchScreen,
-  MatchDetail: MatchDetailScreen,
-  MatchEdit: MatchEditScreen,
-  RallyEdit: RallyEditScreen,
+export const MATCH_SCREENS: ScreenLoaders<keyof MatchRoutes> = {
+  NewMatch: () => NewMatchScreen,
+  MatchDetail: () => MatchDetailScreen,
+  MatchEdit: () => MatchEditScreen,
+  RallyEdit: () => RallyEditScreen,
 };

@@ -1,3 +1,4 @@
+import type { ScreenLoaders } from '@/app/routes';
 import { AddPlayersScreen } from './AddPlayersScreen';
 import { MergePlayerScreen } from './MergePlayerScreen';
 import { PlayerMatchesScreen } from './PlayerMatchesScreen';
@@ -11,9 +12,9 @@ export type PlayerRoutes = {
   TeamTable: undefined;
 };
 
-export const PLAYER_SCREENS = {
-  AddPlayers: AddPlayersScreen,
-  MergePlayer: MergePlayerScreen,
-  PlayerMatches: PlayerMatchesScreen,
-  TeamTable: TeamTableScreen,
+export const PLAYER_SCREENS: ScreenLoaders<keyof PlayerRoutes> = {
+  AddPlayers: () => AddPlayersScreen,
+  MergePlayer: () => MergePlayerScreen,
+  PlayerMatches: () => PlayerMatchesScreen,
+  TeamTable: () => TeamTableScreen,
 };

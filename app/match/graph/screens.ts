@@ -1,3 +1,4 @@
+import type { ScreenLoaders } from '@/app/routes';
 import { IntervalScreen } from './IntervalScreen';
 import { MatchGraphScreen } from './MatchGraphScreen';
 
@@ -6,7 +7,7 @@ export type GraphRoutes = {
   Interval: { matchId: string; gameId: string };
 };
 
-export const GRAPH_SCREENS = {
-  MatchGraph: MatchGraphScreen,
-  Interval: IntervalScreen,
+export const GRAPH_SCREENS: ScreenLoaders<keyof GraphRoutes> = {
+  MatchGraph: () => MatchGraphScreen,
+  Interval: () => IntervalScreen,
 };

@@ -1,3 +1,4 @@
+import type { ScreenLoaders } from '@/app/routes';
 import type { MatchFilter } from '@/services/analysis/filter';
 import type { ShotType } from '@/services/rules/model';
 import { CompareZonesScreen } from './CompareZonesScreen';
@@ -8,7 +9,7 @@ export type AnalysisRoutes = {
   CompareZones: { playerId: string; shot?: ShotType } & Partial<MatchFilter>;
 };
 
-export const ANALYSIS_SCREENS = {
-  PlayerAnalysis: PlayerAnalysisScreen,
-  CompareZones: CompareZonesScreen,
+export const ANALYSIS_SCREENS: ScreenLoaders<keyof AnalysisRoutes> = {
+  PlayerAnalysis: () => PlayerAnalysisScreen,
+  CompareZones: () => CompareZonesScreen,
 };
