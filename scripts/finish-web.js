@@ -6,6 +6,7 @@ const { generateSW } = require('workbox-build');
 
 // Expo writes paths from the site's root, and some hosts leave out `_expo` and `assets/node_modules`.
 const EXPO_FOLDERS = ['_expo', 'assets'];
+const SMALL_FONT_BYTES = 1_000_000;
 
 function gatherStaticFiles() {
   const moves = EXPO_FOLDERS.flatMap((folder) =>
@@ -28,6 +29,18 @@ function gatherStaticFiles() {
   }
 }
 
+/** The first screen waits for the small fonts, so they are fetched beside the script, not after it. */
+function preloadFonts() {
+  const links = fs
+    .readdirSync('static')
+    .filter((name) => name.endsWith('.ttf') && fs.statSync(join('static', name)).size < SMALL_FONT_BYTES)
+    .map((name) => `<link rel="preload" href="static/${name}" as="font" crossorigin>`);
+  fs.writeFileSync(
+    'index.html',
+    fs.readFileSync('index.html', 'utf8').replace('</head>', `${links.join('')}</head>`),
+  );
+}
+
 /** Under a name of its own, a version's page cannot be swapped for another's by a cache or a new upload. */
 function copyPage() {
   const page = fs.readFileSync('index.html');
@@ -39,6 +52,7 @@ function copyPage() {
 async function main() {
   process.chdir('dist');
   gatherStaticFiles();
+  preloadFonts();
   const { warnings } = await generateSW({
     swDest: 'sw.js',
     globDirectory: '.',
