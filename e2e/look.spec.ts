@@ -32,4 +32,5 @@ test('English asks for no Japanese font, and Japanese does not wait for one', as
   await page.goto('/', { waitUntil: 'commit' });
   await expect(app.id('tab-matches')).toContainText('試合');
   await expect.poll(() => unanswered.length).toBeGreaterThan(0);
+  await page.close();
 });

@@ -43,8 +43,12 @@ export function Tabs(): ReactElement {
       }}
     >
       <Tab.Screen name="Matches" component={MatchesTab} options={options('matches', 'scoreboard')} />
-      <Tab.Screen name="Players" component={PlayersTab} options={options('players', 'person')} />
-      <Tab.Screen name="Settings" component={SettingsTab} options={options('settings', 'settings')} />
+      <Tab.Screen name="Players" getComponent={() => PlayersTab} options={options('players', 'person')} />
+      <Tab.Screen
+        name="Settings"
+        getComponent={() => SettingsTab}
+        options={options('settings', 'settings')}
+      />
     </Tab.Navigator>
   );
 }
