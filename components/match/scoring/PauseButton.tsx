@@ -14,7 +14,7 @@ export function PauseButton({ endsAt, onPress }: { endsAt: number; onPress: () =
       onPress={onPress}
     >
       <Countdown endsAt={endsAt} />
-      <Text kind="tag" tone="accent" maxFontSizeMultiplier={1} whole>
+      <Text kind="fine" tone="accent" maxFontSizeMultiplier={1} whole>
         {t('scoring.stats')}
       </Text>
     </Tappable>
