@@ -7,6 +7,7 @@ module.exports = defineConfig({
   testDir: 'e2e',
   outputDir: '.output/e2e',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 10_000 },

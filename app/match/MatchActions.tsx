@@ -72,6 +72,7 @@ export function MatchActions({ record, shown, justFinished }: Props): ReactEleme
       {isConfirming && ending && (
         <ConfirmDialog
           {...confirmation}
+          look="solid"
           title={t('match.resumeTitle')}
           message={t('match.resumeMessage', { ending: t(`endingKind.${ending.kind}`) })}
           confirmLabel={t('match.resume')}

@@ -6,14 +6,22 @@ interface Props {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Red, unless nothing is destroyed. */
+  look?: 'danger' | 'solid';
   locked?: boolean;
   onConfirm: () => void;
   onDismiss: () => void;
 }
 
-export function ConfirmDialog({ message, confirmLabel, onConfirm, ...dialog }: Props): ReactElement {
+export function ConfirmDialog({
+  message,
+  confirmLabel,
+  look = 'danger',
+  onConfirm,
+  ...dialog
+}: Props): ReactElement {
   return (
-    <Dialog {...dialog} action={{ label: confirmLabel, look: 'danger', onPress: onConfirm }}>
+    <Dialog {...dialog} action={{ label: confirmLabel, look, onPress: onConfirm }}>
       <Text tone="soft">{message}</Text>
     </Dialog>
   );
