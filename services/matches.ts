@@ -1,5 +1,6 @@
 import { editedMatch, editedRecord, type MatchEdit } from './rules/match-edit';
 import { DEFAULT_SETTINGS, type Match, type MatchRecord, type Score } from './rules/model';
+import { newMatch } from './rules/new-match';
 import { CAP_CHOICES } from './rules/play';
 import { newestFirst } from './rules/progress';
 import { Refusal, refuseIf } from './rules/refusal';
@@ -44,20 +45,7 @@ export const startMatch = (repository: Repository, request: NewMatch): Promise<M
     await requirePlayers(tables, everyoneIn(request));
 
     const { firstGameId, firstReceiverId, result, ...setup } = request;
-    const now = new Date().toISOString();
-    const match: Match = {
-      ...setup,
-      title: setup.title.trim(),
-      status: 'in_progress',
-      winnerSide: null,
-      endsSwapped: false,
-      ending: null,
-      note: '',
-      takenBackAt: null,
-      isGuessed: false,
-      createdAt: now,
-      updatedAt: now,
-    };
+    const match = newMatch(setup, new Date().toISOString());
     const opening = { firstServerId: match.firstServerId, firstReceiverId };
     const games = result
       ? gamesOfResult(match, opening, result.scores, result.newId)

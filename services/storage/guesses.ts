@@ -1,5 +1,6 @@
 import { isCalendarDay, isoTime, localDay } from '../rules/days';
 import { GAME_LENGTHS, type GameFacts, type Match, PLACEHOLDERS, type Player } from '../rules/model';
+import { newMatch } from '../rules/new-match';
 import { CAP_CHOICES } from '../rules/play';
 import { replayMatch } from '../rules/replay';
 import { type GameRow, slotFacing } from './game-rows';
@@ -42,27 +43,21 @@ export function blankMatch(
 ): Match {
   const perSide = namesAPartner(rows, rallyTexts) ? 2 : 1;
   const [, server, receiver] = rows[0] ?? ['', 0, 0];
-  return {
-    id,
-    title: '',
-    date: isoTime(0).slice(0, 10),
-    format: perSide === 1 ? 'singles' : 'doubles',
-    sideA: PLACEHOLDERS.sideA.slice(0, perSide),
-    sideB: PLACEHOLDERS.sideB.slice(0, perSide),
-    pointsPerGame: 21,
-    cap: 30,
-    bestOf: 3,
-    firstServerId: slotsOf(PLACEHOLDERS)[server ?? slotFacing(receiver, 0)]!,
-    status: 'in_progress',
-    winnerSide: null,
-    endsSwapped: false,
-    ending: null,
-    note: '',
-    takenBackAt: null,
-    isGuessed: true,
-    createdAt: isoTime(0),
-    updatedAt: isoTime(0),
-  };
+  return newMatch(
+    {
+      id,
+      title: '',
+      date: isoTime(0).slice(0, 10),
+      format: perSide === 1 ? 'singles' : 'doubles',
+      sideA: PLACEHOLDERS.sideA.slice(0, perSide),
+      sideB: PLACEHOLDERS.sideB.slice(0, perSide),
+      pointsPerGame: 21,
+      cap: 30,
+      bestOf: 3,
+      firstServerId: slotsOf(PLACEHOLDERS)[server ?? slotFacing(receiver, 0)]!,
+    },
+    isoTime(0),
+  );
 }
 
 /** How many games end on their very last rally, or −1 if one ends before it. */
@@ -86,6 +81,7 @@ export function guessedMatch(blank: Match, games: readonly GameFacts[]): Match {
   return {
     ...best.match,
     bestOf,
+    isGuessed: true,
     date: isCalendarDay(day) ? day : blank.date,
     createdAt,
     updatedAt: createdAt,
