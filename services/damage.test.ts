@@ -104,8 +104,8 @@ describe('with storage full', () => {
     expect((await addRally(repository, point('sound'))).games[0].rallies).toHaveLength(9);
   });
 
-  test('delete all works', async () => {
-    const values = await twoMatches();
+  test('delete all removes every key, set-aside and staged ones too', async () => {
+    const values = (await twoMatches()).set('aside:1:matches', '#').set('before:players', '#');
     await eraseEverything(createRepository(crampedStore(values, 0)));
     expect(values.size).toBe(0);
   });

@@ -153,13 +153,15 @@ test.each([
     (values) =>
       values.set('rallies:match-g1', values.get('rallies:match-g1').replace('["=match-g1-r2"', '#')),
   ],
-])('an older backup gives a match its lost %s, and what was played since stays', async (_, damage) => {
+])('an older backup gives a match its lost %s, and what was played since stays', async (lost, damage) => {
   const match = matchOf('singles', { title: 'Final' });
   const older = await backupText(launch(await storedValues(clubOf(scripted(match, 'A*3 B*2')))));
   const values = await storedValues(clubOf(scripted(match, 'A*3 B*2 A*18', 'A*21')));
   const before = await contentsOf(launch(values));
   damage(values);
   await restoreFile(launch(values), older);
+  // A rally played since may be lost too.
+  before.records[0].match.isGuessed = lost !== 'row';
   expect(await contentsOf(launch(values))).toEqual(before);
 });
 

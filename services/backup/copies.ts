@@ -1,4 +1,5 @@
-import { type GameFacts, isStopped, type Match, type MatchFacts, type RallyFacts } from '../rules/model';
+import { isStopped, type Match, type MatchFacts, type RallyFacts } from '../rules/model';
+import { replayMatch } from '../rules/replay';
 import { everyoneIn } from '../rules/sides';
 
 /** The ways in which two copies of a match can differ. Which end is drawn where is not one. */
@@ -28,19 +29,28 @@ export const isSameRally = (
   a.landingY === b.landingY &&
   !a.filled === !b.filled &&
   isSame(a.hitterId, b.hitterId) &&
-  isSame(a.serviceAfter?.serverId, b.serviceAfter?.serverId) &&
-  isSame(a.serviceAfter?.receiverId, b.serviceAfter?.receiverId);
+  (!a.filled ||
+    (isSame(a.serviceAfter?.serverId, b.serviceAfter?.serverId) &&
+      isSame(a.serviceAfter?.receiverId, b.serviceAfter?.receiverId)));
 
 // Rallies stay with the place, so another player in it is no difference in the rallies.
 function samePlaceIn(a: MatchFacts, b: MatchFacts): SamePlace {
   const [inA, inB]: unknown[][] = [everyoneIn(a.match), everyoneIn(b.match)];
-  return (one, other) => inA.indexOf(one) === inB.indexOf(other);
+  return inA.join() === inB.join() ? Object.is : (one, other) => inA.indexOf(one) === inB.indexOf(other);
 }
 
-// After game 1 the last winner serves, whichever of the two is stored as the server.
-const isSameOpening = (a: GameFacts, b: GameFacts, isFirst: boolean, isSame: SamePlace): boolean =>
-  (isSame(a.firstServerId, b.firstServerId) && isSame(a.firstReceiverId, b.firstReceiverId)) ||
-  (!isFirst && isSame(a.firstServerId, b.firstReceiverId) && isSame(a.firstReceiverId, b.firstServerId));
+// After a finished game its winner serves, whichever of the two is stored as the server.
+function hasSameOpening(a: MatchFacts, b: MatchFacts, game: number): boolean {
+  const isSame = samePlaceIn(a, b);
+  const { firstServerId, firstReceiverId } = a.games[game];
+  const opensWith = (serverId: string, receiverId: string): boolean =>
+    isSame(serverId, b.games[game].firstServerId) && isSame(receiverId, b.games[game].firstReceiverId);
+  return (
+    opensWith(firstServerId, firstReceiverId) ||
+    (opensWith(firstReceiverId, firstServerId) &&
+      [a, b].some(({ match, games }) => replayMatch(match, games).games[game - 1]?.game.winnerSide))
+  );
+}
 
 /** Whether each game of `longer` starts with all the rallies that `shorter` has of it. */
 function startsWith(longer: MatchFacts, shorter: MatchFacts): boolean {
@@ -56,9 +66,7 @@ const lengthsOf = ({ games }: MatchFacts): string => games.map(({ rallies }) => 
 
 export function differencesOf(a: MatchFacts, b: MatchFacts): Difference[] {
   const found = DETAILS.filter(([, textOf]) => textOf(a.match) !== textOf(b.match)).map(([name]) => name);
-  const isSame = samePlaceIn(a, b);
-  if (a.games.some((game, at) => b.games[at] && !isSameOpening(game, b.games[at], at === 0, isSame)))
-    found.push('service');
+  if (a.games.some((_, game) => b.games[game] && !hasSameOpening(a, b, game))) found.push('service');
   if (lengthsOf(a) !== lengthsOf(b) || !startsWith(a, b)) found.push('rallies');
   return found;
 }
@@ -76,12 +84,23 @@ export function firstDifferingRally(a: MatchFacts, b: MatchFacts): { game: numbe
   return null;
 }
 
+export const ralliesOf = ({ games }: MatchFacts): RallyFacts[] => games.flatMap(({ rallies }) => rallies);
+
+/** The `takenBackAt` of a copy that lacks something, and of the copy that has it. */
+export interface Stamps {
+  here: string | null;
+  there: string | null;
+}
+
+// With the same stamp, the other copy was made after that Undo, even if Redo brought an older rally back.
+export const isTakenBack = (time: number, { here, there }: Stamps): boolean =>
+  here !== null && here !== there && time <= Date.parse(here);
+
 /** The time of each thing that `longer` adds. A game has none of its own, so it takes the last rally's. */
 function timesAdded(longer: MatchFacts, shorter: MatchFacts): number[] {
   const added = longer.games.flatMap(({ rallies }, at) => rallies.slice(shorter.games[at]?.rallies.length));
   const times = added.map(({ createdAt }) => createdAt);
-  if (longer.games.length > shorter.games.length)
-    times.push(longer.games.flatMap(({ rallies }) => rallies).at(-1)?.createdAt ?? 0);
+  if (longer.games.length > shorter.games.length) times.push(ralliesOf(longer).at(-1)?.createdAt ?? 0);
   if (isStopped(longer.match) && !isStopped(shorter.match)) times.push(Date.parse(longer.match.updatedAt));
   return times;
 }
@@ -92,8 +111,6 @@ export function carriesFurther(longer: MatchFacts, shorter: MatchFacts): boolean
     difference === 'ending' ? !isStopped(shorter.match) : difference === 'rallies',
   );
   if (!onlyAdds || !startsWith(longer, shorter)) return false;
-  const { takenBackAt } = shorter.match;
-  // With the same stamp, `longer` was made after that Undo, even if Redo brought an older rally back.
-  if (takenBackAt === null || takenBackAt === longer.match.takenBackAt) return true;
-  return timesAdded(longer, shorter).every((time) => time > Date.parse(takenBackAt));
+  const stamps = { here: shorter.match.takenBackAt, there: longer.match.takenBackAt };
+  return !timesAdded(longer, shorter).some((time) => isTakenBack(time, stamps));
 }

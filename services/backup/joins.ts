@@ -42,7 +42,13 @@ function append<Value>(groups: Map<string, Value[]>, key: string, values: readon
 function combined(kept: Player, other: Player): Player {
   const joined = joinedPlayer(kept, other);
   return hasLostName(kept) && !hasLostName(other)
-    ? { ...other, id: kept.id, formerIds: joined.formerIds }
+    ? {
+        ...other,
+        id: kept.id,
+        team: kept.team || other.team,
+        hand: kept.hand ?? other.hand,
+        formerIds: joined.formerIds,
+      }
     : joined;
 }
 
@@ -93,12 +99,14 @@ export function planPlayers(
     }
   }
 
-  // By name and team. The device's players come first in `people`.
+  // By name and team. Those whom the device knew by name come first: it may have added a lost one again.
+  const isNewName = ({ id, name }: Player): boolean => before.get(id)?.name !== name;
   const byIdentity = new Map<string, Player[]>();
-  for (const player of [...people.values()]) {
+  const all = [...people.values()];
+  for (const player of [...all.filter((each) => !isNewName(each)), ...all.filter(isNewName)]) {
     const identity = identityOf(player);
     const isJoined =
-      isNew(player) &&
+      isNewName(player) &&
       !hasLostName(player) &&
       byIdentity.get(identity)?.some(({ id }) => join(player.id, id));
     if (!isJoined) append(byIdentity, identity, [player]);
@@ -123,6 +131,6 @@ export function planPlayers(
     ...player,
     formerIds: player.formerIds.filter((id) => !people.has(id)),
   }));
-  const named = everyone.filter((player) => !isNew(player) && player.name !== before.get(player.id)!.name);
+  const named = everyone.filter((player) => !isNew(player) && isNewName(player));
   return { everyone, idOf, added: everyone.filter(isNew), named, joined, skipped, namesakes };
 }

@@ -1,10 +1,10 @@
-import { DEFAULT_SETTINGS, GAME_LENGTHS, type MatchFacts, type Settings } from '../rules/model';
+import { DEFAULT_SETTINGS, GAME_LENGTHS, isStopped, type MatchFacts, type Settings } from '../rules/model';
 import { preferredCap } from '../rules/play';
 import { everyoneIn } from '../rules/sides';
 import { gamesWithPlayers, type Substitute, withPlayers } from '../rules/substitution';
-import { SETTINGS_KEY } from '../storage/store';
-import type { Survey } from '../storage/survey';
-import { carriesFurther, differencesOf } from './copies';
+import { keysOfMatch, SETTINGS_KEY } from '../storage/store';
+import { isDamaged, type Survey } from '../storage/survey';
+import { carriesFurther, differencesOf, ralliesOf } from './copies';
 import { planPlayers, type PlayerPlan, type SamePerson } from './joins';
 import { type Mended, mendedMatch } from './mend';
 import type { Backup } from './reader';
@@ -18,7 +18,7 @@ export interface Comparison {
 
 /** Both copies name their players by the ids that these have after the restore. For a repair, `filed` is the result. */
 export type MatchStep =
-  | { action: 'add' | 'newerData'; filed: MatchFacts; own?: undefined }
+  | { action: 'add' | 'newerData'; filed: MatchFacts | Mended; own?: undefined }
   | { action: 'repair'; filed: Mended; own: MatchFacts }
   | { action: 'update' | 'ask' | 'leave'; filed: MatchFacts; own: MatchFacts };
 
@@ -49,18 +49,18 @@ const recast = (facts: MatchFacts, idOf: Substitute): MatchFacts =>
     ? facts
     : { match: withPlayers(facts.match, idOf), games: gamesWithPlayers(facts.games, idOf) };
 
-const rallyIdsOf = ({ games }: MatchFacts): string[] =>
-  games.flatMap(({ rallies }) => rallies.map(({ id }) => id));
-
-function hasEveryRally(own: MatchFacts, filed: MatchFacts): boolean {
-  const known = new Set(rallyIdsOf(own));
-  return rallyIdsOf(filed).every((id) => known.has(id));
+/** Whether a damaged copy holds no point, ending or note that the device lacks. The rest of it may be a guess. */
+function addsNothing(filed: MatchFacts, own: MatchFacts): boolean {
+  const points = new Map(ralliesOf(own).map(({ id, pointTo }) => [id, pointTo]));
+  return (
+    ralliesOf(filed).every(({ id, pointTo }) => points.get(id) === pointTo) &&
+    (isStopped(own.match) || !isStopped(filed.match)) &&
+    own.match.note.includes(filed.match.note)
+  );
 }
 
-// In a survey a damaged match is marked as guessed, just as a repair would leave it.
-function actionFor(own: MatchFacts, filed: MatchFacts): 'update' | 'repair' | 'ask' | 'leave' {
-  if (filed.match.isGuessed && hasEveryRally(own, filed)) return 'leave';
-  if (own.match.isGuessed) return 'repair';
+function actionFor(own: MatchFacts, filed: MatchFacts): 'update' | 'ask' | 'leave' {
+  if (filed.match.isGuessed && addsNothing(filed, own)) return 'leave';
   if (differencesOf(own, filed).length === 0 || carriesFurther(own, filed)) return 'leave';
   return carriesFurther(filed, own) ? 'update' : 'ask';
 }
@@ -86,12 +86,22 @@ export function planRestore(comparison: Comparison, samePerson: SamePerson): Res
   const matches = backup.matches.map((facts): MatchStep => {
     const filed = recast(facts, players.idOf);
     const stored = present.get(filed.match.id);
-    if (!stored) return { action: newer.has(filed.match.id) ? 'newerData' : 'add', filed };
+    if (newer.has(filed.match.id)) return { action: 'newerData', filed };
+    if (!stored) {
+      // Keys that were left without their match may hold more than the file does.
+      const hasRemains = keysOfMatch(filed.match.id, filed.games).some((key) => device.texts.has(key));
+      if (!hasRemains) return { action: 'add', filed };
+      return {
+        action: 'add',
+        filed: mendedMatch(device, { ...filed.match, status: 'in_progress', ending: null }, filed),
+      };
+    }
     const own = recast(stored, players.idOf);
-    const action = actionFor(own, filed);
-    return action === 'repair'
-      ? { action, filed: mendedMatch(device, own.match, filed), own }
-      : { action, filed, own };
+    // In a survey a damaged match is marked as guessed, just as a repair would leave it.
+    const mended = own.match.isGuessed && mendedMatch(device, own.match, filed);
+    return mended && (isDamaged(stored) || !mended.match.isGuessed || differencesOf(own, mended).length > 0)
+      ? { action: 'repair', filed: mended, own }
+      : { action: actionFor(own, filed), filed, own };
   });
   return { players, matches, settings: differingSettings(comparison) };
 }

@@ -29,7 +29,8 @@ import { openMatch, resumeMatch } from '../matches';
 import { mergePlayers } from '../merge-players';
 import { changePlayer, listPlayers } from '../players';
 import { addRally, undoRally } from '../rallies';
-import { changeSettings, loadSettings } from '../settings';
+import { changeSettings, loadSettings, tidyStorage } from '../settings';
+import { memoryStore } from '../storage/memory-store';
 import { createRepository } from '../storage/repository';
 import { differencesOf } from './copies';
 import { preselectedAnswers } from './plan';
@@ -108,6 +109,34 @@ describe('a match', () => {
     await score(other, 'B');
     await restoreFile(phone, await backupText(other));
     expect(await scoresOn(phone)).toBe('2–1');
+  });
+
+  test('does not get back unasked the rallies that the user gave up for a file', async () => {
+    const phone = await phoneWith(clubOf(scripted(SHORT, 'A*4')));
+    const other = await phoneWith(clubOf(scripted(SHORT, 'A*3')));
+    await undoRally(other, { ...GAME, rallyId: 'match-g1-r3' });
+    later();
+    await undoRally(phone, { ...GAME, rallyId: 'match-g1-r4' });
+    const givenUp = await backupText(phone);
+    await restoreFile(phone, await backupText(other), { fromFile: ['match'] });
+    await restoreFile(phone, givenUp);
+    expect(await scoresOn(phone)).toBe('2–0');
+  });
+
+  test('is not added in part when a tab without a lock writes during the restore', async () => {
+    const { repository, values } = await deviceWith(clubOf());
+    const before = new Map(values);
+    const comparison = await compareFile(repository, await fileWith(sampleClub(1, 2, 4)));
+    const otherTab = async (share) => share > 0.3 && tidyStorage(launch(values));
+    await expect(
+      restoreBackup(
+        createRepository({ ...memoryStore(values), peers: { exclusive: (task) => task() } }),
+        comparison,
+        preselectedAnswers(comparison),
+        otherTab,
+      ),
+    ).rejects.toMatchObject({ code: 'dataChanged' });
+    expect(values).toEqual(before);
   });
 
   test('does not get back an ending after Resume unasked', async () => {

@@ -1,11 +1,11 @@
-import { latestOf } from '../rules/days';
+import { isoTime } from '../rules/days';
 import { DEFAULT_SETTINGS, type Match, type MatchFacts } from '../rules/model';
 import { Refusal } from '../rules/refusal';
 import { type Substitute, withPlayers } from '../rules/substitution';
 import { upsert } from '../storage/lists';
 import type { Progress, Repository } from '../storage/repository-types';
 import type { Rewrite } from '../storage/rewrite';
-import { gamesKey, MATCHES_KEY, PLAYERS_KEY, ralliesKey, type Texts } from '../storage/store';
+import { MATCHES_KEY, PLAYERS_KEY, type Texts } from '../storage/store';
 import { type Survey, surveyOf } from '../storage/survey';
 import { BadFile } from './bad-file';
 import { aboutMatch } from './naming';
@@ -43,21 +43,22 @@ function matchesRewrite(device: Survey, steps: readonly MatchStep[], idOf: Subst
   const damagedKeys: string[] = [...device.listFaults.keys()];
   const droppedGames: string[] = [];
   for (const { action, filed, own } of steps) {
-    if (action === 'repair') {
+    if ('damagedKeys' in filed) {
       rows.push(filed.match);
       if (filed.hasNewPlay) contents.push(filed);
       damagedKeys.push(...filed.damagedKeys);
       continue;
     }
-    rows.push({ ...filed.match, takenBackAt: latestOf(filed.match.takenBackAt, own?.match.takenBackAt) });
+    const stamp = own?.match.takenBackAt ?? '';
+    // A copy that the user has turned down must not share the stamp, or its rallies would come back unasked.
+    const takenBackAt =
+      stamp > (filed.match.takenBackAt ?? '')
+        ? isoTime(Date.parse(stamp) + Number(action === 'ask'))
+        : filed.match.takenBackAt;
+    rows.push({ ...filed.match, takenBackAt });
     contents.push(filed);
     const gameIds = filed.games.map(({ id }) => id);
     if (own) droppedGames.push(...own.games.map(({ id }) => id).filter((id) => !gameIds.includes(id)));
-    // Keys that were left without their match are in the way.
-    else
-      damagedKeys.push(
-        ...[gamesKey(filed.match.id), ...gameIds.map(ralliesKey)].filter((key) => device.texts.has(key)),
-      );
   }
   return {
     matches: upsert(

@@ -1,8 +1,9 @@
 import { isoTime } from '../rules/days';
 import type { Match, MatchRecord, Rally } from '../rules/model';
 import { replayMatch } from '../rules/replay';
+import { byteLength, MAX_BYTES_PER_UNIT } from '../storage/bytes';
 import type { Progress, Repository } from '../storage/repository-types';
-import { gamesKey, LIST_KEYS, type ListKey, PLAYERS_KEY, ralliesKey } from '../storage/store';
+import { keysOfMatch, LIST_KEYS, type ListKey, PLAYERS_KEY } from '../storage/store';
 import { isDamaged, strayGameIds, type Survey, surveyOf } from '../storage/survey';
 import { BACKUP_APP, MAX_BACKUP_BYTES, SHARED_SETTINGS } from './schema';
 import { BACKUP_VERSION } from './upgrades';
@@ -30,7 +31,8 @@ interface MatchText {
 const SEPARATOR = ',\n';
 
 const elements = (items: readonly unknown[]): string => JSON.stringify(items).slice(1, -1);
-const byteLength = (text: string): number => new TextEncoder().encode(text).length;
+const joined = ({ match, games, rallies }: MatchText): string =>
+  match + games + rallies + SEPARATOR.repeat(3);
 
 const filed = (rally: Rally): object => ({ ...rally, createdAt: isoTime(rally.createdAt) });
 
@@ -51,10 +53,12 @@ function fileText(header: object, matches: readonly MatchText[]): string {
 
 function filesWithin(maxBytes: number, header: object, matches: readonly MatchText[]): string[] {
   const room = maxBytes - byteLength(fileText(header, []));
+  const length = matches.reduce((sum, texts) => sum + joined(texts).length, 0);
+  if (length * MAX_BYTES_PER_UNIT <= room) return [fileText(header, matches)];
   const files: MatchText[][] = [[]];
   let used = 0;
   for (const texts of matches) {
-    const size = byteLength([texts.match, texts.games, texts.rallies, ''].join(SEPARATOR));
+    const size = byteLength(joined(texts));
     if (used > 0 && used + size > room) {
       files.push([]);
       used = 0;
@@ -70,8 +74,7 @@ function unreadableIn({ texts, matches, listFaults }: Survey): Map<string, strin
   const unreadable = new Map(texts);
   for (const key of LIST_KEYS) if (!listFaults.has(key)) unreadable.delete(key);
   for (const { match, games, damagedKeys } of matches)
-    for (const key of [gamesKey(match.id), ...games.map(({ id }) => ralliesKey(id))])
-      if (!damagedKeys.includes(key)) unreadable.delete(key);
+    for (const key of keysOfMatch(match.id, games)) if (!damagedKeys.includes(key)) unreadable.delete(key);
   return unreadable;
 }
 

@@ -1,6 +1,11 @@
 import { type Box, SPOT_LIMITS, spotOf, targetHalf } from './court';
 import type { Match, RallyFacts, Spot } from './model';
-import { otherSide, playsIn, sideOf } from './sides';
+import { bySide, otherSide, playsIn, sideOf } from './sides';
+
+const TARGETS = {
+  singles: bySide((side) => targetHalf('singles', side)),
+  doubles: bySide((side) => targetHalf('doubles', side)),
+};
 
 const isWithin = (box: Box, { x, y }: Spot): boolean =>
   x >= box.minX && x <= box.maxX && y >= box.minY && y <= box.maxY;
@@ -16,5 +21,5 @@ export function isCoherent(match: Match, rally: RallyFacts): boolean {
   if (landing === 'net') return hasNoSpot;
   const spot = spotOf(rally);
   if (!spot || !landing) return false;
-  return isWithin(landing === 'out' ? SPOT_LIMITS : targetHalf(match.format, side), spot);
+  return isWithin(landing === 'out' ? SPOT_LIMITS : TARGETS[match.format][side], spot);
 }

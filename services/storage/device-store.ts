@@ -1,13 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { byteLength, MAX_BYTES_PER_UNIT } from './bytes';
 import { peers } from './peers';
 import { QUOTA } from './quota';
 import { type KeyValueStore, MATCHES_KEY } from './store';
 
 // Android accepts a larger value, but cannot read it back through its 2 MB cursor window.
 const MAX_VALUE_BYTES = 2_000_000;
-const MAX_BYTES_PER_UNIT = 3;
-
-const byteLength = (value: string): number => new TextEncoder().encode(value).length;
 
 const isTooLarge = (value: string): boolean =>
   value.length * MAX_BYTES_PER_UNIT > MAX_VALUE_BYTES && byteLength(value) > MAX_VALUE_BYTES;

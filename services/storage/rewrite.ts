@@ -7,7 +7,16 @@ import { packRallies } from './rally-rows';
 import type { Progress } from './repository-types';
 import { matchCodec, playerCodec, settingsCodec } from './rows';
 import type { Batch, StagedValues } from './staging';
-import { asideKey, gamesKey, LIST_KEYS, MATCHES_KEY, PLAYERS_KEY, ralliesKey, SETTINGS_KEY } from './store';
+import {
+  asideKey,
+  gamesKey,
+  keysOfMatch,
+  LIST_KEYS,
+  MATCHES_KEY,
+  PLAYERS_KEY,
+  ralliesKey,
+  SETTINGS_KEY,
+} from './store';
 
 /** A change to several entities at once. What is left out stays as it is. */
 export interface Rewrite {
@@ -32,8 +41,7 @@ async function contentsBatch(values: StagedValues, contents: readonly MatchFacts
     writes.set(gamesKey(match.id), packGames(match, games, null));
     for (const { id, rallies } of games)
       writes.set(ralliesKey(id), rallies.length ? packRallies(match, rallies, null) : null);
-    if (olds[at] === null)
-      added.set(match.id, [gamesKey(match.id), ...games.map(({ id }) => ralliesKey(id))]);
+    if (olds[at] === null) added.set(match.id, keysOfMatch(match.id, games));
   });
   return { writes, added };
 }

@@ -22,9 +22,11 @@ const NO_SHOT = { hitterId: null, shotType: null, landing: null, landingX: null,
 /** A rally whose spot cannot be right keeps its point. */
 export function salvageRallies(match: Match, raw: string | null): Unpacked<RallyFacts> {
   const list = unpackRallies(match, raw);
-  const unique = upsert([], list.items);
-  if (unique.length === list.items.length && unique.every((rally) => isCoherent(match, rally))) return list;
-  const items = unique.map((rally) => (isCoherent(match, rally) ? rally : { ...rally, ...NO_SHOT }));
+  const isUnique = new Set(list.items.map(({ id }) => id)).size === list.items.length;
+  if (isUnique && list.items.every((rally) => isCoherent(match, rally))) return list;
+  const items = upsert([], list.items).map((rally) =>
+    isCoherent(match, rally) ? rally : { ...rally, ...NO_SHOT },
+  );
   return { ...list, items, fault: 'damaged' };
 }
 

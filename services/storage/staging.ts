@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { Refusal } from '../rules/refusal';
 import { parseOrUndefined } from './envelope';
 import { unpackGameRows } from './game-rows';
 import type { Progress } from './repository-types';
@@ -93,9 +94,10 @@ export function stagedValues(values: Values): StagedValues {
     const replaced = new Map<string, string | null>();
     const fresh: string[] = [];
     keys.forEach((key, at) => {
-      if (olds[at] === writes.get(key)) return;
-      if (olds[at] === null && addedKeys.has(key)) fresh.push(key);
-      else replaced.set(key, olds[at]);
+      const isChanged = olds[at] !== writes.get(key);
+      // Rolling back removes every key of an added match, so one that was there before needs its copy.
+      if (addedKeys.has(key) ? olds[at] !== null : isChanged) replaced.set(key, olds[at]);
+      else if (isChanged) fresh.push(key);
     });
     const order = [...replaced.keys(), ...fresh];
     const newList = writes.get(MATCHES_KEY) ?? list;
@@ -107,9 +109,12 @@ export function stagedValues(values: Values): StagedValues {
           MATCHES_KEY,
           marked({ putBack: [...replaced.keys()], drop: [...added.keys()] }, list),
         );
+      const staged = await values.get(MATCHES_KEY);
       for (const [at, key] of order.entries()) {
         await values.set(key, writes.get(key) ?? null);
         await onProgress?.(at / order.length);
+        // Where there is no lock, another tab's write during that pause has rolled the change back.
+        if ((await values.get(MATCHES_KEY)) !== staged) throw new Refusal('dataChanged');
       }
       await values.set(MATCHES_KEY, newList);
     } finally {

@@ -38,6 +38,10 @@ const PREFIXES = [GAMES_PREFIX, RALLIES_PREFIX, BEFORE_PREFIX, ASIDE_PREFIX];
 
 export const gamesKey = (matchId: string): string => GAMES_PREFIX + matchId;
 export const ralliesKey = (gameId: string): string => RALLIES_PREFIX + gameId;
+export const keysOfMatch = (matchId: string, games: readonly { id: string }[]): string[] => [
+  gamesKey(matchId),
+  ...games.map(({ id }) => ralliesKey(id)),
+];
 export const asideKey = (key: string, copy: number): string => `${ASIDE_PREFIX}${copy}:${key}`;
 
 export const isListKey = (key: string): boolean => LIST_KEYS.includes(key as ListKey);

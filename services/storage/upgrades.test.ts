@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
-import { backupText, clubOn, contentsOf, launch, restoredFrom } from '@/testing/device';
+import { backupText, clubOn, contentsOf, launch, restoredFrom, restoreFile } from '@/testing/device';
 import { hasReference, referenceBytes, referenceJson } from '@/testing/reference';
 import { clubOf, matchOf, scripted } from '@/testing/samples';
 import { version1Values } from '@/testing/version-1';
 import { openMatch } from '../matches';
 import { addRally, undoRally } from '../rallies';
 import { playsIn, sideOf } from '../rules/sides';
-import { loadSettings } from '../settings';
+import { loadSettings, tidyStorage } from '../settings';
 
 const frozenBackup = (version) => readFileSync(`testing/frozen/backup-v${version}.json`, 'utf8');
 const frozenValues = (version) =>
@@ -54,6 +54,29 @@ test('a version 1 match with the outcome −1 and the year 0027 opens and restor
   expect(values.get('matches')).toContain(',-1,');
   const { match } = await openMatch(await restoredFrom(await backupText(launch(values))), 'match');
   expect(match).toMatchObject({ date: '0027-01-06', winnerSide: 'A', isGuessed: false });
+});
+
+describe('a change that version 1 was cut off in', () => {
+  test('a restore loses nothing, and restoring again completes it', async () => {
+    const club = clubOf(scripted(matchOf(), 'A*21', 'B'));
+    const whole = launch(version1Values(club));
+    const values = version1Values(club);
+    values.set(
+      'players',
+      values.get('players').replace('"rows"', '"pending":{"matchId":"match","count":4},"rows"'),
+    );
+    values.delete('matches');
+    await tidyStorage(launch(values));
+    await restoreFile(launch(values), await backupText(whole));
+    expect(await contentsOf(launch(values))).toEqual(await contentsOf(whole));
+  });
+
+  test('"Delete all data" shows nothing, and is finished', async () => {
+    const values = frozenValues(1).set('matches', '{"v":1,"erased":true}');
+    expect(await backupText(launch(values))).toBe(await backupText(launch(new Map())));
+    await tidyStorage(launch(values));
+    expect(values.size).toBe(0);
+  });
 });
 
 (hasReference ? test : test.skip)(
