@@ -47,6 +47,21 @@ test('the team filter is remembered, and the team table follows it and the perio
   await expect(rows(app)).toHaveText([/^Bea/]);
 });
 
+test('the remembered team hides nobody who was added from New Match since launch', async ({ app }) => {
+  await app.open(CLUB);
+  await app.tap('tab-players', 'team-filter', 'team-0');
+  await expect(rows(app)).toHaveCount(2);
+  await app.open();
+  await app.tap('new-match', 'slot-A1');
+  for (const name of ['Yan', 'Zoe']) {
+    await app.tap('picker-add');
+    await app.id('name-input').fill(name);
+    await app.tap('dialog-confirm');
+  }
+  await app.tap('back', 'dialog-confirm', 'tab-players');
+  await expect(rows(app)).toHaveText([/^Zoe.*New$/, /^Ann/, /^Cy/, /^Yan/]);
+});
+
 test('a form left open in a second tab saves only what was changed in it', async ({ app, context }) => {
   await app.open(CLUB);
   const second = new App(await context.newPage());

@@ -17,6 +17,7 @@ import { MAX_LINES, type PastedLine, readPastedList } from '@/services/roster/pa
 import { teamsOf } from '@/services/roster/teams';
 import type { ScreenProps } from '../routes';
 import { useLeaveGuard } from '../useLeaveGuard';
+import { noteAdded } from './just-added';
 
 function firstError(t: Translate, lines: readonly PastedLine[] | null): string | null {
   if (!lines) return t('several.tooLong', { most: MAX_LINES });
@@ -42,7 +43,8 @@ export function AddPlayersScreen({ navigation }: ScreenProps<'AddPlayers'>): Rea
 
   function add(): void {
     const drafts = fresh.map(({ name, team }) => ({ id: newId(), name, team, hand: null }));
-    void save(drafts, () => {
+    void save(drafts, (added) => {
+      noteAdded(added);
       showToast(t('several.added', { count: drafts.length }));
       guard.leave(navigation.goBack);
     });

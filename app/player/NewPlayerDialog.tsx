@@ -9,6 +9,7 @@ import { addPlayers, type PlayerDraft } from '@/services/players';
 import { teamsOf } from '@/services/roster/teams';
 import type { Player } from '@/services/rules/model';
 import { playerProblem } from '@/services/rules/validation';
+import { noteAdded } from './just-added';
 
 interface Props {
   name?: string;
@@ -24,7 +25,11 @@ export function NewPlayerDialog({ name = '', onSaved, onDismiss }: Props): React
   const [draft, setDraft] = useState(start);
   const [hasTried, setHasTried] = useState(false);
   const problem = playerProblem(draft, players);
-  const submit = (): void => (problem ? setHasTried(true) : void save([draft], ([added]) => onSaved(added)));
+  function finish(added: Player[]): void {
+    noteAdded(added);
+    onSaved(added[0]);
+  }
+  const submit = (): void => (problem ? setHasTried(true) : void save([draft], finish));
   return (
     <Dialog
       insists

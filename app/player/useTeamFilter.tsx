@@ -5,6 +5,7 @@ import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { useSettingsSave } from '@/hooks/writes';
 import { findTeam, type Team, teamsOf } from '@/services/roster/teams';
+import { forgetAdded } from './just-added';
 
 interface TeamFilter {
   /** Undefined for all teams, and when the remembered one has no member left. */
@@ -25,7 +26,10 @@ export function useTeamFilter(): TeamFilter {
   const teams = useMemo(() => teamsOf(players), [players]);
   const team = findTeam(teams, settings.teamFilter);
   const close = (): void => setIsChoosing(false);
-  const choose = (teamFilter: string | null): void => void save({ teamFilter }, close);
+  function choose(teamFilter: string | null): void {
+    forgetAdded();
+    void save({ teamFilter }, close);
+  }
   return {
     team,
     choose,
