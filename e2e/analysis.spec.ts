@@ -65,8 +65,6 @@ test("a ShuttleSet player's figures, from both sides of the draw, are on the scr
   await expect(app.id(/^finding-/)).toHaveText([/^Strength.*63%.*\(86 of 136\)\. For the others, 47%/]);
   await expect(app.id('others')).toHaveText('The others: 22 players, 2578 rallies');
   await expect(app.id('strong-zone-0')).toContainText('58 net errors in allThe others do about the same');
-  const shots = (await app.id('shots').boundingBox())!;
-  expect(shots.y + shots.height).toBeLessThan(3 * app.page.viewportSize()!.height);
 
   await app.tap('view-points');
   const sources = [
@@ -95,6 +93,29 @@ test("a ShuttleSet player's figures, from both sides of the draw, are on the scr
   await app.tap('clear-opponent');
   await expect(app.id(/^compared-/)).toContainText(['8 matches', '5 matches']);
 });
+
+for (const locale of ['en', 'ja']) {
+  test.describe(locale, () => {
+    test.use({ locale });
+    test("the longest of ShuttleSet's Summaries take three screenfuls, with every finding on the first", async ({
+      app,
+    }) => {
+      test.skip(!hasReference, WHY_SKIPPED);
+      await app.openWithShuttleSet();
+      for (const name of ['Viktor AXELSEN', 'CHOU Tien Chen']) {
+        await app.analyse(name);
+        for (const { id } of referenceJson('shuttleset-findings.json')[name])
+          await expect(app.id(`finding-${id}`)).toBeInViewport({ ratio: 1 });
+        const screenfuls = await app.id('findings').evaluate((card) => {
+          const { scrollHeight, clientHeight } = card.parentElement!.parentElement!;
+          return scrollHeight / clientHeight;
+        });
+        expect(Math.ceil(screenfuls)).toBe(3);
+        await app.tap('back');
+      }
+    });
+  });
+}
 
 test('the same corner, from either side and either end, is one zone, drawn at the far left', async ({
   app,
@@ -152,7 +173,11 @@ test('an edit of a listed rally keeps the filter, view, list and scroll position
 test("the others' figures and the findings come without moving anything", async ({ app, page }) => {
   const club = sampleClub(1, 40);
   const [first, second] = club.players.map(({ id }) => id);
-  const lobs = scripted(matchOf(), times(21, netted('A1', 'lob')));
+  const lobs = scripted(
+    matchOf(),
+    times(21, netted('A1', 'lob')),
+    times(21, shotAt('B1', 0.5, 0.45, 'drop')),
+  );
   club.matches.push(JSON.parse(JSON.stringify(lobs).replaceAll('A1', first).replaceAll('B1', second)));
   await page.clock.install();
   await app.open(club);
@@ -166,6 +191,7 @@ test("the others' figures and the findings come without moving anything", async 
   const before = await places();
   await page.clock.resume();
   await expect(app.id('finding-errors-shot-lob')).toContainText('Work on');
+  await expect(app.id(/^finding-/).nth(2)).toBeInViewport({ ratio: 1 });
   expect(await places()).toEqual(before);
   await app.tap('finding-errors-shot-lob');
   await expect(app.id('listed-rally-0')).toContainText('Lob');

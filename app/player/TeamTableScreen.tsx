@@ -3,12 +3,13 @@ import { CardList } from '@/components/layout/CardList';
 import { usePagePadding } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
+import { PeriodChips } from '@/components/player/analysis/PeriodChips';
 import { PeriodFields } from '@/components/player/analysis/PeriodFields';
 import { periodText } from '@/components/player/analysis/wording';
 import { MemberRow, TeamHeadings } from '@/components/player/team-table';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Notice } from '@/components/shared/Notice';
-import { Chip, Chips } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
@@ -16,7 +17,7 @@ import { useAllCounts } from '@/hooks/collected';
 import { useCurrent, useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { useToday } from '@/hooks/useToday';
-import { type Period, type Preset, presetPeriod, PRESETS, spanOf } from '@/services/analysis/filter';
+import { type Period, type Preset, presetPeriod, spanOf } from '@/services/analysis/filter';
 import { memberLineOf } from '@/services/analysis/team';
 import { byName } from '@/services/search/players';
 import type { ScreenProps } from '../routes';
@@ -39,15 +40,8 @@ export function TeamTableScreen({ navigation }: ScreenProps<'TeamTable'>): React
 
   const periodSheet = isChoosing && (
     <Sheet title={t('filter.period')} onDismiss={() => setIsChoosing(false)}>
-      <Chips
-        wraps
-        label={t('filter.period')}
+      <PeriodChips
         value={preset}
-        options={PRESETS.map((value) => ({
-          value,
-          label: t(`filter.preset.${value}`),
-          testID: `period-${value}`,
-        }))}
         onChange={(value) => {
           setWhen(value);
           setIsChoosing(false);

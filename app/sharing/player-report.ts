@@ -8,6 +8,7 @@ import {
   recordText,
   whyNoFindings,
   whyNoZones,
+  zoneListTitle,
   zoneWords,
 } from '@/components/player/analysis/wording';
 import type { Summary } from '@/services/analysis/summary';
@@ -24,15 +25,9 @@ function findingEntries({ t }: Words, { findings, zones, profile }: Summary): Re
   });
 }
 
-const zoneLists = ({ t }: Words, { zones, profile }: Summary): ReportText['zoneLists'] =>
+const zoneLists = ({ t }: Words, { zones }: Summary): ReportText['zoneLists'] =>
   (['strong', 'weak', 'conceded'] as const).map((kind) => ({
-    title: t(
-      kind !== 'conceded'
-        ? `zones.${kind}`
-        : profile.hasDoubles
-          ? 'zones.mostConcededPair'
-          : 'zones.mostConceded',
-    ),
+    title: zoneListTitle(t, zones, kind),
     whyNone: whyNoZones(t, zones, kind),
     entries: zones[kind].map((listed) => {
       const { name, rate, standing, shots } = zoneWords(t, listed, zones.hands);

@@ -1,4 +1,4 @@
-import { type Match, type MatchRecord, type Side, SIDES } from '../rules/model';
+import { type GameRecord, type Match, type MatchRecord, type Side, SIDES } from '../rules/model';
 import { playersOn, sideOf } from '../rules/sides';
 import { type Cell, CELL_COUNT, FIRST_SHARED_CELL, visitCells } from './cells';
 import { viewsOf } from './views';
@@ -30,8 +30,15 @@ export interface MatchCounts {
   everyone: Counts;
   /** The rallies that were entered one by one. */
   rallies: number;
-  /** The games in which a last shot was recorded. */
+  /** How many games' worth of last shots were recorded. */
   recordedGames: number;
+}
+
+/** A game that was cut short, joined late or partly scored by points alone is only part of a game. */
+function recordedShare({ pointsPerGame }: Match, { game, rallies, countedRallies }: GameRecord): number {
+  const recorded = rallies.filter(({ hitterId }, at) => at < countedRallies && hitterId !== null).length;
+  const played = Math.min(1, Math.max(game.scoreA, game.scoreB) / pointsPerGame);
+  return recorded && (played * recorded) / countedRallies;
 }
 
 function countMatch(record: MatchRecord): MatchCounts {
@@ -50,13 +57,9 @@ function countMatch(record: MatchRecord): MatchCounts {
       byPlayer.set(id, own);
     });
   }
-  const recordedGames = new Set<number>();
-  let rallies = 0;
-  for (const { rally, gameIndex } of views) {
-    if (!rally.filled) rallies++;
-    if (rally.hitterId !== null) recordedGames.add(gameIndex);
-  }
-  return { match, byPlayer, everyone, rallies, recordedGames: recordedGames.size };
+  const rallies = views.filter(({ rally }) => !rally.filled).length;
+  const recordedGames = record.games.reduce((sum, played) => sum + recordedShare(match, played), 0);
+  return { match, byPlayer, everyone, rallies, recordedGames };
 }
 
 // A changed match is a new record, so each match is counted once and a new rally recounts only its own.

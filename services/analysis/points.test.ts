@@ -61,6 +61,25 @@ test('point-only rallies lower no rate, and a match of nothing else has none', (
   expect(winRateOf(alone, CELLS.situations.serving).others).toBeNull();
 });
 
+test('a game cut short or joined late counts only in part towards points a game', () => {
+  const winners = (count) => times(count, winner('A1'));
+  const perGame = (second) =>
+    summaryOf(profilesIn(scripted(matchOf(), winners(21), second))(), []).biggest.won[0].perGame;
+  for (const second of [winners(2), ['=18-0/A1/B1', ...winners(3)], ['A*10', ...winners(11)]])
+    expect(perGame(second)).toBeCloseTo(21);
+});
+
+test('shots that tie are the commonest together', () => {
+  const entries = ['lob', 'lob', 'net', 'net', 'drop'].map((shot) => netted('A1', shot));
+  expect(summaryOf(profilesIn(scripted(matchOf(), entries))(), []).commonest).toMatchObject({
+    won: null,
+    lost: {
+      shots: ['net', 'lob'],
+      figure: { count: 2, of: 5, cells: [CELLS.shots.net.lost, CELLS.shots.lob.lost] },
+    },
+  });
+});
+
 test('sources that tie are both the biggest, and skipped shots are counted', () => {
   const entries = [...times(3, winner('A1')), ...times(3, netted('B1', 'net')), netted('A1', null)];
   const { biggest, skippedShots } = summaryOf(profilesIn(scripted(matchOf(), entries))(), []);

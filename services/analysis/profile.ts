@@ -24,7 +24,7 @@ export interface Profile extends Counted {
   /** One for each format in which a rally was played. */
   samples: FormatSample[];
   rallyCount: number;
-  /** The games in which a last shot was recorded. */
+  /** How many games' worth of last shots were recorded. */
   recordedGames: number;
   hasEnoughData: boolean;
   hasDoubles: boolean;

@@ -2,19 +2,20 @@ import { type ReactElement, useState } from 'react';
 import { Loaded } from '@/app/Loaded';
 import type { ScreenProps } from '@/app/routes';
 import { Card } from '@/components/layout/Card';
-import { Page } from '@/components/layout/Page';
+import { Page, useCardWidth } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { GameSpots } from '@/components/match/graph/interval/GameSpots';
 import { LastRallies } from '@/components/match/graph/interval/LastRallies';
 import { OutcomeColumn } from '@/components/match/graph/interval/OutcomeColumn';
 import { Countdown } from '@/components/match/scoring/Countdown';
+import { useShortNames } from '@/components/match/scoring/short-names';
 import { EmptyState } from '@/components/shared/EmptyState';
-import { useNameOf } from '@/components/shared/names';
 import { joined, sideNames } from '@/components/shared/wording';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choice';
 import { View } from '@/components/ui/View';
+import { TEXT_KINDS } from '@/constants/type';
 import { useRecord } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { analyseMatch } from '@/services/analysis/match';
@@ -23,11 +24,15 @@ import { type MatchRecord, type Side, SIDES } from '@/services/rules/model';
 import { pauseIn } from '@/services/rules/pauses';
 import { findGame } from '@/services/rules/progress';
 
+/** The side's letter and the padding. */
+const BESIDE_NAMES = 36;
+
 function SideBrief({ record, gameId }: { record: MatchRecord; gameId: string }): ReactElement {
   const { t } = useText();
-  const nameOf = useNameOf();
   const [side, setSide] = useState<Side>('A');
   const { match } = record;
+  const nameWidth = (useCardWidth() / 2 - BESIDE_NAMES) / match.sideA.length;
+  const nameOf = useShortNames(match, nameWidth, TEXT_KINDS.label[0]);
   const analysis = analyseMatch(record, gameId);
   if (analysis.views.length === 0)
     return <EmptyState icon="timer" title={t('graph.empty')} hint={t('graph.emptyHint')} />;

@@ -37,10 +37,10 @@ function CompareZones({
   const { players } = useLibrary();
   const nameOf = useNameOf();
   const today = useToday();
-  const { playerId, shot: givenShot = null, ...given } = route.params;
+  const { playerId, shot: givenShot, ...given } = route.params;
   const [mode, setMode] = useState<(typeof MODES)[number]>('periods');
   const [chosen, setChosen] = useState<MatchFilter>({ ...NO_FILTER, ...given });
-  const [shot, setShot] = useState(givenShot);
+  const [shot, setShot] = useState(givenShot ?? null);
   const [typedPeriods, setTypedPeriods] = useState<Period[] | null>(null);
   const [pickedId, setPickedId] = useState<string | null>(null);
   const [isPicking, setIsPicking] = useState(false);
@@ -59,8 +59,8 @@ function CompareZones({
     (match) => playsIn(match, playerId) || (otherId && playsIn(match, otherId)),
   );
 
-  function compared(title: string, id: string, under: MatchFilter, counts = all.items): Compared {
-    const profile = profileOf(counts, id, under, null);
+  function compared(title: string, id: string, under: MatchFilter, counts?: AllCounts['items']): Compared {
+    const profile = profileOf(counts ?? all.items, id, under, null);
     return { title, profile, zones: zoneFiguresOf(profile, players, shot) };
   }
   const half = (at: 0 | 1): Compared =>

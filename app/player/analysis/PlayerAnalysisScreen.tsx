@@ -28,7 +28,7 @@ import { type Collected, useRecordsOf } from '@/hooks/collected';
 import { useLibrary } from '@/hooks/reads';
 import { useText } from '@/hooks/useText';
 import { useToday } from '@/hooks/useToday';
-import { type MatchFilter, NO_FILTER } from '@/services/analysis/filter';
+import { type MatchFilter, NO_FILTER, passesFilter } from '@/services/analysis/filter';
 import { viewsOf } from '@/services/analysis/views';
 import type { Half, Zone } from '@/services/analysis/zones';
 import { FORMATS, type MatchRecord, type ShotType } from '@/services/rules/model';
@@ -61,6 +61,7 @@ function PlayerAnalysis({ history, navigation, route }: Props): ReactElement {
   );
   const { profile } = summary;
   const matches = history.items.map(({ match }) => match);
+  const unreadableCount = history.unreadable.filter((match) => passesFilter(match, playerId, filter)).length;
   const isGone = matches.length === 0 && !players.some(({ id }) => id === playerId);
 
   function show(next: AnalysisView): void {
@@ -115,7 +116,7 @@ function PlayerAnalysis({ history, navigation, route }: Props): ReactElement {
             icon="print"
             label={t('report.print')}
             disabled={!shown || !profile.others}
-            onPress={() => void print((words) => playerReport(words, summary, history.unreadable.length))}
+            onPress={() => void print((words) => playerReport(words, summary, unreadableCount))}
           />
         </AnalysisHeader>
       }
@@ -135,11 +136,9 @@ function PlayerAnalysis({ history, navigation, route }: Props): ReactElement {
           />
           <Chip testID="filters" icon="tune" label={t('filter.title')} onPress={() => setIsFiltering(true)} />
         </FilterChips>
-        {history.unreadable.length > 0 && (
-          <Notice warns text={t('points.unreadable', { count: history.unreadable.length })} />
-        )}
+        {unreadableCount > 0 && <Notice warns text={t('points.unreadable', { count: unreadableCount })} />}
         <Basis profile={profile} onMatches={() => navigation.push('PlayerMatches', { playerId })} />
-        {view === 'summary' && filter.opponentId && records.length > 0 && (
+        {filter.opponentId && records.length > 0 && (
           <HeadToHead
             profile={profile}
             records={records}

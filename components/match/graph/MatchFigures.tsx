@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { BarCard, type BarRow } from '@/components/charts/BarCard';
+import { skippedNote } from '@/components/charts/wording';
 import { useNameOf } from '@/components/shared/names';
 import { useColors } from '@/components/ui/theme';
 import { useText } from '@/hooks/useText';
@@ -24,7 +25,7 @@ export function MatchFigures({ match, analysis, onOpen }: FigureProps): ReactEle
     const [a, b] = SIDES.map((side) => figureOf(sides[side], CELLS.shots.skipped[outcome]).count);
     return {
       rows: SHOT_TYPES.map((shot) => sideRow(analysis, shot, t(`shot.${shot}`), CELLS.shots[shot][outcome])),
-      note: a + b ? t('graph.skipped', { count: a + b }) : undefined,
+      note: skippedNote(t, a + b),
     };
   }
 

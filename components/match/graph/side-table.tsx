@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { BarColumn, BarRow } from '@/components/charts/BarCard';
 import type { OpenFigure } from '@/components/charts/FigureSheet';
+import { useCardWidth } from '@/components/layout/Page';
 import { useNameOf } from '@/components/shared/names';
 import { SideBadge } from '@/components/shared/SideBadge';
 import { sideNames } from '@/components/shared/wording';
@@ -8,14 +9,20 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
+import { TEXT_KINDS } from '@/constants/type';
 import { useText } from '@/hooks/useText';
 import type { Cell } from '@/services/analysis/cells';
 import { figureOf } from '@/services/analysis/figures';
 import type { MatchAnalysis } from '@/services/analysis/match';
 import { type Match, SIDES } from '@/services/rules/model';
 import { playersOn, sideOf, slotName } from '@/services/rules/sides';
+import { useShortNames } from '../scoring/short-names';
 
 // The parts of a bar table that has a column for each side.
+
+const COLUMN_SHARE = 0.35;
+/** The badge and the gaps. */
+const BESIDE_NAME = 38;
 
 export interface FigureProps {
   match: Match;
@@ -28,6 +35,7 @@ export function useSideColumns(match: Match, onPlayer?: (playerId: string) => vo
   const { t } = useText();
   const nameOf = useNameOf();
   const colors = useColors();
+  const shortNameOf = useShortNames(match, useCardWidth() * COLUMN_SHARE - BESIDE_NAME, TEXT_KINDS.tag[0]);
   function nameLine(playerId: string): ReactElement {
     const name = (
       <Text
@@ -38,7 +46,7 @@ export function useSideColumns(match: Match, onPlayer?: (playerId: string) => vo
         numberOfLines={1}
         className={onPlayer && 'underline'}
       >
-        {nameOf(playerId)}
+        {shortNameOf(playerId)}
       </Text>
     );
     if (!onPlayer) return name;
@@ -58,9 +66,9 @@ export function useSideColumns(match: Match, onPlayer?: (playerId: string) => vo
     label: sideNames(match, side, nameOf),
     color: colors.side[side].solid,
     heading: (
-      <View className="gap-0.5">
+      <View className="flex-row items-center gap-1">
         <SideBadge side={side} />
-        {playersOn(match, side).map(nameLine)}
+        <View className="flex-1">{playersOn(match, side).map(nameLine)}</View>
       </View>
     ),
   }));

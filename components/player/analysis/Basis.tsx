@@ -32,7 +32,7 @@ export function Basis({ profile, onMatches }: { profile: Profile; onMatches: () 
       </View>
       {profile.hasEnoughData && (
         <View className="flex-row items-center gap-1.5">
-          <OthersMark />
+          {profile.others?.players !== 0 && <OthersMark />}
           <Text testID="others" kind="caption" tone="soft" tight whole className="flex-1">
             {othersText(t, profile)}
           </Text>

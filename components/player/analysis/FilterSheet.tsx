@@ -5,7 +5,6 @@ import { PlayerPicker } from '@/components/player/PlayerPicker';
 import { useNameOf } from '@/components/shared/names';
 import { joined, matchTitle, versus } from '@/components/shared/wording';
 import { Button, IconButton } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Chip';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { MenuItem } from '@/components/ui/MenuItem';
 import { Sheet } from '@/components/ui/Sheet';
@@ -21,6 +20,7 @@ import {
   spanOf,
 } from '@/services/analysis/filter';
 import type { Match, Player } from '@/services/rules/model';
+import { PeriodChips } from './PeriodChips';
 import { PeriodFields } from './PeriodFields';
 
 interface Props {
@@ -90,12 +90,13 @@ export function FilterSheet({
 
   if (choosing === 'opponent' || choosing === 'partner') {
     const metIn = choosing === 'opponent' ? opponentsOf : partnersOf;
+    const key = `${choosing}Id`;
     const met = new Set(matches.flatMap((match) => metIn(match, playerId)));
     return (
       <PlayerPicker
         title={t(`filter.${choosing}`)}
         players={players.filter(({ id }) => met.has(id))}
-        onPick={(id) => choose({ [`${choosing}Id`]: id, matchId: null })}
+        onPick={(id) => choose({ [key]: id, matchId: null })}
         onDismiss={back}
       />
     );
@@ -126,7 +127,8 @@ export function FilterSheet({
     return from === filter.from && to === filter.to;
   });
   const personField = (role: 'opponent' | 'partner'): ReactElement => {
-    const id = filter[`${role}Id`];
+    const key = `${role}Id` as const;
+    const id = filter[key];
     return (
       <OneOf
         testID={`filter-${role}`}
@@ -134,23 +136,13 @@ export function FilterSheet({
         label={t(`filter.${role}`)}
         chosen={id && nameOf(id)}
         onChoose={() => setChoosing(role)}
-        onClear={() => onChange({ [`${role}Id`]: null })}
+        onClear={() => onChange({ [key]: null })}
       />
     );
   };
   return (
     <Sheet title={t('filter.title')} onDismiss={onDismiss}>
-      <Chips
-        wraps
-        label={t('filter.period')}
-        options={PRESETS.map((value) => ({
-          value,
-          label: t(`filter.preset.${value}`),
-          testID: `period-${value}`,
-        }))}
-        value={preset}
-        onChange={(value) => onChange(presetPeriod(value, today))}
-      />
+      <PeriodChips value={preset} onChange={(value) => onChange(presetPeriod(value, today))} />
       <PeriodFields testID="period" period={filter} span={spanOf(matches, today)} onChange={onChange} />
       {personField('opponent')}
       {matches.some(({ format }) => format === 'doubles') && personField('partner')}

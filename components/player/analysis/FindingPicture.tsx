@@ -7,7 +7,7 @@ import { rowBox, zoneBox } from '@/services/analysis/zones';
 import type { ShotType, Spot } from '@/services/rules/model';
 import { HalfCourt } from './HalfCourt';
 
-const SIZE = 72;
+const SIDE = 72;
 const FLOOR = 60;
 
 /** A shot seen from the side, hit from the left: its curve, and where on the floor it ends. */
@@ -32,11 +32,11 @@ const MISSES: Record<ErrorKind, Spot[]> = {
   wide: [-0.08, 1.08].flatMap((x) => [0.68, 0.85].map((y) => ({ x, y }))),
 };
 
-export function FindingPicture({ finding }: { finding: Finding }): ReactElement {
+export function FindingPicture({ finding, size }: { finding: Finding; size: number }): ReactElement {
   const colors = useColors();
   const { topic, format } = finding;
   const fill = finding.isStrength ? colors.won : colors.lost;
-  const court = { format, size: SIZE, edge: 9 };
+  const court = { format, size, edge: size / 8 };
   switch (topic.kind) {
     case 'zone':
       return (
@@ -53,14 +53,14 @@ export function FindingPicture({ finding }: { finding: Finding }): ReactElement 
     case 'shot': {
       const [curve, end] = FLIGHTS[topic.shot];
       return (
-        <Svg aria-hidden width={SIZE} height={SIZE} style={{ flexShrink: 0 }}>
+        <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${SIDE} ${SIDE}`} style={{ flexShrink: 0 }}>
           <Path
             d={`M2 ${FLOOR}H70M36 ${FLOOR}V44`}
             stroke={colors.field}
             strokeWidth={2}
             strokeLinecap="round"
           />
-          <G transform={topic.family === 'conceded' ? `translate(${SIZE} 0) scale(-1 1)` : undefined}>
+          <G transform={topic.family === 'conceded' ? `translate(${SIDE} 0) scale(-1 1)` : undefined}>
             <Path
               d={`${curve} ${end} ${FLOOR}`}
               fill="none"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { joined } from '@/components/shared/wording';
+import { useNameOf } from '@/components/shared/names';
+import { joined, sideNames } from '@/components/shared/wording';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useText } from '@/hooks/useText';
@@ -20,6 +21,7 @@ interface Props {
 /** Each meeting's result, from the player's side, with its note. */
 export function HeadToHead({ profile, records, onMatch }: Props): ReactElement {
   const { t, day } = useText();
+  const nameOf = useNameOf();
   const { playerId } = profile.viewer;
   return (
     <ShortList testID="head-to-head" title={t('summary.headToHead', { ...profile.record })} items={records}>
@@ -46,6 +48,14 @@ export function HeadToHead({ profile, records, onMatch }: Props): ReactElement {
             }
             onPress={() => onMatch(match.id)}
           >
+            {match.format === 'doubles' && (
+              <Text kind="caption" tone="soft">
+                {t('match.versus', {
+                  a: sideNames(match, side, nameOf),
+                  b: sideNames(match, otherSide(side), nameOf),
+                })}
+              </Text>
+            )}
             <Text kind="caption" tone="muted">
               {joined(day(match.date), match.title)}
             </Text>

@@ -28,18 +28,19 @@ export function PointsCard({ summary, onOpen }: { summary: Summary; onOpen: Open
       <View className="flex-row gap-4">
         {OUTCOMES.map((outcome) => (
           <View key={outcome} className="flex-1">
-            <Text role="heading" kind="label" tone="soft">
-              {t(`points.${outcome}`)}
-            </Text>
-            <Text
-              testID={`points-${outcome}`}
-              kind="score"
-              tone={outcome === 'won' ? 'accent' : 'lost'}
-              tight
-              whole
-            >
-              {points[outcome].count}
-            </Text>
+            <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+              <Text
+                testID={`points-${outcome}`}
+                kind="title"
+                tone={outcome === 'won' ? 'accent' : 'lost'}
+                tight
+              >
+                {points[outcome].count}
+              </Text>
+              <Text role="heading" kind="label" tone="soft" tight>
+                {t(`points.${outcome}`)}
+              </Text>
+            </View>
             <Text kind="caption" tone="muted">
               {t(biggest[outcome].length > 0 ? `summary.biggest.${outcome}` : 'summary.noSource')}
             </Text>

@@ -16,7 +16,7 @@ export function Line({
   ...props
 }: TappableProps & { title: string; aside: ReactNode }): ReactElement {
   return (
-    <Tappable className="min-h-11 justify-center border-t border-line py-1.5" {...props}>
+    <Tappable className="min-h-11 justify-center border-t border-line py-1" {...props}>
       <View className="flex-row items-center gap-2">
         <Text kind="label" className="flex-1">
           {title}

@@ -27,7 +27,7 @@ interface Props {
 }
 
 // The least keeps every zone large enough for a thumb.
-const BREADTH = { least: 186, most: 216 };
+const BREADTH = { least: 186, most: 196 };
 const KEY_WIDTH = 74;
 const HEADER_HEIGHT = 124;
 

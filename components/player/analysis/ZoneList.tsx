@@ -5,7 +5,7 @@ import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import type { ListedZone, ZoneFigures } from '@/services/analysis/zone-figures';
 import { Line } from './ShortList';
-import { underShot, whyNoZones, zoneWords } from './wording';
+import { underShot, whyNoZones, zoneListTitle, zoneWords } from './wording';
 import type { OpenZone } from './ZoneCell';
 
 interface Props {
@@ -16,12 +16,11 @@ interface Props {
 
 export function ZoneList({ zones, kind, onZone }: Props): ReactElement {
   const { t } = useText();
-  const conceded = zones.format === 'doubles' ? 'mostConcededPair' : 'mostConceded';
-  const title = underShot(t, t(`zones.${kind === 'conceded' ? conceded : kind}`), zones);
+  const title = underShot(t, zoneListTitle(t, zones, kind), zones);
   if (zones[kind].length === 0) return <EmptyCard title={title} why={whyNoZones(t, zones, kind)} />;
   return (
     <Card title={title}>
-      <View className="-mb-1.5">
+      <View className="-mb-2 -mt-0.5">
         {zones[kind].map((listed) => {
           const { name, rate, standing, shots } = zoneWords(t, listed, zones.hands);
           return (

@@ -45,6 +45,6 @@ test.each([
 test('a record holds its retirements, and has its walkovers apart', () => {
   const endings = { retired: { won: 1 }, disqualified: {}, walkover: { lost: 2 } };
   expect(recordText(t, { won: 5, lost: 3, unfinished: 0, endings })).toBe(
-    '5 won, 3 lost (1 won by retirement) · walkovers given: 2',
+    '5 won, 3 lost (1 won by retirement) · 2 walkovers given',
   );
 });

@@ -6,8 +6,8 @@ import type { MatchFilter, Period } from '@/services/analysis/filter';
 import { type Finding, hasEnoughOthers, MIN_OTHERS } from '@/services/analysis/findings';
 import type { Profile } from '@/services/analysis/profile';
 import type { PlayerRecord } from '@/services/analysis/record';
-import type { BiggestSource } from '@/services/analysis/summary';
-import { OUTCOMES } from '@/services/analysis/views';
+import type { BiggestSource, CommonestShots } from '@/services/analysis/summary';
+import { type Outcome, OUTCOMES } from '@/services/analysis/views';
 import {
   type Hands,
   isJudged,
@@ -17,7 +17,7 @@ import {
   zonePercent,
 } from '@/services/analysis/zone-figures';
 import { columnOf, type Half, rowOf, type Zone } from '@/services/analysis/zones';
-import type { EndingKind, Match } from '@/services/rules/model';
+import type { EndingKind, Match, ShotType } from '@/services/rules/model';
 
 /** Such as "Own half, rear left (backhand)". */
 export function zoneName(t: Translate, half: Half, zone: Zone, hands: Hands): string {
@@ -42,11 +42,16 @@ interface ZoneWords {
   shots: string;
 }
 
+const MOST_NAMED = 2;
+
+const shotList = (t: Translate, shots: readonly ShotType[]): string =>
+  shots.map((shot) => t(`shots.${shot}`)).join(t('summary.listJoin'));
+
 function shotsBehind(t: Translate, { kind, shots, netErrors }: ListedZone): string {
   if (shots.keys.length === 0) return t('zones.shotsSkipped');
-  if (shots.keys.length > 2) return t('zoneList.noLeader');
+  if (shots.keys.length > MOST_NAMED) return t('zoneList.noLeader');
   const leading = t(`zoneList.${kind}`, {
-    shots: shots.keys.map((shot) => t(`shots.${shot}`)).join(t('summary.listJoin')),
+    shots: shotList(t, shots.keys),
     part: shots.keys.length > 1 ? t('zoneList.each', { part: shots.count }) : shots.count,
     of: shots.of,
   });
@@ -62,6 +67,9 @@ export function zoneWords(t: Translate, listed: ListedZone, hands: Hands): ZoneW
     shots: joined(miss?.keys.length === 1 && t(`zoneList.mostly.${miss.keys[0]}`), shotsBehind(t, listed)),
   };
 }
+
+export const zoneListTitle = (t: Translate, { format }: ZoneFigures, kind: ListedZone['kind']): string =>
+  t(`zones.${kind !== 'conceded' ? kind : format === 'doubles' ? 'mostConcededPair' : 'mostConceded'}`);
 
 export const whyNoZones = (t: Translate, zones: ZoneFigures, kind: ListedZone['kind']): string =>
   t(`zones.none.${kind === 'conceded' || zones.attack.some(isJudged) ? kind : 'judged'}`);
@@ -122,6 +130,23 @@ export function whyNoFindings(t: Translate, { recordedGames, samples }: Profile)
   return samples.some(hasEnoughOthers)
     ? t('finding.why.alike')
     : t('finding.why.fewOthers', { needed: MIN_OTHERS });
+}
+
+export function commonestWords(
+  t: Translate,
+  outcome: Outcome,
+  { shots, figure }: CommonestShots,
+): { title: string; evidence: string } {
+  const { count, of, others } = figure;
+  return {
+    title: t(`summary.commonest.${outcome}`, {
+      shots: shots.length > MOST_NAMED ? t('zoneList.noLeader') : shotList(t, shots),
+    }),
+    evidence: joined(
+      t('summary.partOf', { part: shots.length > 1 ? t('zoneList.each', { part: count }) : count, of }),
+      others !== null && t('others.beside', { own: percentOf(figure), others: percent(others) }),
+    ),
+  };
 }
 
 /** How many players and rallies the others are. */
