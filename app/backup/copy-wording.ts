@@ -49,11 +49,9 @@ export function valueAt(
       const place = firstDifferingRally(copy, other);
       if (!place) return null;
       const rally = replayMatch(match, games).games[place.game].rallies[place.rally];
-      const scorer = t('restore.pointTo', { name: sideNames(match, rally.pointTo, nameOf) });
-      const text = joined(
-        rally.hitterId ? nameOf(rally.hitterId) : scorer,
-        rallyEnding(t, match.format, rally),
-      );
+      const text = rally.hitterId
+        ? joined(nameOf(rally.hitterId), rallyEnding(t, match.format, rally))
+        : t('restore.pointTo', { name: sideNames(match, rally.pointTo, nameOf) });
       return t('restore.rally', { game: place.game + 1, rally: place.rally + 1, text });
     }
   }

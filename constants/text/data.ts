@@ -265,8 +265,8 @@ export const ja: typeof en = {
     lostPlayers_one: '選手{{count}}人が一覧から失われています。',
     lostPlayers_other: '選手{{count}}人が一覧から失われています。',
     done: '修復しました',
-    doneMatches_one: '修復しました。{{count}}試合の内容を確認してください。',
-    doneMatches_other: '修復しました。{{count}}試合の内容を確認してください。',
+    doneMatches_one: '修復しました。{{count}}試合が要確認です。',
+    doneMatches_other: '修復しました。{{count}}試合が要確認です。',
   },
   subject: { players: '選手一覧', matches: '試合一覧', settings: '設定', match: 'この試合' },
   problem: {
