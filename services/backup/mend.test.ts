@@ -74,6 +74,12 @@ describe.each(['at once', 'after Repair'])('an older backup, restored %s,', (whe
     expect(await matchOn(values)).toMatchObject({ status: 'completed', winnerSide: 'A' });
   });
 
+  test('leaves the match marked if the damaged game is not in it', async () => {
+    const { values } = await backedUp('A*21', 'B*3');
+    await mend(values, breakRally('match-g2', 'r2'), (await backedUp('A*21')).file);
+    expect((await matchOn(values)).isGuessed).toBe(true);
+  });
+
   test('leaves the match marked if the lost rally is not in it', async () => {
     const { values, repository, file } = await backedUp('A*3');
     for (const name of ['lost', 'last']) await addRally(repository, rally(name));

@@ -97,7 +97,7 @@ export function mendedMatch({ texts, gameOwners }: Survey, own: Match, filed: Ma
     ...endingOf({ match: own, games }, filed, stamps),
     note: own.note || (filed.match.updatedAt > own.updatedAt ? filed.match : row).note,
     takenBackAt: latestOf(stamps.here, stamps.there),
-    isGuessed,
+    isGuessed: isGuessed || later.some(({ id }) => suspectKeys.includes(ralliesKey(id))),
     updatedAt: isRowLost && !isStopped(own) ? row.updatedAt : latestOf(own.updatedAt, filed.match.updatedAt)!,
   };
   const hasNewPlay =
