@@ -88,13 +88,14 @@ export function useAllCounts(): UseQueryResult<AllCounts> {
   return useQuery({
     queryKey: [...HISTORY_KEY, 'everyone'],
     queryFn: async (context) => {
-      // The screen that asks is drawn first.
+      // The screen that asks is drawn first. A timer alone may come before its frame.
+      await new Promise((resume) => requestAnimationFrame(resume));
       await pause();
       const counted = await collect(repository, context, {
         includes: () => true,
         keyOf: digestKey,
         itemOf: countsOf,
-        matchesPerStep: 16,
+        matchesPerStep: 25,
       });
       return { ...counted, everyone: everyoneOf(counted.items) };
     },

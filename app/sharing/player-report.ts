@@ -1,6 +1,7 @@
 import { rateWithCount } from '@/components/charts/wording';
 import {
   basisText,
+  commonestWords,
   filterParts,
   findingWords,
   othersText,
@@ -17,8 +18,14 @@ import type { PrintPage } from '@/services/export/page';
 import { joined, type Words } from '@/services/export/phrases';
 import { type ReportEntry, reportPage, type ReportText } from '@/services/export/report-page';
 
-function findingEntries({ t }: Words, { findings, zones, profile }: Summary): ReportEntry[] {
-  if (findings.length === 0) return [{ heading: t('finding.none'), lines: [whyNoFindings(t, profile)] }];
+function findingEntries({ t }: Words, { findings, commonest, zones, profile }: Summary): ReportEntry[] {
+  if (findings.length === 0) {
+    const counts = OUTCOMES.flatMap((outcome) => {
+      const words = commonest[outcome] && commonestWords(t, outcome, commonest[outcome]);
+      return words ? joined(words.title, words.evidence) : [];
+    });
+    return [{ heading: t('finding.none'), lines: [whyNoFindings(t, profile), ...counts] }];
+  }
   return findings.map((finding) => {
     const { mark, title, sentence, scope } = findingWords(t, finding, zones.hands);
     return { heading: joined(mark, title), figure: scope, lines: [sentence] };

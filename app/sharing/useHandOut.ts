@@ -23,7 +23,7 @@ interface CsvOrder {
 }
 
 /** None of these rejects: a failure is shown, and cancelling says nothing. */
-export interface HandOut {
+interface HandOut {
   print: (pageOf: (words: Words) => PrintPage) => Promise<void>;
   shareResults: (matches: readonly Match[]) => Promise<void>;
   exportCsv: (order: CsvOrder) => Promise<void>;

@@ -49,9 +49,10 @@ function countMatch(record: MatchRecord): MatchCounts {
   for (const side of SIDES) {
     playersOn(match, side).forEach((id, place) => {
       const own = noCounts();
+      const limit = place === 0 ? CELL_COUNT : FIRST_SHARED_CELL;
       const count = (cell: Cell): void => {
         own[cell]++;
-        if (place === 0 || cell < FIRST_SHARED_CELL) everyone[cell]++;
+        if (cell < limit) everyone[cell]++;
       };
       for (const view of views) visitCells(view, side, id, count);
       byPlayer.set(id, own);

@@ -55,14 +55,5 @@ export function viewsOfGame(match: Match, played: GameRecord): RallyView[] {
   return views;
 }
 
-// Records never change, so each is viewed once however often the filters do.
-const viewed = new WeakMap<MatchRecord, RallyView[]>();
-
-export function viewsOf(record: MatchRecord): RallyView[] {
-  let views = viewed.get(record);
-  if (!views) {
-    views = ([] as RallyView[]).concat(...record.games.map((played) => viewsOfGame(record.match, played)));
-    viewed.set(record, views);
-  }
-  return views;
-}
+export const viewsOf = ({ match, games }: MatchRecord): RallyView[] =>
+  ([] as RallyView[]).concat(...games.map((played) => viewsOfGame(match, played)));

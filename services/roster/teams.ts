@@ -8,8 +8,6 @@ export interface Team {
   members: Player[];
 }
 
-export const isSameTeam = (a: string, b: string): boolean => comparable(a) === comparable(b);
-
 export const teamTexts = ({ name }: Team): string[] => [name];
 
 /** The largest first, which is usually the user's own. */
@@ -25,4 +23,4 @@ export function teamsOf(players: readonly Player[]): Team[] {
 }
 
 export const findTeam = (teams: readonly Team[], name: string | null): Team | undefined =>
-  name ? teams.find((team) => isSameTeam(team.name, name)) : undefined;
+  name ? teams.find((team) => comparable(team.name) === comparable(name)) : undefined;

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
 import { CountMeter, Meter } from '@/components/charts/Meter';
 import { othersRate, rateWithCount, wonOf } from '@/components/charts/wording';
 import type { Frame } from '@/components/court/projection';
 import { joined } from '@/components/shared/wording';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useColors } from '@/components/ui/theme';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import {
@@ -22,8 +20,8 @@ import { zoneName, zoneRate } from './wording';
 export type OpenZone = (half: Half, zone: Zone) => void;
 
 const BADGES = {
-  strong: { arrow: 'M0 7h7L3.5 0z', tone: 'won', ground: 'border-won bg-won-tint' },
-  weak: { arrow: 'M0 0h7L3.5 7z', tone: 'lost', ground: 'border-lost bg-lost-tint' },
+  strong: { arrow: 'border-b-[7px] border-b-won-ink', tone: 'won', ground: 'border-won bg-won-tint' },
+  weak: { arrow: 'border-t-[7px] border-t-lost-ink', tone: 'lost', ground: 'border-lost bg-lost-tint' },
 } as const;
 
 export function VerdictBadge({
@@ -35,13 +33,10 @@ export function VerdictBadge({
   text: string;
   isSmall?: boolean;
 }): ReactElement {
-  const colors = useColors();
   const { arrow, tone, ground } = BADGES[verdict];
   return (
     <View className={`max-w-full flex-row items-center gap-px rounded border px-px ${ground}`}>
-      <Svg aria-hidden width={7} height={7} style={{ flexShrink: 0 }}>
-        <Path d={arrow} fill={colors[`${tone}Ink`]} />
-      </Svg>
+      <View className={`border-x-[3.5px] border-x-transparent ${arrow}`} />
       <Text kind={isSmall ? 'fine' : 'tag'} tone={tone} tight whole className="shrink">
         {text}
       </Text>

@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 import { en, ja } from '@/constants/text';
-import { findingWords, periodText, recordText } from './wording';
+import { commonestWords, findingWords, periodText, recordText } from './wording';
 
 const i18n = createInstance();
 i18n.init({
@@ -31,6 +31,17 @@ test.each([
   const sentence = (language) =>
     findingWords(i18n.getFixedT(language), finding, { defence: 'right' }).sentence;
   expect(['en', 'ja'].map(sentence)).toEqual(sentences);
+});
+
+test.each([
+  [['lob'], 0.11, 'Most errors: Lobs', '6 of 20 · 30%; for the others, 11%'],
+  [['net', 'lob'], null, 'Most errors: Net shots, Lobs', '6 each of 20'],
+  [['net', 'push', 'lob'], null, 'Most errors: No one shot leads', '6 each of 20'],
+])('the commonest shots %j are a plain count', (shots, others, title, evidence) => {
+  expect(commonestWords(t, 'lost', { shots, figure: { count: 6, of: 20, others } })).toEqual({
+    title,
+    evidence,
+  });
 });
 
 test.each([
