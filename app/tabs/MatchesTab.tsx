@@ -25,6 +25,8 @@ import { useHandOut } from '../sharing/useHandOut';
 import { FaultWarnings } from './FaultWarnings';
 import { SafekeepingNotice } from './SafekeepingNotice';
 
+const FIRST_ENTRIES = 20;
+
 const DeletableMatch = memo(function DeletableMatch({
   match,
   onDelete,
@@ -62,6 +64,8 @@ export function MatchesTab(): ReactElement {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const found = useSearch(matches, (match) => searchedTexts(match, playerOf), query, 'asGiven');
+  // The list places every row that it is given, so at launch it gets one screenful first.
+  const isSettled = useDeferredValue(true, false);
   const list = useListFromTop<ListEntry>(query);
 
   const isEmpty = matches.length === 0;
@@ -115,7 +119,7 @@ export function MatchesTab(): ReactElement {
     >
       <CardList
         ref={list}
-        data={underDays(found)}
+        data={underDays(found).slice(0, isSettled ? undefined : FIRST_ENTRIES)}
         keyExtractor={(entry) => (isDay(entry) ? entry.date : entry.id)}
         getItemType={(entry) => (isDay(entry) ? 'day' : 'match')}
         renderItem={({ item }) =>
