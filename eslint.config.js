@@ -9,7 +9,7 @@ const ASYNC_STORAGE = {
 };
 
 const zone = (target, from, except) => ({ target, from, except });
-const PURE = ['rules', 'analysis', 'export', 'search'].map((folder) => `./services/${folder}`);
+const PURE = ['rules', 'analysis', 'export', 'search', 'roster'].map((folder) => `./services/${folder}`);
 const USE_CASES = './services/*.ts';
 
 module.exports = defineConfig([
@@ -64,7 +64,7 @@ module.exports = defineConfig([
   },
   { files: ['services/storage/device-store.ts'], rules: { 'no-restricted-imports': 'off' } },
   {
-    files: ['services/{rules,analysis,export,search}/**'],
+    files: ['services/{rules,analysis,export,search,roster}/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', 'node:*'] }],

@@ -51,6 +51,7 @@ test.describe(() => {
     await devTools.send('Network.clearBrowserCache');
     host.stop();
 
+    await page.addInitScript(() => (window.print = () => frameElement!.setAttribute('data-printed', '')));
     const failed = [];
     page.on('requestfailed', (request) => failed.push(request.url()));
     await page.reload();
@@ -60,7 +61,9 @@ test.describe(() => {
     await page.waitForFunction(() =>
       [...document.fonts].some(({ family, status }) => /BIZ/.test(family) && status === 'loaded'),
     );
-    await app.tap('back');
+    await app.tap('menu', 'menu-points', 'menu', 'print-sheet');
+    await expect(page.frameLocator('iframe[data-printed]').locator('body')).toContainText('選手二');
+    await page.goto(host.url);
     expect(JSON.parse(String(await app.saveBackup())).rallies).toHaveLength(1);
     expect(failed).toEqual([]);
   });
