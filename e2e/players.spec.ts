@@ -73,6 +73,8 @@ test('a form left open in a second tab saves only what was changed in it', async
   await app.id('team-input').fill('North High');
   await app.tap('dialog-confirm');
   await expect(second.id('team-input')).toHaveValue('North High');
+  // The team was saved as it was typed. The hand shows that the first tab's Save has arrived too.
+  await expect(second.id('hand-left')).toBeChecked();
   await second.tap('dialog-confirm');
 
   await expect(app.id('player-A1')).toContainText('AnnaNorth High');
