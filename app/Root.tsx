@@ -1,13 +1,13 @@
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useLayoutEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary, Failure } from '@/components/shared/CrashBoundary';
 import { DialogHost } from '@/components/ui/Dialog';
 import { DoubleTapShield } from '@/components/ui/TapShield';
 import { useColors, useTheme } from '@/components/ui/theme';
-import { Toast } from '@/components/ui/Toast';
+import { ToastHost } from '@/components/ui/Toast';
 import { DataProvider } from '@/hooks/DataProvider';
 import { type Library, useLibraryQuery } from '@/hooks/reads';
 import { applyLanguage } from '@/hooks/useText';
@@ -22,9 +22,8 @@ import { useAppFonts } from './useAppFonts';
 // Left alone, the splash goes as soon as the still empty root is drawn.
 void preventAutoHideAsync();
 
-function CurrentToast(): ReactElement {
-  const message = useToast();
-  return <Toast text={message?.text ?? null} isError={message?.isError ?? false} />;
+function Toasts({ children }: { children: ReactNode }): ReactElement {
+  return <ToastHost message={useToast()}>{children}</ToastHost>;
 }
 
 function ThemedStatusBar(): ReactElement {
@@ -60,14 +59,15 @@ export function Root(): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemedStatusBar />
         <DataProvider store={deviceStore}>
-          <CrashBoundary onCrash={hideSplash}>
-            <NamesProvider>
-              <DialogHost>
-                <Launch />
-              </DialogHost>
-            </NamesProvider>
-          </CrashBoundary>
-          <CurrentToast />
+          <Toasts>
+            <CrashBoundary onCrash={hideSplash}>
+              <NamesProvider>
+                <DialogHost>
+                  <Launch />
+                </DialogHost>
+              </NamesProvider>
+            </CrashBoundary>
+          </Toasts>
           <DoubleTapShield onIgnored={ignoredBuzz} />
         </DataProvider>
       </SafeAreaProvider>

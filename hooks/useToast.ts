@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 export interface ToastMessage {
@@ -22,14 +22,16 @@ export function showToast(text: string, isError = false): void {
   clearTimeout(timer);
   current.setState({ message: { text, isError } });
   timer = setTimeout(hideToast, isError ? ERROR_MS : NEWS_MS);
+  // The keyboard would hide it.
+  if (isError && Keyboard.isVisible()) Keyboard.dismiss();
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-/** The toast that floats over the screen. */
+/** The toast, unless the screen shows it in a place of its own. */
 export const useToast = (): ToastMessage | null =>
   useStore(current, ({ message, isInline }) => (isInline ? null : message));
 
-/** For a screen with nothing that a toast may cover. It shows them in a place of its own, and they go with it. */
+/** For a screen that has no row to spare for toasts. It shows them in a place of its own, and they go with it. */
 export function useInlineToasts(isActive: boolean): void {
   useLayoutEffect(() => {
     if (!isActive) return;

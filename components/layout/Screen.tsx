@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Coverable } from '@/components/ui/Coverable';
 import { KeyboardClear } from '@/components/ui/KeyboardClear';
+import { ToastRow } from '@/components/ui/Toast';
 import { View } from '@/components/ui/View';
 
 interface Props {
@@ -27,6 +28,7 @@ export function Screen({ header, sheet, inTab, children }: Props): ReactElement 
           </View>
           <View className="flex-1" style={{ ...sides, paddingBottom: inTab ? 0 : insets.bottom }}>
             {children}
+            <ToastRow />
           </View>
         </Coverable>
         {sheet}
