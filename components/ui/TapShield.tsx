@@ -8,7 +8,7 @@ import { View } from './View';
 const REACH = 30;
 
 /** For how long a second tap is ignored, by what it would hit. */
-const GUARD_MS = { none: 0, point: 250, opened: 300, uncovered: 500, undo: 500 } as const;
+export const GUARD_MS = { none: 0, point: 250, opened: 300, uncovered: 500, undo: 500 } as const;
 
 export type Guard = keyof typeof GUARD_MS;
 

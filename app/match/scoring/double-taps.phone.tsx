@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { EVEN_HIDDEN, expectScore, find, press, start, tapCourt } from '@/testing/phone/app';
@@ -53,6 +54,17 @@ test('the same +1 is safe for a quarter of a second, and Undo and Redo for half'
   await drum(centreOf('undo'), [400, 510]);
   await expectScore(2, 0);
   await drum(centreOf('redo'), [490]);
+  await expectScore(3, 0);
+});
+
+test('taps on +1 that are 0.3 s apart all count while a slow write is under way', async () => {
+  await scoring('');
+  AsyncStorage.setItem.mockImplementationOnce(async (key, value) => {
+    await new Promise((done) => setTimeout(done, 800));
+    await AsyncStorage.setItem(key, value);
+  });
+  await drum(centreOf('point-A'), [300, 600]);
+  await wait(800);
   await expectScore(3, 0);
 });
 

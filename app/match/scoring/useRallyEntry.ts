@@ -2,6 +2,7 @@ import { useLayoutEffect, useMemo, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { type Draft, draftFrom, entryFrom, type Outlook, outlookOf } from '@/components/match/scoring/draft';
 import { pointLine } from '@/components/match/scoring/point-line';
+import { GUARD_MS } from '@/components/ui/TapShield';
 import { hideToast, showToast } from '@/hooks/useToast';
 import { type Save, useMatchSave } from '@/hooks/writes';
 import { lightTap } from '@/services/device/haptics';
@@ -89,11 +90,13 @@ function createEntry(
       if (rallyId && entry) void record(rallyId, entry);
     },
     savePoint(side) {
-      // A second tap while the first is being saved reuses its id.
+      // A double tap that outruns the shield reuses the id. A later tap counts, however slow the save.
       const rallyId = (pointIds[side] ??= newId());
-      void record(rallyId, { pointTo: side }).then(() => {
+      const release = (): void => {
         if (pointIds[side] === rallyId) delete pointIds[side];
-      });
+      };
+      setTimeout(release, GUARD_MS.point);
+      void record(rallyId, { pointTo: side }).then(release);
     },
   };
 }
