@@ -199,13 +199,28 @@ test('rotation keeps the entry, and swapped ends are remembered', async ({ app, 
   expect(await storedRallies(app)).toMatchObject([spot, spot]);
 });
 
-test('match point opens Match Detail, from which it can be undone', async ({ app }) => {
+test('match point opens Match Detail, where Undo asks first only after a reload', async ({ app, page }) => {
   await scoring(app, matchOf(), 'A*21', 'A*20');
   await expect(app.id('notice')).toHaveText('Match point A');
   await app.tap('point-A');
   await expect(app.id('game-score-2')).toHaveText('21–0');
   await app.tap('undo-last');
   await app.expectScore(20, 0);
+  await app.tap('redo');
+  await expect(page).toHaveURL(/MatchDetail/);
+  await page.reload();
+  await app.tap('undo-last');
+  await expect(page.getByRole('dialog')).toContainText('Game 2 ended 21–0');
+});
+
+test('away from the court, a toast stands below the page and covers nothing', async ({ app }) => {
+  await app.open(clubOf());
+  await app.tap('new-match', 'slot-A1', 'pick-A1', 'pick-B1');
+  await app.fillStorage();
+  await app.tap('start');
+  const toast = (await app.id('toast').boundingBox())!;
+  const start = (await app.id('start').boundingBox())!;
+  expect(toast.y).toBeGreaterThanOrEqual(start.y + start.height);
 });
 
 test("two tabs on one match keep each other's rallies", async ({ app, context }) => {

@@ -18,6 +18,7 @@ import { gamesInResult } from '@/services/rules/progress';
 import { stepsOf, stepWith } from '@/services/rules/steps';
 import { Loaded } from '../Loaded';
 import type { ScreenProps } from '../routes';
+import { THIS_LAUNCH } from './launch';
 import { MatchActions } from './MatchActions';
 import { MatchMenu } from './MatchMenu';
 import { NoteDialog } from './NoteDialog';
@@ -81,7 +82,7 @@ function MatchDetail({
       <MatchActions
         record={record}
         shown={played}
-        justFinished={Boolean(params.justFinished) && chosenGameId === params.gameId}
+        justFinished={params.finishedIn === THIS_LAUNCH && chosenGameId === params.gameId}
       />
       <Choices
         label={t('match.view')}

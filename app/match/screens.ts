@@ -6,7 +6,8 @@ import { RallyEditScreen } from './RallyEditScreen';
 
 export type MatchRoutes = {
   NewMatch: undefined;
-  MatchDetail: { matchId: string; gameId?: string; rallyId?: string; justFinished?: boolean };
+  /** `finishedIn` is the launch in which Scoring ended the match and led here. */
+  MatchDetail: { matchId: string; gameId?: string; rallyId?: string; finishedIn?: string };
   MatchEdit: { matchId: string };
   /** With `inserting`, a new rally goes in before `rallyId`. */
   RallyEdit: { matchId: string; gameId: string; rallyId: string; inserting?: boolean };

@@ -9,6 +9,7 @@ import { useText } from '@/hooks/useText';
 import { useInlineToasts } from '@/hooks/useToast';
 import type { MatchRecord } from '@/services/rules/model';
 import { acceptsRallies, findGame, gameToScore, nearSide, presentState } from '@/services/rules/progress';
+import { THIS_LAUNCH } from '../launch';
 import { GameEnd } from './GameEnd';
 import { LiveGame } from './live-game';
 import { ScoringMenu } from './ScoringMenu';
@@ -34,9 +35,10 @@ function Scoring({
   const entry = useRallyEntry(match, gameId, state);
 
   const isOver = match.status !== 'in_progress' && !acceptsRallies(record, played);
+  const [finishedIn] = useState(isOver ? undefined : THIS_LAUNCH);
   useEffect(() => {
-    if (isOver && isFocused) navigation.popTo('MatchDetail', { matchId, gameId, justFinished: true });
-  }, [isOver, isFocused, navigation, matchId, gameId]);
+    if (isOver && isFocused) navigation.popTo('MatchDetail', { matchId, gameId, finishedIn });
+  }, [isOver, isFocused, navigation, matchId, gameId, finishedIn]);
 
   // Whichever tap leads here, or on to Match Detail, may have an Undo beneath it.
   useLayoutEffect(() => {
