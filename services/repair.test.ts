@@ -17,6 +17,7 @@ import { writeBackup } from './backup/writer';
 import { openMatch } from './matches';
 import { listPlayers } from './players';
 import { checkStorage, repairStorage } from './repair';
+import { localDay } from './rules/days';
 import { tidyStorage } from './settings';
 
 const ALL_WELL = { lostMatches: 0, lostPlayers: 0, percentFull: null };
@@ -93,6 +94,13 @@ test.each([
     sideA: ['?A1'],
     firstServerId: '?A1',
   });
+});
+
+test('a match with no rallies comes back dated today', async () => {
+  const values = await storedValues(clubOf(scripted(matchOf(), '')));
+  values.delete('matches');
+  await repairStorage(launch(values));
+  expect((await openMatch(launch(values), 'match')).match.date).toBe(localDay(new Date()));
 });
 
 describe.each([

@@ -67,7 +67,7 @@ function fitOf(match: Match, games: readonly GameFacts[]): number {
   return played.filter(({ game }) => game.winnerSide).length;
 }
 
-/** A blank match with the date and the rules that its play suggests. */
+/** A blank match with the date and the rules that its play suggests. With no rallies it is today's. */
 export function guessedMatch(blank: Match, games: readonly GameFacts[]): Match {
   const best = GAME_LENGTHS.flatMap((pointsPerGame) =>
     CAP_CHOICES[pointsPerGame].map((cap) => ({ ...blank, pointsPerGame, cap })),
@@ -75,7 +75,7 @@ export function guessedMatch(blank: Match, games: readonly GameFacts[]): Match {
     .map((match) => ({ match, fit: fitOf(match, games) }))
     .reduce((most, each) => (each.fit > most.fit ? each : most));
   const bestOf = games.length === 1 && best.fit === 1 ? 1 : 3;
-  const start = games.flatMap(({ rallies }) => rallies)[0]?.createdAt ?? 0;
+  const start = games.flatMap(({ rallies }) => rallies)[0]?.createdAt ?? new Date().setHours(0, 0, 0, 0);
   const day = localDay(new Date(start));
   const createdAt = isoTime(start);
   return {
