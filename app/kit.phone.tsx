@@ -84,13 +84,13 @@ test('Japanese takes the Japanese font, and the Latin within it the Latin font',
   expect(screen.getByText('Nguyễn')).toHaveStyle({ fontFamily: LATIN_FONTS.regular, color: '#262627' });
 });
 
-test('the lines of tight text grow no further than its letters', async () => {
-  setWindow({ ...USUAL_SIZE, fontScale: 2 });
+test('the lines of tight text grow no further than its letters when the text size changes', async () => {
   await render(
     <Text tight kind="secondary">
       21
     </Text>,
   );
+  await act(() => setWindow({ ...USUAL_SIZE, fontScale: 2 }));
   const { style, allowFontScaling = true, maxFontSizeMultiplier } = screen.getByText('21').props;
   const systemScale = Platform.OS === 'android' ? 2 : maxFontSizeMultiplier;
   expect(StyleSheet.flatten(style).lineHeight * (allowFontScaling ? systemScale : 1)).toBe(26);

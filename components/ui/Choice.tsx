@@ -26,7 +26,7 @@ interface ChoiceProps extends TappableProps {
   label: string;
   /** Leave it out for a tile that acts at once and keeps no state. */
   selected?: boolean;
-  lines?: 1 | 2;
+  lines?: 1 | 2 | 3;
   leading?: ReactNode;
 }
 

@@ -5,7 +5,7 @@ import { TIGHT_TEXT_SCALE } from '@/constants/tokens';
 import type { TextKind } from '@/constants/type';
 import { TextBox } from './TextBox';
 import { type Tone, TONES } from './tones';
-import { keptWhole, setForPhone } from './typesetting';
+import { keptWhole, PhoneText } from './typesetting';
 
 const text = tv({
   variants: {
@@ -34,7 +34,7 @@ const text = tv({
 export type { TextKind, Tone };
 
 interface Props extends TextProps {
-  numberOfLines?: 1 | 2;
+  numberOfLines?: 1 | 2 | 3;
   kind?: TextKind;
   tone?: Tone;
   /** Limits how far the text grows with the system's text size. */
@@ -52,5 +52,5 @@ export function Text({ kind = 'body', tone = 'ink', tight, whole, className, ...
     ...rest,
     ...(whole && keptWhole(content, rest.numberOfLines)),
   };
-  return <TextBox {...(Platform.OS === 'web' ? props : setForPhone(props, kind))} />;
+  return Platform.OS === 'web' ? <TextBox {...props} /> : <PhoneText {...props} kind={kind} />;
 }

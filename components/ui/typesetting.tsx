@@ -1,5 +1,6 @@
-import { Children, type ReactNode } from 'react';
-import { PixelRatio, Platform, type TextProps } from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { Dimensions, PixelRatio, Platform, type TextProps } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { JAPANESE_FONTS, LATIN_FONTS, TEXT_KINDS, type TextKind, type Weight } from '@/constants/type';
 import { JAPANESE } from './fonts';
 import { TextBox } from './TextBox';
@@ -22,7 +23,7 @@ export const isShortLabel = (text: string): boolean => text.length <= SHORT_LABE
  * ignores `minimumFontScale` and goes down to 4 pt. Japanese counts double.
  */
 export function keptWhole(text: string, maxLines = 1): TextProps {
-  const numberOfLines = /\s/.test(text) ? maxLines : 1;
+  const numberOfLines = Math.min(maxLines, text.split(/\s+/).length);
   const length = text.length + text.split(JAPANESE).length - 1;
   return {
     numberOfLines,
@@ -69,10 +70,14 @@ function withJoiners(props: TextProps): TextProps {
   };
 }
 
+// One listener serves every text, and a rotation redraws none.
+const fontScale = createStore(() => PixelRatio.getFontScale());
+Dimensions.addEventListener('change', () => fontScale.setState(PixelRatio.getFontScale()));
+
 /** Android holds the size to `maxFontSizeMultiplier`, but not the line height. */
-function withLimitedLines(props: TextProps, size: number, line: number): TextProps {
+function withLimitedLines(props: TextProps, size: number, line: number, scale: number): TextProps {
   const limit = props.maxFontSizeMultiplier;
-  if (Platform.OS !== 'android' || !limit || PixelRatio.getFontScale() <= limit) return props;
+  if (Platform.OS !== 'android' || !limit || scale <= limit) return props;
   return {
     ...props,
     allowFontScaling: false,
@@ -80,7 +85,8 @@ function withLimitedLines(props: TextProps, size: number, line: number): TextPro
   };
 }
 
-export function setForPhone(props: TextProps, kind: TextKind): TextProps {
+export function PhoneText({ kind, ...props }: TextProps & { kind: TextKind }): ReactElement {
+  const scale = useStore(fontScale);
   const [size, line, weight] = TEXT_KINDS[kind];
-  return withLimitedLines(withFaces(withJoiners(props), weight), size, line);
+  return <TextBox {...withLimitedLines(withFaces(withJoiners(props), weight), size, line, scale)} />;
 }
