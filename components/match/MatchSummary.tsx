@@ -22,6 +22,22 @@ interface Props {
   onNote: () => void;
 }
 
+function GameScore({ game, isCounted }: Pick<GameRecord, 'game' | 'isCounted'>): ReactElement {
+  const { t } = useText();
+  return (
+    <View className="flex-row flex-wrap items-center justify-center gap-x-1">
+      <Text testID={`game-score-${game.index}`} kind="secondary" tight whole>
+        {scoreLine(game)}
+      </Text>
+      {(!isCounted || !game.winnerSide) && (
+        <Text kind="fine" tone="soft" tight whole>
+          {t(isCounted ? 'match.unfinished' : 'rally.notCounted')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** The sides and the result, over the game switcher and the note. */
 export function MatchSummary({ record, games, gameId, onGame, onNote }: Props): ReactElement {
   const { t } = useText();
@@ -56,7 +72,15 @@ export function MatchSummary({ record, games, gameId, onGame, onNote }: Props): 
           </SideLine>
         ))}
       </View>
-      {games.length > 0 && (
+      {games.length === 1 && (
+        <View className="flex-row items-center justify-between gap-2 border-t border-line pt-2">
+          <Text kind="label" tight whole>
+            {t('match.game', { index: games[0].game.index })}
+          </Text>
+          <GameScore {...games[0]} />
+        </View>
+      )}
+      {games.length > 1 && (
         <Choices
           label={t('match.games')}
           value={gameId}
@@ -65,18 +89,7 @@ export function MatchSummary({ record, games, gameId, onGame, onNote }: Props): 
             value: game.id,
             label: t('match.game', { index: game.index }),
             testID: `game-${game.index}`,
-            detail: (
-              <View className="flex-row flex-wrap items-center justify-center gap-x-1">
-                <Text testID={`game-score-${game.index}`} kind="secondary" tight whole>
-                  {scoreLine(game)}
-                </Text>
-                {(!isCounted || !game.winnerSide) && (
-                  <Text kind="fine" tone="soft" tight whole>
-                    {t(isCounted ? 'match.unfinished' : 'rally.notCounted')}
-                  </Text>
-                )}
-              </View>
-            ),
+            detail: <GameScore game={game} isCounted={isCounted} />,
           }))}
         />
       )}
