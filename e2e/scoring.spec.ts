@@ -223,6 +223,17 @@ test('away from the court, a toast stands below the page and covers nothing', as
   expect(toast.y).toBeGreaterThanOrEqual(start.y + start.height);
 });
 
+test.describe(() => {
+  test.use({ locale: 'ja-JP', viewport: { width: 320, height: 568 } });
+
+  test('a change of ends is said in full beside the countdown, in Japanese on a small phone', async ({
+    app,
+  }) => {
+    await scoring(app, matchOf(), 'A*21', '');
+    expect(await app.id('notice').evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+  });
+});
+
 test("two tabs on one match keep each other's rallies", async ({ app, context }) => {
   await scoring(app);
   const other = new App(await context.newPage());

@@ -1,11 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createStore, useStore } from 'zustand';
-
-export interface ToastMessage {
-  text: string;
-  isError: boolean;
-}
+import type { ToastMessage } from '@/components/ui/Toast';
 
 const NEWS_MS = 1800;
 const ERROR_MS = 5000;

@@ -17,7 +17,7 @@ export interface Frame {
   height: number;
 }
 
-export interface CourtView {
+interface CourtView {
   width: number;
   height: number;
   /** Drawn at the bottom, or at the left when the court lies on its side. */

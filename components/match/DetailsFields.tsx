@@ -5,7 +5,7 @@ import { useText } from '@/hooks/useText';
 import type { Match } from '@/services/rules/model';
 import { dateProblem, titleProblem } from '@/services/rules/validation';
 
-export type TitleAndDate = Pick<Match, 'title' | 'date'>;
+type TitleAndDate = Pick<Match, 'title' | 'date'>;
 
 export function DetailsFields({
   value,

@@ -6,14 +6,14 @@ import { layers } from './layers';
 import { Text } from './Text';
 import { View } from './View';
 
-interface Message {
+export interface ToastMessage {
   text: string;
   isError: boolean;
 }
 
-const BelowPage = createContext<Message | null>(null);
+const BelowPage = createContext<ToastMessage | null>(null);
 
-function Toast({ text, isError }: Message): ReactElement {
+function Toast({ text, isError }: ToastMessage): ReactElement {
   return (
     <View
       testID="toast"
@@ -26,7 +26,7 @@ function Toast({ text, isError }: Message): ReactElement {
   );
 }
 
-function FocusedToast(message: Message): ReactElement | null {
+function FocusedToast(message: ToastMessage): ReactElement | null {
   return useIsFocused() ? <Toast {...message} /> : null;
 }
 
@@ -43,7 +43,7 @@ export function ToastHost({
   message,
   children,
 }: {
-  message: Message | null;
+  message: ToastMessage | null;
   children: ReactNode;
 }): ReactElement {
   const { top } = useSafeAreaInsets();

@@ -3,7 +3,7 @@ import { factsOf, replayMatch } from './replay';
 import { everyoneIn } from './sides';
 import { gamesWithPlayers, type Substitute, withPlayers } from './substitution';
 
-export type MatchForm = Pick<Match, 'title' | 'date' | 'sideA' | 'sideB'> & ScoringSystem;
+type MatchForm = Pick<Match, 'title' | 'date' | 'sideA' | 'sideB'> & ScoringSystem;
 
 /** What the user changed. Whatever is left out stays as stored, and so does a place that is null. */
 export interface MatchEdit extends Partial<Omit<MatchForm, 'sideA' | 'sideB'>> {

@@ -4,7 +4,7 @@ import { lastCountedGame, presentState } from './progress';
 const INTERVAL_MS = 60_000;
 const BREAK_MS = 120_000;
 
-export interface Pause {
+interface Pause {
   kind: 'interval' | 'break';
   /** The game whose last rally began it. */
   gameId: string;

@@ -24,7 +24,7 @@ export type RefusalCode =
   | 'damaged'
   | 'newerData';
 
-export interface RefusalDetail {
+interface RefusalDetail {
   value?: string;
   count?: number;
   /** What is unreadable. */

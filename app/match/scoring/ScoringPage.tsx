@@ -56,7 +56,13 @@ function LiveRallies({
   const hasLink = sharesRoom && (pauseIn(record, played) || unfinishedGames(record).length > 1);
   const shown = hasLink ? count - 1 : count;
   return shown > 0 ? (
-    <RecentRallies lineup={record.match} rallies={played.rallies} count={shown} width={width} onOpen={open} />
+    <RecentRallies
+      lineup={record.match}
+      rallies={played.rallies.slice(0, played.countedRallies)}
+      count={shown}
+      width={width}
+      onOpen={open}
+    />
   ) : null;
 }
 

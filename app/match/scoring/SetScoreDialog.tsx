@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { OpeningPicker } from '@/components/match/scoring/OpeningPicker';
 import { explainScore, readScore } from '@/components/match/scoring/typed-score';
 import { useNameOf } from '@/components/shared/names';
@@ -30,6 +31,7 @@ interface Props {
 export function SetScoreDialog({ match, played, onDismiss }: Props): ReactElement {
   const { t } = useText();
   const nameOf = useNameOf();
+  const { width, height } = useWindowDimensions();
   const { save, isSaving } = useMatchWrite(setScore);
   const from = presentState(played);
   const [rallyId] = useState(() => newId());
@@ -56,6 +58,8 @@ export function SetScoreDialog({ match, played, onDismiss }: Props): ReactElemen
     );
   }
 
+  // On a phone on its side, the scores share a row to leave room for the service.
+  const isWide = width > height;
   return (
     <Dialog
       title={t('setScore.title')}
@@ -65,23 +69,25 @@ export function SetScoreDialog({ match, played, onDismiss }: Props): ReactElemen
       onDismiss={onDismiss}
     >
       <View className="gap-2">
-        {SIDES.map((side) => (
-          <View key={side} className="flex-row items-center gap-2">
-            <SideBadge side={side} />
-            <Text kind="label" tone={side} tight whole numberOfLines={2} className="flex-1">
-              {sideNames(match, side, nameOf)}
-            </Text>
-            <View className="w-[72px]">
-              <Input
-                kind="number"
-                testID={`set-score-${side}`}
-                label={t('setScore.points', { names: sideNames(match, side, nameOf) })}
-                initialText={typed[side]}
-                onChangeText={(text) => setTyped((both) => ({ ...both, [side]: text }))}
-              />
+        <View className={isWide ? 'flex-row gap-4' : 'gap-2'}>
+          {SIDES.map((side) => (
+            <View key={side} className={`flex-row items-center gap-2 ${isWide ? 'flex-1' : ''}`}>
+              <SideBadge side={side} />
+              <Text kind="label" tone={side} tight whole numberOfLines={2} className="flex-1">
+                {sideNames(match, side, nameOf)}
+              </Text>
+              <View className="w-[72px]">
+                <Input
+                  kind="number"
+                  testID={`set-score-${side}`}
+                  label={t('setScore.points', { names: sideNames(match, side, nameOf) })}
+                  initialText={typed[side]}
+                  onChangeText={(text) => setTyped((both) => ({ ...both, [side]: text }))}
+                />
+              </View>
             </View>
-          </View>
-        ))}
+          ))}
+        </View>
         <Text
           testID="set-score-note"
           aria-live="polite"

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import type { GameRecord, MatchRecord } from '@/services/rules/model';
 
-export interface GameOnShow {
+interface GameOnShow {
   record: MatchRecord;
   played: GameRecord;
 }

@@ -75,6 +75,18 @@ test("the next game's service outlasts a look at the graph, and fits a small pho
   expect(phoneFaults()).toEqual([]);
 });
 
+test('Set score fits a small phone on its side, and its Undo says what it takes back', async () => {
+  await scoring(matchOf('doubles'), '');
+  await resize({ width: 568, height: 320, fontScale: 1 });
+  await press('menu', 'menu-set-score');
+  await type('set-score-A', '11');
+  await type('set-score-B', '7');
+  expect(pointIn(view('first-server-B2')).y).toBeLessThan(boxOf(view('dialog-confirm')).y - 8);
+  await type('set-score-A', '21');
+  await press('dialog-confirm');
+  expect(await find('undo-last')).toHaveTextContent('Undo Set score');
+});
+
 test('a match abandoned between games shows no empty game', async () => {
   await scoring(matchOf(), 'B A*21');
   await press('menu', 'menu-abandon', 'dialog-confirm');

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Library, useLibraryQuery } from '@/hooks/reads';
 
-export interface ScoringLayout {
+interface ScoringLayout {
   /** Of the window, clear of the system's bars. */
   width: number;
   height: number;

@@ -11,7 +11,7 @@ import { findGame } from '@/services/rules/progress';
 import { factsOf } from '@/services/rules/replay';
 import { lastMove, type Move, redoMove, undoMove } from '@/services/undo';
 
-export interface UndoRedo {
+interface UndoRedo {
   canUndo: boolean;
   canRedo: boolean;
   undo: (onUndone?: (record: MatchRecord) => void) => void;

@@ -69,7 +69,7 @@ export function GameEndDialog({ record, played, winner, wish, locked, canUndo, .
       secondary={{
         testID: 'undo-last',
         guard: 'undo',
-        label: t('scoring.undoLast'),
+        label: t(played.rallies.at(-1)?.filled ? 'match.undoSetScore' : 'scoring.undoLast'),
         disabled: !canUndo,
         onPress: on.onUndo,
       }}

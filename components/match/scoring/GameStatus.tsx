@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
+import type { ToastMessage } from '@/components/ui/Toast';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 
@@ -9,7 +10,7 @@ interface Props {
   notice: string;
   /** The notice is of a pause or a turned court, not of a game point. */
   isMarked: boolean;
-  toast: { text: string; isError: boolean } | null;
+  toast: ToastMessage | null;
 }
 
 const LONG_NOTICE = 13;
