@@ -1,7 +1,11 @@
 import { useLayoutEffect } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createStore, useStore } from 'zustand';
-import type { ToastMessage } from '@/components/ui/Toast';
+
+interface ToastMessage {
+  text: string;
+  isError: boolean;
+}
 
 const NEWS_MS = 1800;
 const ERROR_MS = 5000;

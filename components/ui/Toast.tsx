@@ -27,7 +27,11 @@ function Toast({ text, isError }: ToastMessage): ReactElement {
 }
 
 function FocusedToast(message: ToastMessage): ReactElement | null {
-  return useIsFocused() ? <Toast {...message} /> : null;
+  return useIsFocused() ? (
+    <View className="border-t border-line">
+      <Toast {...message} />
+    </View>
+  ) : null;
 }
 
 /** A row of its own at the foot of a screen, so that the toast covers nothing. */

@@ -58,7 +58,8 @@ export function SetScoreDialog({ match, played, onDismiss }: Props): ReactElemen
     );
   }
 
-  // On a phone on its side, the scores share a row to leave room for the service.
+  const asksService = opening && !winner;
+  // On a phone on its side, the scores share a row, and the service takes the hint's place.
   const isWide = width > height;
   return (
     <Dialog
@@ -91,6 +92,7 @@ export function SetScoreDialog({ match, played, onDismiss }: Props): ReactElemen
         <Text
           testID="set-score-note"
           aria-live="polite"
+          className={isWide && asksService ? 'hidden' : ''}
           kind="secondary"
           tone={problem && isChanged ? 'danger' : 'soft'}
         >
@@ -101,7 +103,7 @@ export function SetScoreDialog({ match, played, onDismiss }: Props): ReactElemen
               : t('setScore.hint')}
         </Text>
       </View>
-      {opening && !winner && (
+      {asksService && (
         <OpeningPicker
           lineup={match}
           turn="next"

@@ -81,7 +81,7 @@ test('Set score fits a small phone on its side, and its Undo says what it takes 
   await press('menu', 'menu-set-score');
   await type('set-score-A', '11');
   await type('set-score-B', '7');
-  expect(pointIn(view('first-server-B2')).y).toBeLessThan(boxOf(view('dialog-confirm')).y - 8);
+  expect(bottomOf('first-server-B2')).toBeLessThan(boxOf(view('dialog-confirm')).y - 7);
   await type('set-score-A', '21');
   await press('dialog-confirm');
   expect(await find('undo-last')).toHaveTextContent('Undo Set score');
