@@ -11,6 +11,10 @@ const live = matchOf('singles', {
   sideB: [second],
   firstServerId: first,
 });
+// The sample players are all alike, so the first is given a weakness: many of their errors become lobs.
+for (const rally of club.matches.flatMap(({ games }) => games.flatMap(({ rallies }) => rallies)))
+  if (rally.hitterId === first && rally.landing !== 'in' && ['clear', 'other'].includes(rally.shotType!))
+    rally.shotType = 'lob';
 club.matches.push(playOut(seeded(4), live, 28));
 
 async function picture(app: App, name: string): Promise<void> {
@@ -35,13 +39,14 @@ test('English', async ({ app }) => {
   await app.tap('back', 'back');
   await app.analyse('Player 1');
   await picture(app, 'points');
-  await scrollTo(app, 'Shots and situations');
+  await scrollTo(app, 'Points won and lost per shot');
   await picture(app, 'shots');
   await scrollTo(app, 'Strong zones');
   await picture(app, 'zone-lists');
   await scrollTo(app, 'Court zones');
   await picture(app, 'zones');
-  await app.tap('show-spots');
+  await app.tap('view-zones', 'show-spots');
+  await scrollTo(app, 'Court zones');
   await picture(app, 'spots');
   await app.tap('compare');
   await picture(app, 'compare');
