@@ -86,6 +86,7 @@ export function PlayerPicker({
             <Choice
               testID={`pick-${item.id}`}
               label={item.name}
+              lines={3}
               disabled={takenIds.includes(item.id)}
               className="grow"
               onPress={() => onPick(item.id)}
