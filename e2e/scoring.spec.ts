@@ -242,9 +242,19 @@ test("two tabs on one match keep each other's rallies", async ({ app, context })
   await app.tapCourt(0.3, 0.8);
   await other.tap('point-B');
   await app.tap('shot-smash');
-  for (let round = 0; round < 3; round++) await Promise.all([app.tap('point-A'), other.tap('point-B')]);
-  await app.expectScore(4, 4);
-  await other.expectScore(4, 4);
+  // Both buttons are pressed in the same millisecond.
+  const pressAt = (button, time) => {
+    while (Date.now() < time);
+    button.click();
+  };
+  for (let points = 2; points <= 9; points++) {
+    const time = Date.now() + 200;
+    await Promise.all([
+      app.id('point-A').evaluate(pressAt, time),
+      other.id('point-B').evaluate(pressAt, time),
+    ]);
+    for (const tab of [app, other]) await tab.expectScore(points, points);
+  }
 });
 
 test('a match can be scored by accessible name and keyboard alone', async ({ app, page }) => {
