@@ -13,7 +13,7 @@ import type { Side } from '@/services/rules/model';
 import { pauseIn } from '@/services/rules/pauses';
 import { presentState, unfinishedGames } from '@/services/rules/progress';
 import { EntryCover, EntrySheet } from './EntryViews';
-import { useLiveGame } from './live-game';
+import { AfterScore, useLiveGame } from './live-game';
 import { LiveCourt } from './LiveCourt';
 import { LiveStatus, StatusLink } from './LiveStatus';
 import type { RallyEntry } from './useRallyEntry';
@@ -99,7 +99,11 @@ export function ScoringPage({ entry, nearSide, menu, onMenu }: Props): ReactElem
   const scores = (
     <LiveScores width={width - (isWide ? COLUMN_WIDTH + 96 : 16)} leftSide={sideways ? nearSide : 'A'} />
   );
-  const court = <LiveCourt entry={entry} nearSide={nearSide} sideways={sideways} />;
+  const court = (
+    <AfterScore>
+      <LiveCourt entry={entry} nearSide={nearSide} sideways={sideways} />
+    </AfterScore>
+  );
   const keys = <LiveKeys entry={entry} beside={isWide} />;
   return (
     <>
@@ -145,7 +149,9 @@ export function ScoringPage({ entry, nearSide, menu, onMenu }: Props): ReactElem
             }
           >
             <View className="h-11 flex-row items-center gap-1 px-2">
-              <LiveRallies width={(width - 12) / inRow - 4} count={inRow} />
+              <AfterScore>
+                <LiveRallies width={(width - 12) / inRow - 4} count={inRow} />
+              </AfterScore>
             </View>
             {court}
             {keys}

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useDeferredValue } from 'react';
 import type { GameRecord, MatchRecord } from '@/services/rules/model';
 
 interface GameOnShow {
@@ -10,3 +10,8 @@ interface GameOnShow {
 export const LiveGame = createContext<GameOnShow | null>(null);
 
 export const useLiveGame = (): GameOnShow => use(LiveGame)!;
+
+/** The score is drawn first. What is inside this follows a frame later. */
+export function AfterScore({ children }: { children: ReactNode }): ReactElement {
+  return <LiveGame value={useDeferredValue(useLiveGame())}>{children}</LiveGame>;
+}
