@@ -1,9 +1,14 @@
-import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  type BottomTabBarButtonProps,
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/shared/CrashBoundary';
 import { fontFor } from '@/components/ui/fonts';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { useColors } from '@/components/ui/theme';
 import { useText } from '@/hooks/useText';
 import { lightTap } from '@/services/device/haptics';
@@ -14,6 +19,21 @@ import { SettingsTab } from './SettingsTab';
 const Tab = createBottomTabNavigator();
 
 const BAR_HEIGHT = 56;
+
+/** The navigator's own button redraws and animates on each press. */
+const tabButton = ({ onPress, children, ...props }: BottomTabBarButtonProps): ReactElement => (
+  <Tappable
+    repeats
+    testID={props.testID}
+    role={props.role}
+    aria-label={props['aria-label']}
+    aria-selected={props['aria-selected']}
+    className="flex-1 items-center justify-center"
+    onPress={onPress as () => void}
+  >
+    {children}
+  </Tappable>
+);
 
 export function Tabs(): ReactElement {
   const { t } = useText();
@@ -31,6 +51,8 @@ export function Tabs(): ReactElement {
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       screenOptions={{
         headerShown: false,
+        tabBarButton: tabButton,
+        tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: colors.accentInk,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: {
