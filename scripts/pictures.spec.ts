@@ -34,7 +34,9 @@ test('English', async ({ app }) => {
   await picture(app, 'scoring');
   await app.tapCourt(0.25, 1.008);
   await picture(app, 'sheet');
-  await app.tap('sheet-cancel', 'back', `match-${club.matches[0].match.id}`, 'graph');
+  await app.tap('sheet-cancel', 'back', `match-${club.matches[0].match.id}`, 'score-sheet');
+  await picture(app, 'score-sheet');
+  await app.tap('graph');
   await picture(app, 'graph');
   await app.tap('back', 'back');
   await app.analyse('Player 1');
@@ -53,7 +55,7 @@ test('English', async ({ app }) => {
 });
 
 test.describe(() => {
-  test.use({ locale: 'ja-JP' });
+  test.use({ locale: 'ja-JP', colorScheme: 'dark' });
 
   test('Japanese', async ({ app }) => {
     await app.open(club);

@@ -1,1 +1,1 @@
-module.exports = { ...require('../bench/playwright.config'), testDir: '.' };
+module.exports = { ...require('../bench/playwright.config'), testDir: '.', reporter: 'list' };
