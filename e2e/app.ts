@@ -105,6 +105,8 @@ export class App {
   async openWithShuttleSet() {
     await this.open();
     await this.restore(referencePath('shuttleset-backup.json'));
+    // Its row shortens the page while it shows.
+    await expect(this.id('toast')).toBeHidden();
   }
 
   async saveBackup() {

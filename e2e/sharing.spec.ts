@@ -3,6 +3,11 @@ import { parse } from 'csv-parse/sync';
 import { clubOf, matchOf, player, sampleClub, scripted, storedValues } from '@/testing/samples';
 import { type App, expect, test } from './app';
 
+// A page prints in the device's fonts. Phones have a Japanese one, and a test machine may not.
+const JAPANESE_FILE = 'node_modules/@expo-google-fonts/biz-udpgothic/400Regular/BIZUDPGothic_400Regular.ttf';
+const JAPANESE_FACE = `@font-face {
+  font-family: "Hiragino Sans"; src: url(data:font/ttf;base64,${readFileSync(JAPANESE_FILE, 'base64')}) }`;
+
 /** Taps through to the print dialog, and gives the page that went there, at the width it has on paper. */
 async function printed(app: App, width: number, ...testIds: string[]) {
   await app.tap(...testIds);
@@ -13,6 +18,8 @@ async function printed(app: App, width: number, ...testIds: string[]) {
     .browser()!
     .newPage({ viewport: { width, height: 700 }, isMobile: false });
   await paper.setContent(html);
+  await paper.addStyleTag({ content: JAPANESE_FACE });
+  await paper.evaluate(() => document.fonts.load('1em "Hiragino Sans"', '名'));
   const pdf = await paper.pdf({ preferCSSPageSize: true });
   const text = await paper.locator('body').innerText();
   const overflowing = await paper
