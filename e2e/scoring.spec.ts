@@ -1,5 +1,5 @@
 import { hasReference, referenceJson, WHY_SKIPPED } from '@/testing/reference';
-import { clubOf, matchOf, scripted, shotAt, SLOT_PLAYERS } from '@/testing/samples';
+import { clubOf, matchOf, player, scripted, shotAt, SLOT_PLAYERS } from '@/testing/samples';
 import { App, expect, test } from './app';
 
 async function scoring(app: App, match = matchOf(), ...games) {
@@ -211,6 +211,17 @@ test('match point opens Match Detail, where Undo asks first only after a reload'
   await page.reload();
   await app.tap('undo-last');
   await expect(page.getByRole('dialog')).toContainText('Game 2 ended 21–0');
+});
+
+test('a pair has a line for each name, at the end of a game and in Set score', async ({ app, page }) => {
+  const players = [player('A1', '佐々木 翔太'), player('A2', '佐々木 健太'), player('B1'), player('B2')];
+  const lines = /^\p{Cf}*佐々木 翔太\p{Cf}*\n\p{Cf}*佐々木 健太\p{Cf}*$/mu;
+  const dialog = page.getByRole('dialog');
+  await app.open({ players, matches: [scripted(matchOf('doubles'), 'A*21')] });
+  await app.tap('match-match');
+  await expect(dialog).toContainText(lines, { useInnerText: true });
+  await app.tap('next-game', 'menu', 'menu-set-score');
+  await expect(dialog).toContainText(lines, { useInnerText: true });
 });
 
 test('away from the court, a toast stands below the page and covers nothing', async ({ app }) => {

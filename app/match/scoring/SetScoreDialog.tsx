@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { OpeningPicker } from '@/components/match/scoring/OpeningPicker';
+import { SidePlayers } from '@/components/match/scoring/SidePlayers';
 import { explainScore, readScore } from '@/components/match/scoring/typed-score';
 import { useNameOf } from '@/components/shared/names';
 import { SideBadge } from '@/components/shared/SideBadge';
@@ -74,9 +75,9 @@ export function SetScoreDialog({ match, played, onDismiss }: Props): ReactElemen
           {SIDES.map((side) => (
             <View key={side} className={`flex-row items-center gap-2 ${isWide ? 'flex-1' : ''}`}>
               <SideBadge side={side} />
-              <Text kind="label" tone={side} tight whole numberOfLines={2} className="flex-1">
-                {sideNames(match, side, nameOf)}
-              </Text>
+              <View className="flex-1">
+                <SidePlayers lineup={match} side={side} />
+              </View>
               <View className="w-[72px]">
                 <Input
                   kind="number"

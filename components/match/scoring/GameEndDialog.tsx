@@ -1,7 +1,6 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useNameOf } from '@/components/shared/names';
-import { scoreLine, sideNames } from '@/components/shared/wording';
+import { scoreLine } from '@/components/shared/wording';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { guardLastTap } from '@/components/ui/TapShield';
@@ -14,6 +13,7 @@ import { openingAmong } from '@/services/rules/play';
 import { nextGameServer, unfinishedGames } from '@/services/rules/progress';
 import { playersOn } from '@/services/rules/sides';
 import { OpeningPicker } from './OpeningPicker';
+import { SidePlayers } from './SidePlayers';
 import { PauseButton } from './PauseButton';
 
 interface Props {
@@ -36,7 +36,6 @@ interface Props {
 
 export function GameEndDialog({ record, played, winner, wish, locked, canUndo, ...on }: Props): ReactElement {
   const { t } = useText();
-  const nameOf = useNameOf();
   const { width, height } = useWindowDimensions();
   useLayoutEffect(() => guardLastTap('undo'), []);
 
@@ -84,11 +83,7 @@ export function GameEndDialog({ record, played, winner, wish, locked, canUndo, .
           <Text testID="game-result" kind="score" tone={winner} maxFontSizeMultiplier={1} whole>
             {scoreLine(played.game)}
           </Text>
-          {!isWide && (
-            <Text kind="label" tone={winner} tight whole numberOfLines={2}>
-              {sideNames(match, winner, nameOf)}
-            </Text>
-          )}
+          {!isWide && <SidePlayers lineup={match} side={winner} />}
         </View>
         {pause && <PauseButton endsAt={pause.endsAt} onPress={on.onStats} />}
         {isWide && links}
