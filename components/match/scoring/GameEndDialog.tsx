@@ -13,8 +13,8 @@ import { openingAmong } from '@/services/rules/play';
 import { nextGameServer, unfinishedGames } from '@/services/rules/progress';
 import { playersOn } from '@/services/rules/sides';
 import { OpeningPicker } from './OpeningPicker';
-import { SidePlayers } from './SidePlayers';
 import { PauseButton } from './PauseButton';
+import { SidePlayers } from './SidePlayers';
 
 interface Props {
   record: MatchRecord;
