@@ -20,8 +20,6 @@ export interface Write<Request, Result> {
   isSaving: boolean;
 }
 
-export { refreshEverything };
-
 function createSave<Request, Result>(
   client: QueryClient,
   write: (request: Request) => Promise<Result>,

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useText } from '@/hooks/useText';
 import { isolated } from '@/services/export/isolate';
+import { teamsOn } from '@/services/export/phrases';
 import type { Match, Side } from '@/services/rules/model';
 import { playersOn } from '@/services/rules/sides';
 
@@ -24,7 +25,7 @@ export function SideLine({ match, side, leading, winnerTestID, children }: Props
   const nameOf = useNameOf();
   const playerOf = usePlayerOf();
   const ids = playersOn(match, side);
-  const teams = [...new Set(ids.flatMap((id) => playerOf(id)?.team || []))];
+  const teams = teamsOn({ playerOf }, match, side);
   const hasWon = match.winnerSide === side;
   const hasLost = match.winnerSide !== null && !hasWon;
   // A walkover is written beside the side that gets it, as on a draw.

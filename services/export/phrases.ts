@@ -26,8 +26,11 @@ export const sideNames = (lineup: Lineup, side: Side, nameOf: NameOf): string =>
   playersOn(lineup, side).map(nameOf).join(' / ');
 
 /** A pair from one team names it once. */
-export const teamsOn = ({ playerOf }: Pick<Words, 'playerOf'>, lineup: Lineup, side: Side): string[] =>
-  [...new Set(playersOn(lineup, side).map((id) => playerOf(id).team))].filter(Boolean);
+export const teamsOn = (
+  { playerOf }: { playerOf: (playerId: string) => Pick<Player, 'team'> | undefined },
+  lineup: Lineup,
+  side: Side,
+): string[] => [...new Set(playersOn(lineup, side).flatMap((id) => playerOf(id)?.team || []))];
 
 export const gameScores = (record: MatchRecord): string =>
   gamesInResult(record)

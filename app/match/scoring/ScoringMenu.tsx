@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { NoteDialog } from '@/app/match/NoteDialog';
 import type { Navigation } from '@/app/routes';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { joined } from '@/components/shared/wording';
 import { MenuItem } from '@/components/ui/MenuItem';
 import { Sheet } from '@/components/ui/Sheet';
 import { View } from '@/components/ui/View';
@@ -102,9 +103,7 @@ export function ScoringMenu({ onDismiss }: { onDismiss: () => void }): ReactElem
             testID="menu-ending"
             icon="flag"
             label={t('earlyEnd.title')}
-            hint={endingKinds(record)
-              .map((kind) => t(`endingKind.${kind}`))
-              .join(' · ')}
+            hint={joined(...endingKinds(record).map((kind) => t(`endingKind.${kind}`)))}
             onPress={() => setDialog('ending')}
           />
           <MenuItem
